@@ -1,0 +1,89 @@
+import type { InstrumentKind, LibraryDocument, Section } from '@contracts/library';
+import type { Database } from 'better-sqlite3';
+
+import { DOCUMENT_COLUMNS, SECTION_COLUMNS } from '@/lib/library/documents';
+import type { ResultType } from '@/lib/search/indexLayout';
+
+/** One possible search result. */
+export type SearchEntry = {
+  type: ResultType;
+  document: LibraryDocument;
+  /** Null when the entry stands for the whole document. */
+  sectionRowId: number | null;
+  weightPercent: number;
+  title: string;
+  /** A phrase never matches across two passages. */
+  passages: string[];
+  /** The names of the enclosing document, so that "evidence act confession" finds a section. */
+  context: string;
+};
+
+type DocumentRow = LibraryDocument & { kind: InstrumentKind | null; aliases: string | null };
+type SectionRow = Section & { rowId: number };
+
+const WEIGHT_PERCENT = { constitution: 160, commonlyCited: 125, standard: 100, repealed: 45 };
+const ANCILLARY_WEIGHT_RATIO = 0.75;
+const TITLE_ENTRY_WEIGHT_RATIO = 1.2;
+
+function calculateDocumentWeight(document: DocumentRow, aliases: string[]): number {
+  if (document.status === 'repealed') return WEIGHT_PERCENT.repealed;
+  if (document.kind === 'constitution') return WEIGHT_PERCENT.constitution;
+  // The catalogue gives short names to the instruments that lawyers cite most.
+  return aliases.length > 0 ? WEIGHT_PERCENT.commonlyCited : WEIGHT_PERCENT.standard;
+}
+
+function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): SearchEntry[] {
+  const aliases = JSON.parse(document.aliases ?? '[]') as string[];
+  const weightPercent = calculateDocumentWeight(document, aliases);
+  const context = [document.title, ...aliases].join(' ');
+
+  // A case summary or a definition is one result, however many of its sections match.
+  const isSingleResult = document.type === 'case' || document.type === 'term';
+  const isSeparate = (section: Section) => !isSingleResult || section.kind === 'principle';
+
+  const documentEntry: SearchEntry = {
+    type: document.type,
+    document,
+    sectionRowId: null,
+    weightPercent: Math.round(weightPercent * TITLE_ENTRY_WEIGHT_RATIO),
+    title: document.title,
+    passages: isSingleResult
+      ? [
+          document.type === 'case' ? document.subtitle : '',
+          ...sections.filter((section) => !isSeparate(section)).map((section) => section.body),
+        ]
+      : aliases,
+    context: '',
+  };
+
+  const sectionEntries = sections.filter(isSeparate).map((section): SearchEntry => {
+    const isAncillary = ['preamble', 'schedule', 'subsidiary'].includes(section.kind);
+    return {
+      type: section.kind === 'principle' ? 'principle' : document.type,
+      document,
+      sectionRowId: section.rowId,
+      weightPercent: Math.round(weightPercent * (isAncillary ? ANCILLARY_WEIGHT_RATIO : 1)),
+      title: section.heading,
+      passages: [section.body],
+      context,
+    };
+  });
+  return [documentEntry, ...sectionEntries];
+}
+
+/** Lists an entry for every document and section in `database`, newest documents first. */
+export function listSearchEntries(database: Database): SearchEntry[] {
+  const documents = database
+    .prepare<[], DocumentRow>(
+      `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.aliases
+       FROM documents LEFT JOIN instruments ON instruments.document_id = documents.id
+       ORDER BY documents.year DESC, documents.sort_key, documents.id`,
+    )
+    .all();
+  const selectSections = database.prepare<[string], SectionRow>(
+    `SELECT row_id AS rowId, ${SECTION_COLUMNS} FROM sections WHERE document_id = ? ORDER BY position`,
+  );
+  return documents.flatMap((document) =>
+    listDocumentEntries(document, selectSections.all(document.id)),
+  );
+}

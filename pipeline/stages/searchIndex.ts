@@ -1,0 +1,98 @@
+import type { Database } from 'better-sqlite3';
+
+import {
+  buildEntryId,
+  getIndexTableName,
+  RESULT_TYPES,
+  type ResultType,
+} from '@/lib/search/indexLayout';
+import { extractWords, singularizeWord } from '@/lib/search/words';
+
+import type { BuildStage } from '../build/buildContext';
+import { listCompleteWords } from '../search/listCompleteWords';
+import { listSearchEntries, type SearchEntry } from '../search/listSearchEntries';
+
+type NumberedEntry = SearchEntry & { id: number };
+
+/** A token that no query contains. It stops a phrase from matching across two passages. */
+const PASSAGE_SEPARATOR = '¦';
+
+/** The tables store no text, and their words are already normalised by `extractWords`. */
+function createIndexTable(database: Database, tableName: string) {
+  database.exec(
+    `CREATE VIRTUAL TABLE ${tableName} USING fts5(words, context, content='', tokenize='ascii')`,
+  );
+  const insertRow = database.prepare(
+    `INSERT INTO ${tableName} (rowid, words, context) VALUES (?, ?, ?)`,
+  );
+  return {
+    addEntry(entryId: number, words: string[], contextWords: string[] = []) {
+      if (words.length > 0) insertRow.run(entryId, words.join(' '), contextWords.join(' '));
+    },
+    mergeSegments() {
+      database.exec(`INSERT INTO ${tableName} (${tableName}) VALUES ('optimize')`);
+    },
+  };
+}
+
+function indexGroup(
+  database: Database,
+  type: ResultType,
+  entries: NumberedEntry[],
+  countsByWord: Map<string, number>,
+) {
+  const tables = {
+    exactTitle: createIndexTable(database, getIndexTableName(type, 'title', true)),
+    exactText: createIndexTable(database, getIndexTableName(type, 'text', true)),
+    singularTitle: createIndexTable(database, getIndexTableName(type, 'title', false)),
+    singularText: createIndexTable(database, getIndexTableName(type, 'text', false)),
+  };
+  for (const { id, title, passages, context } of entries) {
+    const titleWords = extractWords(title);
+    const words = titleWords.concat(
+      ...passages.map((passage) => [PASSAGE_SEPARATOR].concat(extractWords(passage))),
+    );
+    const singularWords = words.map(singularizeWord);
+    tables.exactTitle.addEntry(id, titleWords);
+    tables.exactText.addEntry(id, words);
+    tables.singularTitle.addEntry(id, titleWords.map(singularizeWord));
+    tables.singularText.addEntry(id, singularWords, extractWords(context).map(singularizeWord));
+    for (const word of new Set(singularWords)) {
+      countsByWord.set(word, (countsByWord.get(word) ?? 0) + 1);
+    }
+  }
+  for (const table of Object.values(tables)) table.mergeSegments();
+}
+
+/** Indexes whatever `documents` and `sections` hold. */
+export function writeSearchIndex(database: Database): void {
+  database.exec(`
+    CREATE TABLE search_entries (
+      id INTEGER PRIMARY KEY,
+      document_id TEXT NOT NULL,
+      section_row_id INTEGER
+    );
+    CREATE TABLE search_complete_words (word TEXT PRIMARY KEY) WITHOUT ROWID;
+  `);
+  const entries = listSearchEntries(database)
+    .map((entry, index) => ({ ...entry, id: buildEntryId(entry.weightPercent, index) }))
+    .sort((first, second) => first.id - second.id);
+
+  const insertEntry = database.prepare('INSERT INTO search_entries VALUES (?, ?, ?)');
+  for (const entry of entries) insertEntry.run(entry.id, entry.document.id, entry.sectionRowId);
+
+  const countsByWord = new Map<string, number>();
+  for (const type of RESULT_TYPES) {
+    const groupEntries = entries.filter((entry) => entry.type === type);
+    indexGroup(database, type, groupEntries, countsByWord);
+  }
+
+  const insertWord = database.prepare('INSERT INTO search_complete_words VALUES (?)');
+  for (const word of listCompleteWords(countsByWord)) insertWord.run(word);
+}
+
+/** Must run after every stage that inserts documents. */
+export const searchIndexStage: BuildStage = {
+  name: 'search index',
+  run: ({ database }) => database.transaction(writeSearchIndex)(database),
+};

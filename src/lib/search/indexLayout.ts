@@ -1,0 +1,24 @@
+/** The result groups, in the order that the Search screen shows them. */
+export const RESULT_TYPES = ['act', 'rule', 'case', 'principle', 'note', 'term'] as const;
+export type ResultType = (typeof RESULT_TYPES)[number];
+
+/** `title` holds an entry's own title or heading. `text` holds all of its words. */
+export type IndexField = 'title' | 'text';
+
+/** Each group has its own FTS5 tables, so that it is ranked and paged without reading the others. */
+export function getIndexTableName(type: ResultType, field: IndexField, isExact: boolean): string {
+  return `search_${type}_${field}_${isExact ? 'exact' : 'singular'}`;
+}
+
+const MAXIMUM_WEIGHT_PERCENT = 200;
+const IDS_PER_WEIGHT = 1_000_000;
+
+/**
+ * An entry's id encodes its weight. FTS5 returns rows in id order, so the most authoritative
+ * matches come first, and ranking reads the weight without a join.
+ */
+export function buildEntryId(weightPercent: number, sequenceNumber: number): number {
+  return (MAXIMUM_WEIGHT_PERCENT - weightPercent) * IDS_PER_WEIGHT + sequenceNumber;
+}
+
+export const ENTRY_WEIGHT_SQL = `(${MAXIMUM_WEIGHT_PERCENT} - entry_id / ${IDS_PER_WEIGHT})`;

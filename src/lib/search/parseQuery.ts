@@ -1,0 +1,36 @@
+import { extractWords, singularizeWord } from './words';
+
+export const MINIMUM_QUERY_LENGTH = 2;
+export const MAXIMUM_QUERY_LENGTH = 300;
+
+export type ParsedQuery = {
+  /** Every phrase must occur. An unquoted word is a phrase of one word. */
+  phrases: string[][];
+  /** When false, the words are singular and also match their plurals. */
+  isExact: boolean;
+  /** Whether the last word also matches the longer words that start with it. */
+  isPrefix: boolean;
+};
+
+const QUOTED_PHRASE_PATTERN = /["“”„«»]([^"“”„«»]*)["“”„«»]/;
+const PREFIX_MARKER_PATTERN = /[^\s*]\*\s*$/;
+
+/** Quotation marks make a phrase, a final `*` makes a prefix, and other punctuation is ignored. */
+export function parseQuery(query: string, isExactPhrase: boolean): ParsedQuery {
+  // With one capture group, `split` puts the quoted segments at the odd indexes.
+  const segments = isExactPhrase ? ['', query] : query.split(QUOTED_PHRASE_PATTERN);
+  const isExact = segments.length > 1;
+  const phrases = segments
+    .flatMap((segment, index) => {
+      const words = extractWords(segment);
+      if (index % 2 === 1) return [words];
+      return words.map((word) => [isExact ? word : singularizeWord(word)]);
+    })
+    .filter((phrase) => phrase.length > 0);
+  return { phrases, isExact, isPrefix: PREFIX_MARKER_PATTERN.test(query) };
+}
+
+/** Returns an FTS5 expression. Each word is quoted, so no input is read as FTS5 syntax. */
+export function buildMatchExpression({ phrases, isPrefix }: ParsedQuery): string {
+  return phrases.map((phrase) => `"${phrase.join(' ')}"`).join(' ') + (isPrefix ? '*' : '');
+}
