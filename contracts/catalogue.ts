@@ -11,8 +11,9 @@ export const editionSchema = z.strictObject({
   version: z.int().positive(),
   builtAt: z.iso.datetime(),
 });
+export type Edition = z.infer<typeof editionSchema>;
 
-export const copyLayoutSchema = z.enum([
+const copyLayoutSchema = z.enum([
   'normalized',
   'web_markdown',
   'unit_markers',
