@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { PagesDrawing } from '@/svgs/PagesDrawing';
+import { radius, spacing, type Tone, TONE_COLORS, useColors } from '@/theme';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+};
+
+export function EmptyState({ icon, title, message, tone = 'primary', action }: Props) {
+  const colors = useColors();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <View style={styles.container}>
+      <View aria-hidden>
+        <PagesDrawing backdropColor={colors[background]} />
+        <View style={[styles.emblem, { backgroundColor: colors[foreground] }]}>
+          <Icon name={icon} size={22} color="background" />
+        </View>
+      </View>
+      <Typography variant="title" role="heading" style={styles.text}>
+        {title}
+      </Typography>
+      <Typography color="textSecondary" style={styles.text}>
+        {message}
+      </Typography>
+      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxxl,
+  },
+  emblem: {
+    position: 'absolute',
+    right: 18,
+    bottom: 14,
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  text: { maxWidth: 320, textAlign: 'center' },
+  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
+});
