@@ -35,7 +35,8 @@ function calculateDocumentWeight(document: DocumentRow, aliases: string[]): numb
 function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): SearchEntry[] {
   const aliases = JSON.parse(document.aliases ?? '[]') as string[];
   const weightPercent = calculateDocumentWeight(document, aliases);
-  const context = [document.title, ...aliases].join(' ');
+  const otherNames = [...aliases, String(document.year ?? '')];
+  const context = [document.title, ...otherNames].join(' ');
 
   // A case summary or a definition is one result, however many of its sections match.
   const isSingleResult = document.type === 'case' || document.type === 'term';
@@ -52,7 +53,7 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
           document.type === 'case' ? document.subtitle : '',
           ...sections.filter((section) => !isSeparate(section)).map((section) => section.body),
         ]
-      : aliases,
+      : otherNames,
     context: '',
   };
 
@@ -63,7 +64,7 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
       document,
       sectionRowId: section.rowId,
       weightPercent: Math.round(weightPercent * (isAncillary ? ANCILLARY_WEIGHT_RATIO : 1)),
-      title: section.heading,
+      title: section.kind === 'schedule' ? `${section.label} ${section.heading}` : section.heading,
       passages: [section.body],
       context,
     };

@@ -1,0 +1,57 @@
+import type { LibraryDocument } from '@contracts/library';
+
+import type { ReferenceGap } from './resolveTypedReference';
+
+export type GapDescription = {
+  title: string;
+  message: string;
+  /** Instruments that the user may open instead. */
+  documents: LibraryDocument[];
+};
+
+/** Words a gap for the user. It speaks of our copy, which may lack what the Gazette has. */
+export function describeGap(gap: ReferenceGap): GapDescription {
+  switch (gap.kind) {
+    case 'provision': {
+      const [document, ...others] = gap.documents;
+      const isSingle = document !== undefined && others.length === 0;
+      return {
+        title: `${gap.label} not found`,
+        message: isSingle
+          ? `Our copy of the ${document.shortTitle} has no such provision. Check the number and the year.`
+          : 'None of the laws that fit has such a provision. Check the number and the name.',
+        documents: isSingle ? [document] : [],
+      };
+    }
+    case 'subsection':
+      return {
+        title: `${gap.label}${gap.pinpoint} not found`,
+        message: `Our copy of ${gap.label} has no ${gap.pinpoint}. The whole provision is below.`,
+        documents: [],
+      };
+    case 'text':
+      return {
+        title: 'We don’t hold this text',
+        message: 'Open its details for a link to the official source.',
+        documents: gap.documents,
+      };
+    case 'edition':
+      return {
+        title: `We don’t hold a ${gap.year} edition`,
+        message: 'Numbering changes between editions. The library lists:',
+        documents: gap.documents,
+      };
+    case 'state':
+      return {
+        title: `Not held for ${gap.state === 'FCT' ? 'the FCT' : `${gap.state} State`}`,
+        message: 'The library doesn’t have this law or these rules. Another State’s may differ.',
+        documents: [],
+      };
+    case 'instrument':
+      return {
+        title: 'That law isn’t in this library',
+        message: 'Check the name, or try a distinctive word from its title.',
+        documents: [],
+      };
+  }
+}

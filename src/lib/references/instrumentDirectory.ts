@@ -1,0 +1,75 @@
+import type { InstrumentKind, LibraryDocument } from '@contracts/library';
+
+import { DOCUMENT_COLUMNS } from '@/lib/library/documents';
+import type { SqlDatabase } from '@/services/types';
+
+import { parseInstrumentName } from './instrumentName';
+
+/** An instrument with the names that it answers to. */
+export type DirectoryEntry = {
+  document: LibraryDocument;
+  kind: InstrumentKind;
+  chapter: string | null;
+  isAmending: boolean;
+  hasAlias: boolean;
+  /** The title, the short title and the aliases, each from `buildNameKey`. */
+  nameKeys: string[];
+  /** The title without its bracketed parts. */
+  baseTitleKey: string;
+  initials: string;
+  titleWordCount: number;
+  words: string[];
+};
+
+export type InstrumentRow = LibraryDocument &
+  Pick<DirectoryEntry, 'kind' | 'chapter'> & { aliases: string };
+
+const AMENDING_TITLE_PATTERN = /\bamendment\b|\balteration\b/i;
+
+/** Equal for names that differ only in word order. */
+export function buildNameKey(words: string[]): string {
+  return [...words].sort().join(' ');
+}
+
+export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
+  const { kind, chapter, aliases: aliasesJson, ...document } = row;
+  const aliases = JSON.parse(aliasesJson) as string[];
+  const hasShortTitle = !document.shortTitle.startsWith(document.title);
+  const names = [document.title, ...(hasShortTitle ? [document.shortTitle] : []), ...aliases].map(
+    (name) => parseInstrumentName(name).words,
+  );
+  const titleWords = names[0] ?? [];
+  const baseTitle = document.title.replace(/\(.*?\)/g, ' ');
+  const baseWords =
+    baseTitle === document.title ? titleWords : parseInstrumentName(baseTitle).words;
+  // Lawyers add "Civil Procedure" to the name of any court's rules.
+  const impliedWords = kind === 'rules' ? ['civil', 'procedure'] : [];
+
+  return {
+    document,
+    kind,
+    chapter,
+    isAmending: AMENDING_TITLE_PATTERN.test(document.title),
+    hasAlias: aliases.length > 0,
+    nameKeys: names.map(buildNameKey),
+    baseTitleKey: buildNameKey(baseWords),
+    initials: (baseTitle.match(/(?:^| )[A-Z]/g) ?? []).join('').replaceAll(' ', '').toLowerCase(),
+    titleWordCount: titleWords.length,
+    words: [...new Set([...names.flat(), ...impliedWords])],
+  };
+}
+
+const directoriesByLibrary = new WeakMap<SqlDatabase, DirectoryEntry[]>();
+
+/** Read once for each connection. A content update opens a new connection. */
+export async function getInstrumentDirectory(library: SqlDatabase): Promise<DirectoryEntry[]> {
+  const cachedDirectory = directoriesByLibrary.get(library);
+  if (cachedDirectory) return cachedDirectory;
+  const rows = await library.getAll<InstrumentRow>(
+    `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.chapter, instruments.aliases
+     FROM instruments JOIN documents ON documents.id = instruments.document_id`,
+  );
+  const directory = rows.map(buildDirectoryEntry);
+  directoriesByLibrary.set(library, directory);
+  return directory;
+}

@@ -1,0 +1,54 @@
+import { cleanReferenceText, findProvisionLists, type ProvisionMention } from './findProvisions';
+import {
+  CHAPTER_PATTERN,
+  joinDottedLetters,
+  parseInstrumentName,
+  type InstrumentName,
+} from './instrumentName';
+
+/** A search query read as a reference. */
+export type TypedReference = {
+  /** Empty when the query is only a chapter number. */
+  provisions: ProvisionMention[];
+  name: InstrumentName;
+  /** True for "ACJA 306", where no word says that the number is a provision. */
+  isBareNumber: boolean;
+};
+
+/** The "254 C" of "s 254 C(1)". Later letters are left alone, since they start "r 2" or "s 18". */
+const SPACED_LETTER_PATTERN = /(?<=(?<!\d)\d{1,3})[ -]([a-k])(?= ?\(|[ ,]|$)/g;
+const BARE_NUMBER_PATTERN = /(?<![a-z\d(]|\bno\.? )\d{1,3}(?!\d| act\b)/;
+
+function cleanQuery(query: string): string {
+  return joinDottedLetters(cleanReferenceText(query))
+    .replace(/["“”]/g, ' ')
+    .replace(/\[/g, '(')
+    .replace(/\]/g, ')')
+    .replace(/ +/g, ' ')
+    .replace(/\((\w{1,3})$/, '($1)')
+    .replace(/(?<=(?<!\d)\d{1,3})\.(\d{1,2})\b/g, '($1)')
+    .replace(SPACED_LETTER_PATTERN, '$1');
+}
+
+/** Returns null when `query` names neither a provision nor a chapter. */
+export function parseTypedReference(query: string): TypedReference | null {
+  const cleanedQuery = cleanQuery(query);
+  // The chapter is set aside first, because "Cap S6" is not section 6.
+  const chapterText = CHAPTER_PATTERN.exec(cleanedQuery)?.[0] ?? '';
+  const text = cleanedQuery.replace(chapterText, ' ');
+
+  const isBareNumber = findProvisionLists(text).length === 0;
+  const markedText = isBareNumber ? text.replace(BARE_NUMBER_PATTERN, 'section $&') : text;
+  const lists = findProvisionLists(markedText);
+  if (lists.length === 0 && chapterText === '') return null;
+
+  const nameText = lists.reduceRight(
+    (remainder, { start, end }) => `${remainder.slice(0, start)} ${remainder.slice(end)}`,
+    markedText,
+  );
+  return {
+    provisions: lists.flatMap((list) => list.mentions),
+    name: parseInstrumentName(`${nameText} ${chapterText}`),
+    isBareNumber,
+  };
+}

@@ -1,0 +1,113 @@
+import type { SqlDatabase, SqlValue } from '@/services/types';
+
+import { ENTRY_WEIGHT_SQL, getIndexTableName, type ResultType } from './indexLayout';
+import { buildMatchExpression, type ParsedQuery } from './parseQuery';
+import type { SearchFilters } from './types';
+
+/** A title match scores twice as high as the same match in the text. */
+const TITLE_WEIGHT = 2;
+/** Of a match in the name of the enclosing document. */
+const CONTEXT_WEIGHT = 0.3;
+/** Added when the words occur side by side, in BM25 units. */
+const ADJACENCY_SCORE = 3;
+/**
+ * How many matches of each kind are scored, most authoritative first. The rest follow unscored,
+ * which bounds the cost of a word such as "shall".
+ */
+const SCORED_MATCH_LIMIT = 250;
+
+type SqlFragment = { sql: string; parameters: SqlValue[] };
+
+export type IndexQuery = { parsedQuery: ParsedQuery; filters: SearchFilters };
+
+/** Returns `FROM … WHERE …` for the rows of `table` that match `expression` and `filters`. */
+function buildMatchClause(table: string, expression: string, filters: SearchFilters): SqlFragment {
+  const conditions = (
+    [
+      ['documents.jurisdiction = ?', filters.jurisdiction],
+      ['documents.year >= ?', filters.fromYear],
+      ['documents.year <= ?', filters.toYear],
+    ] as const
+  ).filter(([, value]) => value !== null);
+  if (conditions.length === 0) {
+    return { sql: `FROM ${table} WHERE ${table} MATCH ?`, parameters: [expression] };
+  }
+  return {
+    sql: `FROM ${table}
+      CROSS JOIN search_entries ON search_entries.id = ${table}.rowid
+      CROSS JOIN documents ON documents.id = search_entries.document_id
+      WHERE ${table} MATCH ? AND ${conditions.map(([condition]) => condition).join(' AND ')}`,
+    parameters: [expression, ...conditions.map(([, value]) => value)],
+  };
+}
+
+function joinWithUnion(fragments: SqlFragment[]): SqlFragment {
+  return {
+    sql: fragments.map((fragment) => fragment.sql).join(' UNION ALL '),
+    parameters: fragments.flatMap((fragment) => fragment.parameters),
+  };
+}
+
+/** Returns the number of matches for each of `types` that has any, in the same order. */
+export async function countMatches(
+  library: SqlDatabase,
+  types: readonly ResultType[],
+  { parsedQuery, filters }: IndexQuery,
+): Promise<{ type: ResultType; totalCount: number }[]> {
+  if (types.length === 0) return [];
+  const expression = buildMatchExpression(parsedQuery);
+  const { sql, parameters } = joinWithUnion(
+    types.map((type) => {
+      const table = getIndexTableName(type, 'text', parsedQuery.isExact);
+      const clause = buildMatchClause(table, expression, filters);
+      return { ...clause, sql: `SELECT '${type}' AS type, count(*) AS totalCount ${clause.sql}` };
+    }),
+  );
+  const counts = await library.getAll<{ type: ResultType; totalCount: number }>(sql, parameters);
+  return counts.filter(({ totalCount }) => totalCount > 0);
+}
+
+/** Returns a query for one page of `(entry_id, score)`, best first. */
+export function buildRankingQuery(
+  type: ResultType,
+  { parsedQuery, filters }: IndexQuery,
+  page: { offset: number; limit: number },
+): SqlFragment {
+  const titleTable = getIndexTableName(type, 'title', parsedQuery.isExact);
+  const textTable = getIndexTableName(type, 'text', parsedQuery.isExact);
+  const allWords = buildMatchExpression(parsedQuery);
+  const adjacentWords = buildMatchExpression({
+    ...parsedQuery,
+    phrases: [parsedQuery.phrases.flat()],
+  });
+
+  function selectScores(
+    table: string,
+    expression: string,
+    scoreSql: string,
+    limit = SCORED_MATCH_LIMIT,
+  ) {
+    const clause = buildMatchClause(table, expression, filters);
+    const sql = `SELECT * FROM (
+      SELECT ${table}.rowid AS entry_id, ${scoreSql} AS score ${clause.sql} LIMIT ${limit})`;
+    return { ...clause, sql };
+  }
+
+  const scores = [
+    selectScores(titleTable, allWords, `-${TITLE_WEIGHT} * bm25(${titleTable})`),
+    selectScores(textTable, allWords, `-bm25(${textTable}, 1, ${CONTEXT_WEIGHT})`),
+  ];
+  if (parsedQuery.phrases.length > 1) {
+    scores.push(selectScores(textTable, `words : ${adjacentWords}`, `${ADJACENCY_SCORE}`));
+  }
+  if (page.offset + page.limit > SCORED_MATCH_LIMIT) {
+    scores.push(selectScores(textTable, allWords, '0', -1));
+  }
+
+  const { sql, parameters } = joinWithUnion(scores);
+  return {
+    sql: `SELECT entry_id, sum(score) * ${ENTRY_WEIGHT_SQL} AS score FROM (${sql})
+      GROUP BY entry_id ORDER BY 2 DESC, entry_id LIMIT ? OFFSET ?`,
+    parameters: [...parameters, page.limit, page.offset],
+  };
+}

@@ -1,0 +1,50 @@
+import type { Jurisdiction } from '@contracts/jurisdictions';
+import type { LibraryDocument, Section } from '@contracts/library';
+
+import type { ReferenceAnswer } from '@/lib/references/resolveTypedReference';
+
+import type { ResultType } from './indexLayout';
+import type { MatchRange } from './matchRanges';
+
+export type SearchFilters = {
+  /** Empty selects every type. */
+  types: ResultType[];
+  jurisdiction: Jurisdiction | null;
+  fromYear: number | null;
+  toYear: number | null;
+};
+
+export const NO_FILTERS: SearchFilters = {
+  types: [],
+  jurisdiction: null,
+  fromYear: null,
+  toYear: null,
+};
+
+export type SearchRequest = {
+  query: string;
+  isExactPhrase: boolean;
+  filters: SearchFilters;
+  homeState: Jurisdiction | null;
+};
+
+export type HighlightedText = { text: string; ranges: MatchRange[] };
+
+export type SearchResult = {
+  /** Unique within one build of the library. */
+  entryId: number;
+  type: ResultType;
+  document: Pick<LibraryDocument, 'id' | 'title' | 'shortTitle' | 'subtitle' | 'year' | 'status'>;
+  /** Null when only the document's title matched. */
+  section: Pick<Section, 'id' | 'number' | 'label' | 'heading'> | null;
+  snippet: HighlightedText;
+};
+
+export type ResultGroup = { type: ResultType; totalCount: number; results: SearchResult[] };
+
+export type SearchResponse = {
+  reference: ReferenceAnswer | null;
+  groups: ResultGroup[];
+  /** With `findMatchRanges`, this marks what the search matched. */
+  highlightQuery: string;
+};
