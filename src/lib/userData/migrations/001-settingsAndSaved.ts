@@ -37,6 +37,7 @@ export const createSettingsAndSavedTables = [
     title TEXT NOT NULL,
     section_id TEXT,
     section_label TEXT,
+    row_index INTEGER NOT NULL DEFAULT 0 CHECK (row_index >= 0),
     opened_at INTEGER NOT NULL
   ) STRICT`,
   'CREATE INDEX history_by_time ON history (opened_at)',
