@@ -1,3 +1,19 @@
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { LibraryTiles } from '@/components/home/LibraryTiles';
+import { SearchLauncher } from '@/components/home/SearchLauncher';
+import { RecentlyRead } from '@/components/saved/RecentlyRead';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+
 export default function HomeRoute() {
-  return null;
+  return (
+    <ScreenFrame hasBottomBar>
+      <HomeHeader />
+      <ScrollContent>
+        <SearchLauncher />
+        <LibraryTiles />
+        <RecentlyRead />
+      </ScrollContent>
+    </ScreenFrame>
+  );
 }

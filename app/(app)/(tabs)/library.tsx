@@ -1,3 +1,43 @@
-export default function HomeRoute() {
-  return null;
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import { ActList } from '@/components/library/ActList';
+import { CourtRuleList } from '@/components/library/CourtRuleList';
+import { IconButton } from '@/components/ui/IconButton';
+import { PillGroup } from '@/components/ui/PillGroup';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { LIBRARY_CATEGORIES, type LibraryCategory } from '@/constants/libraryCategories';
+
+const LISTS: Record<LibraryCategory, ComponentType> = {
+  acts: ActList,
+  rules: CourtRuleList,
+};
+
+export default function LibraryRoute() {
+  const parameters = useLocalSearchParams<{ category?: string }>();
+  const category =
+    LIBRARY_CATEGORIES.find(({ value }) => value === parameters.category)?.value ?? 'acts';
+  const CategoryList = LISTS[category];
+
+  return (
+    <ScreenFrame hasBottomBar>
+      <TabHeader title="Library">
+        <IconButton
+          icon="information-circle-outline"
+          label="What’s in this library"
+          onPress={() => router.push('/coverage')}
+        />
+        <IconButton icon="search-outline" label="Search" onPress={() => router.push('/search')} />
+      </TabHeader>
+      <PillGroup
+        isScrollable
+        label="Library section"
+        options={LIBRARY_CATEGORIES}
+        value={category}
+        onChange={(value) => router.setParams({ category: value })}
+      />
+      <CategoryList />
+    </ScreenFrame>
+  );
 }

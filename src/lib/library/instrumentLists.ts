@@ -1,0 +1,54 @@
+import type { CourtType, Jurisdiction } from '@contracts/jurisdictions';
+import type { LibraryDocument } from '@contracts/library';
+
+import { foldText } from '@/lib/search/foldText';
+import type { SqlDatabase } from '@/services/types';
+
+import { DOCUMENT_COLUMNS } from './documents';
+
+export const MAXIMUM_TITLE_FILTER_LENGTH = 200;
+
+export type ListedAct = LibraryDocument & { letter: string };
+export type CourtRuleFilter = { jurisdiction: Jurisdiction | null; courtType: CourtType | null };
+
+/** Lists A–Z the Acts in whose title, short names, year or chapter every word of `titleFilter` occurs. */
+export function listActs(library: SqlDatabase, titleFilter: string): Promise<ListedAct[]> {
+  const words =
+    foldText(titleFilter.slice(0, MAXIMUM_TITLE_FILTER_LENGTH)).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return library.getAll<ListedAct>(
+    `SELECT ${DOCUMENT_COLUMNS}, upper(substr(sort_key, 1, 1)) AS letter
+     FROM documents JOIN instruments ON instruments.document_id = documents.id
+     WHERE type = 'act' AND NOT EXISTS (
+       SELECT 1 FROM json_each(?) AS word
+       WHERE instr(sort_key || ' ' || lower(aliases || ' ' || subtitle), word.value) = 0
+     )
+     ORDER BY sort_key`,
+    [JSON.stringify(words)],
+  );
+}
+
+/** Lists Federal rules first, then each State's, with current rules before repealed ones. */
+export function listCourtRules(
+  library: SqlDatabase,
+  { jurisdiction, courtType }: CourtRuleFilter,
+): Promise<LibraryDocument[]> {
+  return library.getAll<LibraryDocument>(
+    `SELECT ${DOCUMENT_COLUMNS}
+     FROM documents JOIN instruments ON instruments.document_id = documents.id
+     WHERE type = 'rule' AND (? IS NULL OR jurisdiction = ?) AND (? IS NULL OR court_type = ?)
+     ORDER BY jurisdiction <> 'Federal', jurisdiction, status = 'repealed', sort_key`,
+    [jurisdiction, jurisdiction, courtType, courtType],
+  );
+}
+
+/** Counts the sets of rules whose text the library holds. Jurisdictions with none are absent. */
+export async function countRulesByJurisdiction(
+  library: SqlDatabase,
+): Promise<Partial<Record<Jurisdiction, number>>> {
+  const rows = await library.getAll<{ jurisdiction: Jurisdiction; ruleCount: number }>(
+    `SELECT jurisdiction, count(*) AS ruleCount
+     FROM documents JOIN instruments ON instruments.document_id = documents.id
+     WHERE kind = 'rules' AND section_count > 0 GROUP BY jurisdiction`,
+  );
+  return Object.fromEntries(rows.map((row) => [row.jurisdiction, row.ruleCount]));
+}
