@@ -22,6 +22,7 @@ function formatFindings(findings: InstrumentFindings): string[] {
     ...(findings.isSplit ? [] : ['not split into provisions']),
     ...(recalledCount < expectedCount ? [`recalled: ${recalledCount} of ${expectedCount}`] : []),
     ...formatNumbers('missing', findings.missingNumbers),
+    ...formatNumbers('numbered unlike the arrangement', findings.misnumberedNumbers),
     ...formatNumbers('duplicated', findings.duplicatedNumbers),
     ...formatNumbers('empty', findings.emptyNumbers),
     ...formatNumbers('no heading', findings.numbersWithoutHeading),

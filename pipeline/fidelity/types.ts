@@ -34,6 +34,8 @@ export type InstrumentFindings = {
   expectedCount: number;
   recalledCount: number;
   missingNumbers: string[];
+  /** Provisions that carry the heading of a different arrangement entry. */
+  misnumberedNumbers: string[];
   duplicatedNumbers: string[];
   emptyNumbers: string[];
   numbersWithoutHeading: string[];

@@ -1,42 +1,66 @@
 import type { NewSection } from '../build/buildContext';
+import { buildSections } from './buildSections';
+import { draftAct, draftRules, draftUnsplitText, formatRuleNumber } from './draftSections';
+import { detectHardWrapping } from './joinParagraphs';
+import { readArrangement } from './readArrangement';
+import { GAP_NOTICE, readSourceLines } from './readSourceLines';
 import type { InstrumentSource, ParsedInstrument } from './types';
 
-export function parseInstrument({ instrumentId, kind, text }: InstrumentSource): ParsedInstrument {
-  const sections = new Map<string, NewSection>();
-  let current: NewSection = {
-    id: `${instrumentId}/preamble`,
-    kind: 'preamble',
-    number: null,
-    label: 'Preamble',
-    heading: '',
-    division: '',
-    body: '',
+const MAXIMUM_GAP_SIZE = 30;
+
+export function hasText({ body }: NewSection): boolean {
+  return body.replace(GAP_NOTICE, '').trim() !== '';
+}
+
+/** Lists the numbers that the sequence skips: "4" between "3" and "5", in each Order. */
+function listSkippedNumbers(numbers: string[]): string[] {
+  const lastValues = new Map<string, number>();
+  return numbers.flatMap((number) => {
+    const [, prefix = '', digits = ''] = /^(.*?)(\d+)[A-Z]*$/.exec(number) ?? [];
+    const lastValue = lastValues.get(prefix) ?? 0;
+    const gapSize = Math.min(Math.max(0, Number(digits) - lastValue - 1), MAXIMUM_GAP_SIZE);
+    lastValues.set(prefix, Math.max(lastValue, Number(digits)));
+    return Array.from({ length: gapSize }, (_, index) => `${prefix}${lastValue + index + 1}`);
+  });
+}
+
+/** Parses one copy of an instrument into the sections that the Reader shows. */
+export function parseInstrument(source: InstrumentSource): ParsedInstrument {
+  const { instrumentId, kind, layout, text } = source;
+  const sourceLines = readSourceLines(layout, text);
+  // The first line of a Markdown copy is the title, which the catalogue supplies.
+  if (sourceLines[0]?.headingLevel === 1 && !/^\d/.test(sourceLines[0].text)) sourceLines.shift();
+  const hasArrangement = layout !== 'normalized' && kind !== 'forms';
+  const { entryLists, lines } = hasArrangement
+    ? readArrangement(sourceLines)
+    : { entryLists: [], lines: sourceLines };
+
+  const draftInstrument = kind === 'rules' ? draftRules : draftAct;
+  const { drafts, entries } =
+    kind === 'forms' ? { drafts: [], entries: [] } : draftInstrument(lines, entryLists, layout);
+  const isSplit = drafts.some((draft) => draft.kind === 'provision');
+  const sections = buildSections(
+    instrumentId,
+    isSplit ? drafts : draftUnsplitText(sourceLines),
+    layout !== 'normalized' && detectHardWrapping(lines),
+  );
+
+  const arrangement = entries.map(({ order, number, heading }) => ({
+    number: kind === 'rules' ? formatRuleNumber(order, number) : number,
+    heading,
+  }));
+  const provisions = sections.filter((section) => section.kind === 'provision');
+  const numbers = provisions.map(({ number }) => number ?? '');
+  const expectedNumbers =
+    arrangement.length > 0
+      ? arrangement.map(({ number }) => number)
+      : [...listSkippedNumbers(numbers), ...numbers];
+  const heldNumbers = new Set(provisions.filter(hasText).map(({ number }) => number));
+  return {
+    sections,
+    isSplit,
+    missingNumbers: expectedNumbers.filter((number) => !heldNumbers.has(number)),
+    arrangement,
+    operativeText: lines.map((line) => line.text).join('\n'),
   };
-  sections.set(current.id, current);
-  let order = '';
-  for (const line of text.split('\n')) {
-    if (/^(<|>|\s*$)/.test(line)) continue;
-    order = /^## ORDER (\d+)/.exec(line)?.[1] ?? order;
-    const [, printed, heading = ''] =
-      /^#{2,4} (?:Section |Rule )?(\d+[A-Z]?)\b[.\s—]*(.*)/.exec(line) ?? [];
-    const isRule = kind === 'rules';
-    const slug = `${order && `o-${order}-`}${isRule ? 'r' : 's'}-${printed?.toLowerCase()}`;
-    const id = `${instrumentId}/${slug}`;
-    if (printed && !sections.has(id)) {
-      const number = isRule ? `${order && `Order ${order} `}Rule ${printed}` : printed;
-      current = {
-        id,
-        kind: 'provision',
-        number,
-        label: isRule ? number : `Section ${number}`,
-        heading,
-        division: '',
-        body: '',
-      };
-      sections.set(id, current);
-    } else {
-      current.body += `${line.replace(/^#+ /, '# ').replace(/^(\(\w+\)) /, '$1\t')}\n`;
-    }
-  }
-  return { sections: [...sections.values()], isSplit: sections.size > 1, missingNumbers: [] };
 }

@@ -1,0 +1,80 @@
+import { cleanHeading } from './splitHeading';
+import { readDivisionHeading } from './structuralLines';
+import { convertToTitleCase, isOperativeText, isUppercase } from './text';
+import type { SourceLine } from './types';
+
+const MAXIMUM_HEADING_LINE_COUNT = 7;
+
+/** The enclosing divisions, outermost first. */
+export type DivisionStack = { type: 'Part' | 'Chapter' | 'Crossheading'; text: string }[];
+
+export function formatDivision(label: string, title: string): string {
+  const cleanTitle = convertToTitleCase(cleanHeading(title));
+  return [label, cleanTitle].filter(Boolean).join(' · ');
+}
+
+function isTitleLine({ text }: SourceLine): boolean {
+  return text.length <= 200 && !/^[[(|"“]|[;:]$/.test(text) && !isOperativeText(text);
+}
+
+function isCrossheading(line: SourceLine, previousLine: SourceLine | undefined): boolean {
+  if (!isTitleLine(line)) return false;
+  if (line.headingLevel > 0) return true;
+  const isAfterSentence = !previousLine || /[.\]]["”’)]?$/.test(previousLine.text);
+  const isPhrase = /^[A-Z][^\d:]{2,110}(?:[a-zA-Z)]|etc\.)$/.test(line.text);
+  return isAfterSentence && isPhrase;
+}
+
+/** Returns the index at which the headings above the next provision begin. */
+export function findTrailingHeadingsIndex(lines: SourceLine[]): number {
+  let headingsIndex = lines.length;
+  const firstIndex = Math.max(0, lines.length - MAXIMUM_HEADING_LINE_COUNT);
+  for (let index = lines.length - 1; index >= firstIndex; index -= 1) {
+    const line = lines[index] as SourceLine;
+    if (readDivisionHeading(line)) headingsIndex = index;
+    else if (/^\[.*\]$/.test(line.text) && headingsIndex === lines.length) continue;
+    else if (!isTitleLine(line)) break;
+    else if (index === headingsIndex - 1 && isCrossheading(line, lines[index - 1])) {
+      headingsIndex = index;
+    }
+  }
+  return headingsIndex;
+}
+
+/** Returns the stack after `headingLines`. A Part or Chapter closes everything inside the last. */
+export function updateDivisions(stack: DivisionStack, headingLines: SourceLine[]): DivisionStack {
+  let divisions = stack;
+  const openDivision = (type: DivisionStack[number]['type'], text: string) => {
+    const outerDivisions = divisions.filter((division) => division.type !== 'Crossheading');
+    const index = outerDivisions.findIndex((division) => division.type === type);
+    divisions = [...outerDivisions.slice(0, index < 0 ? undefined : index), { type, text }];
+  };
+
+  const remainingLines = headingLines.filter(({ text }) => !text.startsWith('['));
+  for (let line = remainingLines.shift(); line; line = remainingLines.shift()) {
+    const heading = readDivisionHeading(line);
+    let title = heading?.title ?? line.text;
+    for (
+      let next = remainingLines[0];
+      next && !readDivisionHeading(next);
+      next = remainingLines[0]
+    ) {
+      const isWrapped =
+        /^[a-z]/.test(next.text) ||
+        /(?:,|\b(?:of|the|and|to|for))$/i.test(title) ||
+        (line.headingLevel === 0 && isUppercase(title) && isUppercase(next.text));
+      if (title !== '' && !isWrapped) break;
+      title = `${title} ${next.text}`.trim();
+      remainingLines.shift();
+    }
+    const label = heading ? `${heading.type} ${heading.numeral}` : '';
+    openDivision(heading?.type ?? 'Crossheading', formatDivision(convertNumberWord(label), title));
+  }
+  return divisions;
+}
+
+function convertNumberWord(label: string): string {
+  return label.replace(/(?<= )[A-Z]*[ENOT][A-Z]*$/, (word) =>
+    /^[IVXL]*E$/.test(word) && word !== 'FIVE' ? word : convertToTitleCase(word),
+  );
+}

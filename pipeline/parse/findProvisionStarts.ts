@@ -1,0 +1,134 @@
+import { calculateSortValue, readLeadingNumber } from './numbering';
+import { HEADING_SIMILARITY_THRESHOLD, splitExpectedHeading } from './splitHeading';
+import { isBackMatterStart } from './structuralLines';
+import { calculateSimilarity, isOperativeText } from './text';
+import type { ArrangementEntry, ProvisionStart, SourceLine } from './types';
+
+const MAXIMUM_SKIPPED_CANDIDATE_COUNT = 150;
+const REFERENCE_END_PATTERN = /\b(?:sections?|rules?|Cap\.|No\.|paragraphs?|Order|Form|article)$/i;
+
+type Candidate = ProvisionStart & {
+  value: number;
+  score: number;
+  /** The heading beside or above the number is the arrangement's heading for that number. */
+  isConfirmed: boolean;
+  isListed: boolean;
+  /** How many schedule headings and the like precede the line. */
+  backMatterCount: number;
+};
+
+function listCandidates(lines: SourceLine[], entries: ArrangementEntry[]): Candidate[] {
+  const headings = new Map(entries.map(({ number, heading }) => [number, heading]));
+  const candidates: Candidate[] = [];
+  let backMatterCount = 0;
+  lines.forEach((line, lineIndex) => {
+    if (candidates.length > 0 && isBackMatterStart(lines, lineIndex)) backMatterCount += 1;
+    const numbered = readLeadingNumber(line.text, line.headingLevel > 0);
+    if (!numbered) return;
+    const { number, text, isWellFormed } = numbered;
+    const previousText = lines[lineIndex - 1]?.text ?? '';
+    const expectedHeading = headings.get(number);
+    const isConfirmed =
+      expectedHeading !== undefined &&
+      (splitExpectedHeading(text, expectedHeading) !== null ||
+        calculateSimilarity(previousText, expectedHeading) > HEADING_SIMILARITY_THRESHOLD);
+    const isWrappedReference = line.headingLevel === 0 && REFERENCE_END_PATTERN.test(previousText);
+    const hasText = isOperativeText(text) || isOperativeText(lines[lineIndex + 1]?.text ?? '');
+    if (!isConfirmed && (isWrappedReference || (!isWellFormed && !hasText))) return;
+
+    const score =
+      (isWellFormed ? 1 : 0.4) +
+      (isConfirmed ? 3 : 0) +
+      (line.headingLevel > 0 ? 0.5 : 0) +
+      (hasText ? 0.3 : 0) -
+      (/^[a-z]/.test(text) ? 0.7 : 0);
+    const value = calculateSortValue(number);
+    const isListed = expectedHeading !== undefined;
+    candidates.push({
+      lineIndex,
+      number,
+      text,
+      value,
+      score,
+      isConfirmed,
+      isListed,
+      backMatterCount,
+    });
+  });
+  return candidates;
+}
+
+/** Returns the penalty for `current` directly following `previous`. Infinity forbids it. */
+function calculateLinkCost(
+  previous: Candidate,
+  current: Candidate,
+  skippedCandidate: Candidate | undefined,
+  hasArrangement: boolean,
+): number {
+  if (current.value <= previous.value) return Infinity;
+  const gapSize = Math.max(0, Math.floor(current.value) - Math.floor(previous.value) - 1);
+  const gapCost = gapSize === 0 ? 0 : Math.min(0.6 + gapSize * 0.25, 5);
+  if (current.isConfirmed) return Math.min(gapCost, 2);
+
+  // The candidate continues a numbered list that the sequence skipped.
+  const isListItem =
+    skippedCandidate?.value === current.value - 1 &&
+    skippedCandidate.backMatterCount === current.backMatterCount;
+  if (current.backMatterCount > previous.backMatterCount) {
+    const isExpected = current.isListed || !hasArrangement;
+    return isExpected && gapSize === 0 && !isListItem ? 1 : Infinity;
+  }
+  if (isListItem && hasArrangement && !current.isListed) return Infinity;
+  return gapCost + (isListItem ? 0.9 : 0);
+}
+
+/**
+ * Chooses the numbered lines that start provisions: the ascending sequence with the highest
+ * score. Numbered lists, quoted sections and schedule paragraphs fall outside that sequence.
+ */
+export function findProvisionStarts(
+  lines: SourceLine[],
+  entries: ArrangementEntry[],
+): ProvisionStart[] {
+  const candidates = listCandidates(lines, entries);
+  const totals: number[] = [];
+  const predecessorIndexes: number[] = [];
+  let bestIndex = -1;
+
+  candidates.forEach((current, index) => {
+    const canOpen = current.backMatterCount === 0 || current.isConfirmed;
+    let bestTotal = canOpen ? -Math.min((current.value - 1) * 0.5, 3) - index * 0.01 : -Infinity;
+    let predecessorIndex = -1;
+    const firstIndex = Math.max(0, index - MAXIMUM_SKIPPED_CANDIDATE_COUNT);
+    for (let previousIndex = firstIndex; previousIndex < index; previousIndex += 1) {
+      const previous = candidates[previousIndex] as Candidate;
+      const skippedCandidate = previousIndex < index - 1 ? candidates[index - 1] : undefined;
+      const total =
+        (totals[previousIndex] as number) -
+        calculateLinkCost(previous, current, skippedCandidate, entries.length > 0);
+      if (total > bestTotal) [bestTotal, predecessorIndex] = [total, previousIndex];
+    }
+    totals.push(bestTotal + current.score);
+    predecessorIndexes.push(predecessorIndex);
+    if (bestTotal + current.score > (totals[bestIndex] ?? 0)) bestIndex = index;
+  });
+
+  const starts: ProvisionStart[] = [];
+  for (let index = bestIndex; index >= 0; index = predecessorIndexes[index] ?? -1) {
+    const { lineIndex, number, text } = candidates[index] as Candidate;
+    starts.push({ lineIndex, number, text });
+  }
+  return starts.reverse();
+}
+
+/** Returns the numbered Markdown headings of a copy whose headings are reliable. */
+export function findMarkedProvisionStarts(lines: SourceLine[]): ProvisionStart[] {
+  const starts: ProvisionStart[] = [];
+  for (const [lineIndex, line] of lines.entries()) {
+    if (line.headingLevel === 0) continue;
+    if (starts.length > 0 && isBackMatterStart(lines, lineIndex)) break;
+    const numbered = readLeadingNumber(line.text, true);
+    if (numbered?.isWellFormed) starts.push({ lineIndex, ...numbered });
+  }
+  return starts;
+}

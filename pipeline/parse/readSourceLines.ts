@@ -1,0 +1,100 @@
+import type { CopyLayout, SourceLine } from './types';
+
+/** Replaces an upstream note which says that text is missing. */
+export const GAP_NOTICE = '[Text is missing here in the source copy.]';
+
+const EDITORIAL_NOTE_PATTERN =
+  /[[(]\s*(?:Editor(?:ial|['’]s) Note|The text of this rule is missing)(?:[^[\]()]|\([^()]*\))*[\])]?/gi;
+const GAP_NOTE_PATTERN = /not available|is missing/i;
+const EDITORIAL_QUOTE_PATTERN = /^>(?! (?:I certify|Know ye|Do I understand))/i;
+const TRAILER_PATTERN = /^(?:## Reference\s*$|Subscribe to our Newsletter)/m;
+const FRONT_MATTER_PATTERN = /^---\n[\s\S]*?\n---\n/;
+const NON_TEXT_PATTERN = /^(?:```.*|[-_=*|: ]*)$/;
+const GAZETTE_TITLE = String.raw`[A-Z][^.;]{5,160}?(?:\.\)[^.;]{0,60}?)?Act,? \d{4}`;
+const GAZETTE_HEADER_PATTERN = new RegExp(
+  [
+    String.raw`(?:A ?\d+ \d{4} No\. ?\d+|\d{4} No\. ?\d+ A ?\d+)(?: ${GAZETTE_TITLE})?`,
+    String.raw`^\d{4} No\. ?\d+ ${GAZETTE_TITLE}(?: A ?\d+)?$`,
+  ].join('|'),
+  'g',
+);
+const TITLE_FIRST_HEADER_PATTERN = new RegExp(
+  String.raw`^${GAZETTE_TITLE} (?:A ?\d+ \d{4} No\. ?\d+|\d{4} No\. ?\d+ A ?\d+)`,
+);
+
+/** Positions inside a line at which PDF extraction ran two structural elements together. */
+const RUN_IN_PATTERN = new RegExp(
+  [
+    String.raw`(?<!Bill [Ff]or|BILL FOR) (?=An Act to |AN ACT TO |ENACTED by|ARRANGEMENT OF [A-Z])`,
+    String.raw` (?=A Bill [Ff]or An Act|EXPLANATORY MEMORANDUM|SUBSIDIARY LEGISLATION)`,
+    String.raw`(?<=[.\]_—-]|SECTIONS?|Section ?:) (?=(?:PART|CHAPTER|ORDER) ?[IVXLl\d]+\b)`,
+    String.raw`(?<=[.\]_]) (?=(?:[A-Z]+(?:ST|ND|RD|TH) )?SCHEDULES?\b)`,
+    String.raw`(?<=^(?:PART|CHAPTER) [^.]{1,150}) (?=(?:PART|CHAPTER) [IVXL\d]+\b)`,
+    String.raw`(?<=SECTIONS?|Sections? ?:|Commencement\.? ?\]|Nigeria ?[—:-]) (?=[1Il]\. ?[A-Z(—])`,
+    String.raw`(?<=[.;] ?) (?=\d{1,3}\. ?[—–-] ?\(1\))`,
+  ].join('|'),
+);
+
+function removeMarkup(text: string): string {
+  return text
+    .replace(/^(?:> ?|#{1,6} +|- (?=\S))/, '')
+    .replace(/<\/?(?:a|br|sup|sub|u|b|i)\b[^>]*>/g, ' ')
+    .replace(/\[([^\]]*)\]\((?:#|https?:|\.\.?\/)[^)]*\)/g, '$1')
+    .replace(/\*\*([^*]+)\*\*/g, '$1')
+    .replace(/(?<![\w*])([*_])(?=[^\s*_])([^*_]*[^\s*_])\1(?![\w*])/g, '$2')
+    .replace(/\\([_*.[\]#|-])/g, '$1');
+}
+
+function normaliseCharacters(text: string): string {
+  return text
+    .replace(/[\u2010\u2011]/g, '-')
+    .replace(/[\u00ad\u200b\ufeff\ufffd]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/([._…])\1{11,}/g, (run) => run.slice(0, 12))
+    .trim();
+}
+
+/** Rejoins "enforce- ment" when the same text also prints "enforcement". */
+function joinHyphenatedWords(text: string): string {
+  const lowercaseText = text.toLowerCase();
+  let vocabulary: Set<string> | undefined;
+  return text.replace(/\b([A-Za-z]{2,})[-\u2010]\s+([a-z]{2,})/g, (match, head, tail) => {
+    vocabulary ??= new Set(lowercaseText.match(/[a-z]+/g));
+    const word = `${head}${tail}`;
+    // U+2010 follows a list's opening words too, but a list item starts with its marker.
+    const isFragment = match.includes('\u2010') && !/^(?:and|or|the|to|in|of|an)$/.test(tail);
+    return vocabulary.has(word.toLowerCase()) ||
+      (isFragment && !lowercaseText.includes(` ${head.toLowerCase()} `))
+      ? word
+      : match;
+  });
+}
+
+/** Returns the non-blank lines of a copy without markup, running headers or editors' notes. */
+export function readSourceLines(layout: CopyLayout, sourceText: string): SourceLine[] {
+  const isPdfText = layout === 'unit_markers' || layout === 'plain_text';
+  const [content = ''] = sourceText
+    .replace(/\r\n?/g, '\n')
+    .replace(FRONT_MATTER_PATTERN, '')
+    .replace(/<!--.*?-->/g, '')
+    .split(TRAILER_PATTERN);
+
+  const lines: SourceLine[] = [];
+  for (const rawLine of (isPdfText ? joinHyphenatedWords(content) : content).split('\n')) {
+    const trimmedLine = rawLine.trim();
+    if (trimmedLine === '' || EDITORIAL_QUOTE_PATTERN.test(trimmedLine)) continue;
+    const headingLevel = /^(#{1,6}) /.exec(trimmedLine)?.[1]?.length ?? 0;
+    let text = normaliseCharacters(removeMarkup(trimmedLine)).replace(
+      EDITORIAL_NOTE_PATTERN,
+      (note) => (GAP_NOTE_PATTERN.test(note) ? GAP_NOTICE : ''),
+    );
+    if (isPdfText && /\d{4} No\./.test(text)) {
+      text = text.replace(TITLE_FIRST_HEADER_PATTERN, '').replace(GAZETTE_HEADER_PATTERN, '');
+    }
+    const isSplittable = isPdfText && headingLevel === 0;
+    for (const part of isSplittable ? text.split(RUN_IN_PATTERN) : [text]) {
+      if (!NON_TEXT_PATTERN.test(part)) lines.push({ text: part.trim(), headingLevel });
+    }
+  }
+  return lines;
+}

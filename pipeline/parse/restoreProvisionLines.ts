@@ -1,0 +1,90 @@
+import { readLeadingNumber } from './numbering';
+import { splitExpectedHeading } from './splitHeading';
+import { isBackMatterStart } from './structuralLines';
+import { calculateSimilarity, isOperativeText } from './text';
+import type { ArrangementEntry, ProvisionStart, SourceLine } from './types';
+
+const UNNUMBERED_HEADING_THRESHOLD = 0.88;
+
+/** Splits "…of the Board. 7. Tenure of office" before the number. */
+function splitRunInProvision(line: SourceLine, entry: ArrangementEntry): SourceLine[] | null {
+  const pattern = new RegExp(String.raw`(?<![\w(/,-])${entry.number} ?\.[ —–-]*(?=[A-Z(])`, 'g');
+  for (const match of line.text.matchAll(pattern)) {
+    const before = line.text.slice(0, match.index).trim();
+    const after = line.text.slice(match.index + match[0].length);
+    if (before === '' || /\b(?:sections?|Cap\.?|No\.?|and|or|to|of|rule)$/i.test(before)) continue;
+    const isSentenceBreak = /[.\]]$/.test(before) && isOperativeText(after.slice(0, 200));
+    const isBelowHeading =
+      calculateSimilarity(before, entry.heading) > UNNUMBERED_HEADING_THRESHOLD;
+    if (isSentenceBreak || isBelowHeading || splitExpectedHeading(after, entry.heading)) {
+      return [
+        { ...line, text: before },
+        { text: line.text.slice(match.index), headingLevel: 0 },
+      ];
+    }
+  }
+  return null;
+}
+
+/** Numbers a line that is the entry's heading, with its number lost or unreadable. */
+function numberHeadingLine(
+  line: SourceLine,
+  nextLine: SourceLine | undefined,
+  entry: ArrangementEntry,
+): SourceLine[] | null {
+  const text = line.text.replace(/^\S{1,3} ?[.,] ?(?=[A-Z])/, '');
+  const split = splitExpectedHeading(text, entry.heading);
+  if (!split || calculateSimilarity(split.heading, entry.heading) < UNNUMBERED_HEADING_THRESHOLD) {
+    return null;
+  }
+  // A marginal note is followed by the middle of a provision, or by the next number.
+  const firstText = split.remainder || (nextLine?.text ?? '');
+  const isProvisionText =
+    /^(?:\( ?[1lI] ?\)|[A-Z])/.test(firstText) &&
+    !readLeadingNumber(firstText, false) &&
+    (isOperativeText(firstText) || firstText.length > 60 || /[—–:-]$/.test(firstText));
+  const hasLostNumber = text !== line.text || split.remainder === '';
+  return isProvisionText && hasLostNumber ? [{ ...line, text: `${entry.number}. ${text}` }] : null;
+}
+
+/**
+ * Looks for each arrangement entry that has no start, between its neighbours only. Returns
+ * `lines` with the recovered provisions on numbered lines of their own.
+ */
+export function restoreProvisionLines(
+  lines: SourceLine[],
+  entries: ArrangementEntry[],
+  starts: ProvisionStart[],
+): SourceLine[] {
+  const startIndexes = new Map(starts.map(({ number, lineIndex }) => [number, lineIndex]));
+  const usedIndexes = new Set(startIndexes.values());
+  const replacements = new Map<number, SourceLine[]>();
+  let searchIndex = 0;
+
+  entries.forEach((entry, entryIndex) => {
+    const startIndex = startIndexes.get(entry.number);
+    if (startIndex !== undefined) {
+      searchIndex = startIndex;
+      return;
+    }
+    const nextEntry = entries.slice(entryIndex).find(({ number }) => startIndexes.has(number));
+    const endIndex = startIndexes.get(nextEntry?.number ?? '') ?? lines.length;
+    for (let index = searchIndex; index < endIndex; index += 1) {
+      if (!nextEntry && entryIndex > 0 && isBackMatterStart(lines, index)) break;
+      const parts = replacements.get(index) ?? [lines[index] as SourceLine];
+      const line = parts.at(-1) as SourceLine;
+      const isNumbered = usedIndexes.has(index) || replacements.has(index);
+      const replacement =
+        splitRunInProvision(line, entry) ??
+        (isNumbered ? null : numberHeadingLine(line, lines[index + 1], entry));
+      if (replacement) {
+        replacements.set(index, [...parts.slice(0, -1), ...replacement]);
+        searchIndex = index;
+        break;
+      }
+    }
+  });
+  return replacements.size === 0
+    ? lines
+    : lines.flatMap((line, index) => replacements.get(index) ?? [line]);
+}

@@ -1,0 +1,135 @@
+import { type DivisionStack, findTrailingHeadingsIndex, updateDivisions } from './divisions';
+import { findMarkedProvisionStarts, findProvisionStarts } from './findProvisionStarts';
+import { removeMarginalNotes } from './removeMarginalNotes';
+import { restoreProvisionLines } from './restoreProvisionLines';
+import {
+  cleanHeading,
+  HEADING_SIMILARITY_THRESHOLD,
+  type HeadingSplit,
+  splitExpectedHeading,
+  splitPrintedHeading,
+} from './splitHeading';
+import { isBackMatterStart, readDivisionHeading } from './structuralLines';
+import { calculateSimilarity, convertToTitleCase, isOperativeText } from './text';
+import type { ArrangementEntry, CopyLayout, Provision, ProvisionStart, SourceLine } from './types';
+
+const MARGINAL_NOTE_DISTANCE = 6;
+
+export type ProvisionSplit = {
+  openingLines: SourceLine[];
+  provisions: Provision[];
+  backMatterLines: SourceLine[];
+};
+
+function locateStarts(lines: SourceLine[], entries: ArrangementEntry[], layout: CopyLayout) {
+  if (layout === 'normalized') return { lines, starts: findMarkedProvisionStarts(lines) };
+  const starts = findProvisionStarts(lines, entries);
+  const restoredLines = restoreProvisionLines(lines, entries, starts);
+  return restoredLines === lines
+    ? { lines, starts }
+    : { lines: restoredLines, starts: findProvisionStarts(restoredLines, entries) };
+}
+
+/** Reads the heading beside the number, and takes the rest of a wrapped one from `bodyLines`. */
+function takeInlineHeading(
+  start: ProvisionStart,
+  isMarked: boolean,
+  bodyLines: SourceLine[],
+  expectedHeading: string,
+): HeadingSplit {
+  const nextText = bodyLines[0]?.text;
+  if (nextText !== undefined && expectedHeading !== '') {
+    const joinedText = `${start.text} ${nextText}`.trim();
+    const joinedSplit = splitExpectedHeading(joinedText, expectedHeading);
+    const isWrapped =
+      joinedSplit !== null &&
+      joinedSplit.heading.length > start.text.length &&
+      calculateSimilarity(joinedSplit.heading, expectedHeading) >
+        calculateSimilarity(start.text, expectedHeading) &&
+      !nextText.startsWith('(');
+    if (isWrapped) {
+      bodyLines.shift();
+      return joinedSplit;
+    }
+  }
+  const isMarkedHeading =
+    isMarked &&
+    nextText !== undefined &&
+    !/^\(|[—–:,;-]$/.test(start.text) &&
+    !/^[a-z]/.test(nextText);
+  if (isMarkedHeading && !isOperativeText(start.text))
+    return { heading: start.text, remainder: '' };
+  const expectedSplit = splitExpectedHeading(start.text, expectedHeading);
+  const isSentenceStart = expectedSplit?.remainder === '' && /^[a-z]/.test(nextText ?? '');
+  return expectedSplit && !isSentenceStart
+    ? expectedSplit
+    : splitPrintedHeading(start.text, nextText);
+}
+
+/** Takes the heading printed above a provision's number from the end of `precedingLines`. */
+function takeHeadingAbove(precedingLines: SourceLine[], expectedHeading: string): string {
+  const line = precedingLines.at(-1);
+  if (!line || readDivisionHeading(line)) return '';
+  const lineAbove = precedingLines.at(-2);
+  const isDivisionTitle = lineAbove !== undefined && readDivisionHeading(lineAbove)?.title === '';
+  const isHeading =
+    calculateSimilarity(line.text, expectedHeading) > HEADING_SIMILARITY_THRESHOLD ||
+    (line.headingLevel > 1 && !isDivisionTitle && !isOperativeText(line.text));
+  if (isHeading) precedingLines.pop();
+  return isHeading ? line.text : '';
+}
+
+/** Splits one numbering sequence (an Act, or one Order) into its provisions. */
+export function splitProvisions(
+  sourceLines: SourceLine[],
+  entries: ArrangementEntry[],
+  layout: CopyLayout,
+): ProvisionSplit {
+  const { lines, starts } = locateStarts(sourceLines, entries, layout);
+  const lastStart = starts.at(-1);
+  if (!lastStart) return { openingLines: lines, provisions: [], backMatterLines: [] };
+  let endIndex = lastStart.lineIndex + 1;
+  while (endIndex < lines.length && !isBackMatterStart(lines, endIndex)) endIndex += 1;
+
+  const openingLines = lines.slice(0, starts[0]?.lineIndex);
+  const provisions: Provision[] = [];
+  let divisions: DivisionStack = [];
+  let precedingLines = openingLines;
+
+  starts.forEach((start, index) => {
+    const entryIndex = entries.findIndex(({ number }) => number === start.number);
+    const expectedHeading = entries[entryIndex]?.heading ?? '';
+    const bodyLines = lines.slice(start.lineIndex + 1, starts[index + 1]?.lineIndex ?? endIndex);
+    const isMarked = (lines[start.lineIndex]?.headingLevel ?? 0) > 0;
+    const inline =
+      isMarked && (layout === 'normalized' || layout === 'anchored_markdown')
+        ? { heading: start.text, remainder: '' }
+        : takeInlineHeading(start, isMarked, bodyLines, expectedHeading);
+    if (inline.remainder !== '') bodyLines.unshift({ text: inline.remainder, headingLevel: 0 });
+
+    const hasHeadingAbove = inline.heading === '' && layout !== 'normalized';
+    const heading = hasHeadingAbove
+      ? takeHeadingAbove(precedingLines, expectedHeading)
+      : inline.heading;
+    const previousProvision = provisions.at(-1);
+    const minimumLineCount = previousProvision ? 1 : 0;
+    const headingLines = precedingLines.splice(
+      Math.max(minimumLineCount, findTrailingHeadingsIndex(precedingLines)),
+    );
+    divisions = updateDivisions(divisions, headingLines);
+    precedingLines.push(...headingLines.filter(({ text }) => text.startsWith('[')));
+
+    const nearbyHeadings = entries
+      .slice(Math.max(0, entryIndex - MARGINAL_NOTE_DISTANCE), entryIndex + MARGINAL_NOTE_DISTANCE)
+      .map((entry) => entry.heading);
+    const hasMarginalNotes = layout === 'unit_markers' && inline.heading === '' && entryIndex >= 0;
+    precedingLines = hasMarginalNotes ? removeMarginalNotes(bodyLines, nearbyHeadings) : bodyLines;
+    provisions.push({
+      number: start.number,
+      heading: convertToTitleCase(cleanHeading(heading)),
+      divisions: divisions.map(({ text }) => text),
+      lines: precedingLines,
+    });
+  });
+  return { openingLines, provisions, backMatterLines: lines.slice(endIndex) };
+}

@@ -1,0 +1,99 @@
+import { parseNumeral } from './numbering';
+import { isOperativeText, isUppercase } from './text';
+import type { SourceLine } from './types';
+
+const ORDINALS = (
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth ' +
+  'thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'
+).split(' ');
+const SCHEDULE_PATTERN = new RegExp(
+  String.raw`^(?:the )?(?:(${ORDINALS.join('|')}|\d+(?:st|nd|rd|th)) ?)?(schedules?|appendix|annexure|forms$)(?: ([IVX]+|\d{1,2}|[A-H])\b(?!\w))?(?![a-z])[\s.:—–-]*(.*)$`,
+  'i',
+);
+const DIVISION_PATTERN =
+  /^(PART|Part|CHAPTER|Chapter) ?([IVXLl1]+[A-E]?|\d+[A-Z]?|[A-H]|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE|TEN)(?![\w’'])[\s.:—–-]*(.*)$/;
+const ORDER_PATTERN = /^(?:ORDER|Order) ?([IVXLl]+|\d+)(?!\w)[\s.:—–-]*(.*)$/;
+const CERTIFICATE_PATTERN =
+  /^(?:I,? certify,? (?:in accordance|that this Bill)|EXPLANATORY (?:MEMORANDUM|NOTE)|SCHEDULE TO (?:THE )?.*\bBILL\b)/i;
+const SUBSIDIARY_TITLE_PATTERN =
+  /\b(?:REGULATIONS?|RULES|ORDERS?|NOTICE|BYE-?LAWS|DIRECTIONS?|PROCLAMATION|GUIDELINES)(?: IN COUNCIL)?,?(?: \d{4})?\.?(?= ARRANGEMENT| ?\[| under |$)/;
+const SUBSIDIARY_OPENING_PATTERN =
+  /^(?:ARRANGEMENT OF|under (?:sections?|the)|\[(?:L\. ?N|S\. ?[Il1])\b)|\[ ?Commencement/i;
+
+export type DivisionHeading = { type: 'Part' | 'Chapter'; numeral: string; title: string };
+export type ScheduleHeading = { slug: string; label: string; remainder: string };
+
+export function readDivisionHeading({ text, headingLevel }: SourceLine): DivisionHeading | null {
+  const [, keyword, numeral = '', title = ''] = DIVISION_PATTERN.exec(text) ?? [];
+  if (keyword === undefined) return null;
+  const isSentence = /^[a-z,(]/.test(title) || isOperativeText(title);
+  if (headingLevel === 0 && isSentence) return null;
+  const isRoman = /^[IVXLl1]+$/.test(numeral) && !/^\d+$/.test(numeral);
+  return {
+    type: /^p/i.test(keyword) ? 'Part' : 'Chapter',
+    numeral: isRoman ? numeral.replace(/[l1]/g, 'I') : numeral,
+    title,
+  };
+}
+
+export function readOrderHeading({ text, headingLevel }: SourceLine) {
+  const [, numeral, title = ''] = ORDER_PATTERN.exec(text) ?? [];
+  if (numeral === undefined || (headingLevel === 0 && !text.startsWith('ORDER'))) return null;
+  const number = parseNumeral(numeral.replaceAll('l', 'I'));
+  return number === null || /^,|^rule\b/i.test(title) ? null : { number, title };
+}
+
+export function readScheduleHeading({ text, headingLevel }: SourceLine): ScheduleHeading | null {
+  const [, ordinal, keyword, numeral, remainder = ''] = SCHEDULE_PATTERN.exec(text) ?? [];
+  if (keyword === undefined) return null;
+  const isProminent = headingLevel > 0 || keyword === keyword.toUpperCase();
+  const isStandalone = /^(?:$|[[(] ?Sections?)/i.test(remainder) && !text.endsWith('.');
+  if (/^forms/i.test(keyword) ? headingLevel === 0 : !isProminent && !isStandalone) return null;
+
+  const ordinalNumber =
+    ordinal && (ORDINALS.indexOf(ordinal.toLowerCase()) + 1 || parseInt(ordinal));
+  const number = ordinalNumber ?? (numeral && (parseNumeral(numeral) ?? numeral.toLowerCase()));
+  const noun = keyword.charAt(0).toUpperCase() + keyword.slice(1).toLowerCase();
+  const prefix = ordinal && ordinal.charAt(0).toUpperCase() + ordinal.slice(1).toLowerCase();
+  return {
+    slug: `${noun.startsWith('Schedule') ? 'sch' : noun.toLowerCase()}-${number ?? 1}`,
+    label: [prefix, noun, numeral].filter(Boolean).join(' '),
+    remainder,
+  };
+}
+
+export function isCertificateStart(line: SourceLine): boolean {
+  return CERTIFICATE_PATTERN.test(line.text);
+}
+
+export function isSubsidiaryBanner({ text }: SourceLine): boolean {
+  return /^(?:SUBSIDIARY LEGISLATION|(?:(?:List of|No) )?Subsidiary Legislation\.?$)/.test(text);
+}
+
+/** Returns the title when `lines[index]` opens a subsidiary instrument. */
+export function readSubsidiaryTitle(lines: SourceLine[], index: number): string | null {
+  const text = lines[index]?.text ?? '';
+  const match = SUBSIDIARY_TITLE_PATTERN.exec(text);
+  if (!match || /^(?:ARRANGEMENT|\d|\[|\|)/.test(text)) return null;
+  const title = text.slice(0, match.index + match[0].length);
+  if (match.index === 0 || !isUppercase(title) || title.length > 250) return null;
+  const followingTexts = [
+    text.slice(title.length).trim(),
+    ...lines.slice(index + 1, index + 3).map((line) => line.text),
+  ];
+  return followingTexts.some((following) => SUBSIDIARY_OPENING_PATTERN.test(following))
+    ? title
+    : null;
+}
+
+/** True when `lines[index]` starts material that follows the numbered provisions. */
+export function isBackMatterStart(lines: SourceLine[], index: number): boolean {
+  const line = lines[index];
+  if (line === undefined) return false;
+  return (
+    readScheduleHeading(line) !== null ||
+    isCertificateStart(line) ||
+    isSubsidiaryBanner(line) ||
+    readSubsidiaryTitle(lines, index) !== null
+  );
+}
