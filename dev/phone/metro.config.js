@@ -1,0 +1,3 @@
+const createWorkspaceMetroConfig = require('../createWorkspaceMetroConfig');
+
+module.exports = createWorkspaceMetroConfig(__dirname);

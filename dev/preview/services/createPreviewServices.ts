@@ -1,0 +1,11 @@
+import type { Services } from '@/services/types';
+
+import { contentFiles } from './contentFiles';
+import { databases } from './databases';
+import { device } from './device';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+
+export function createPreviewServices(): Services {
+  return { databases, contentFiles, secureStorage, sharing, device };
+}

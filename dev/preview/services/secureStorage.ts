@@ -1,0 +1,7 @@
+import type { SecureStorageService } from '@/services/types';
+
+export const secureStorage: SecureStorageService = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};

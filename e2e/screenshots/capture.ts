@@ -1,0 +1,95 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { Browser } from 'playwright-core';
+
+import { launchChromium } from '../../dev/node/chromium';
+import { exportPreview, REPOSITORY_DIRECTORY } from '../../dev/node/expoCli';
+import { type PreviewServer, startPreviewServer } from '../support/startPreviewServer';
+import { captureScene } from './captureScene';
+import { listFeatures, loadScenes } from './scene';
+import { VARIANTS } from './variants';
+import { writeContactSheets } from './writeContactSheets';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
+
+const { values: options } = parseArgs({
+  options: {
+    feature: { type: 'string' },
+    scene: { type: 'string' },
+    variant: { type: 'string' },
+    library: { type: 'string', default: path.join(REPOSITORY_DIRECTORY, 'build/library') },
+  },
+});
+
+/** Returns the comma-separated names given for the option, or all names when it is absent. */
+function selectNames(optionName: 'feature' | 'scene' | 'variant', availableNames: string[]) {
+  const names = options[optionName]?.split(',') ?? availableNames;
+  const unknownName = names.find((name) => !availableNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new Error(`Unknown --${optionName}: value=${unknownName}, expected=${availableNames}`);
+  }
+  return names;
+}
+
+async function captureFeature(browser: Browser, server: PreviewServer, feature: string) {
+  const scenes = await loadScenes(feature);
+  const sceneNames = selectNames(
+    'scene',
+    scenes.map(({ name }) => name),
+  );
+  const imagePaths: string[] = [];
+  for (const variantName of selectNames('variant', Object.keys(VARIANTS))) {
+    for (const scene of scenes.filter(({ name }) => sceneNames.includes(name))) {
+      const imagePath = path.join(OUTPUT_DIRECTORY, feature, `${scene.name}.${variantName}.png`);
+      const faults = await captureScene(browser, server, {
+        scene,
+        variant: VARIANTS[variantName]!,
+        imagePath,
+      });
+      imagePaths.push(imagePath);
+      console.log([imagePath, ...faults].join('\n  '));
+      if (faults.length > 0) process.exitCode = 1;
+    }
+  }
+  const sheetPaths = await writeContactSheets(
+    browser,
+    imagePaths,
+    path.join(OUTPUT_DIRECTORY, feature),
+  );
+  console.log(`Contact sheets: ${sheetPaths.join(' ')}`);
+}
+
+async function captureScreenshots(temporaryDirectory: string) {
+  if (options.scene && !options.feature) throw new Error('--scene requires --feature');
+  const features = selectNames('feature', listFeatures());
+  if (!fs.existsSync(path.join(options.library, 'library.json'))) {
+    throw new Error(`No library: libraryDirectory=${options.library}. Run npm run content:build.`);
+  }
+
+  const server = await startPreviewServer({
+    libraryDirectory: options.library,
+    profilesDirectory: path.join(temporaryDirectory, 'profiles'),
+    getExportDirectory() {
+      const exportDirectory = path.join(temporaryDirectory, 'export');
+      exportPreview(exportDirectory);
+      return exportDirectory;
+    },
+  });
+  const browser = await launchChromium();
+  try {
+    for (const feature of features) await captureFeature(browser, server, feature);
+  } finally {
+    await browser.close();
+    server.stop();
+  }
+}
+
+const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'coram-screenshots-'));
+process.on('exit', () => fs.rmSync(temporaryDirectory, { recursive: true, force: true }));
+captureScreenshots(temporaryDirectory).catch((error) => {
+  console.error(error.message);
+  process.exit(1);
+});

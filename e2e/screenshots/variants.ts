@@ -1,0 +1,11 @@
+import type { PhoneOptions } from '../support/openPhone';
+
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+export const VARIANTS: Record<string, PhoneOptions> = {
+  light: { viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
+  dark: { viewport: REGULAR_VIEWPORT, colorScheme: 'dark' },
+  narrow: { viewport: NARROW_VIEWPORT, colorScheme: 'light' },
+  'large-text': { viewport: NARROW_VIEWPORT, colorScheme: 'dark', settings: { fontScale: 1.6 } },
+};

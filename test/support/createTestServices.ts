@@ -1,0 +1,29 @@
+import type { Services } from '@/services/types';
+
+import { createFakeContentFiles } from './fakes/fakeContentFiles';
+import { createFakeDatabases } from './fakes/fakeDatabases';
+import { createFakeDevice } from './fakes/fakeDevice';
+import { createFakeDisk } from './fakes/fakeDisk';
+import { createFakeSecureStorage } from './fakes/fakeSecureStorage';
+import { createFakeSharing } from './fakes/fakeSharing';
+import { getFixtureLibraryDirectory } from './fixtureLibrary';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/**
+ * The services of one fresh install, over a temporary directory. Every method is a `jest.fn`, so
+ * a test reads `.mock.calls` to inspect it and calls `.mockRejectedValueOnce` to make it fail.
+ * `libraryDirectory` replaces the fixture library as the bundled one.
+ */
+export function createTestServices({ libraryDirectory }: { libraryDirectory?: string } = {}) {
+  const disk = createFakeDisk();
+  const getLibraryDirectory = () => libraryDirectory ?? getFixtureLibraryDirectory();
+  const services = {
+    databases: createFakeDatabases(disk),
+    contentFiles: createFakeContentFiles(disk, getLibraryDirectory),
+    secureStorage: createFakeSecureStorage(),
+    sharing: createFakeSharing(),
+    device: createFakeDevice(),
+  } satisfies Services;
+  return { ...services, disk };
+}

@@ -1,0 +1,24 @@
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock').bottomSheetMock);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+// `renderApp` turns on fake timers, so this is simulated time and does not depend on machine load.
+configure({ asyncUtilTimeout: 3000 });
+
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+beforeEach(() => onlineManager.setOnline(true));

@@ -1,0 +1,3 @@
+import { buildFixtureLibrary } from '../../fixtures/library/buildFixtureLibrary';
+
+void buildFixtureLibrary(process.argv[2]!);
