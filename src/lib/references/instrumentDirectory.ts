@@ -59,17 +59,20 @@ export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
   };
 }
 
-const directoriesByLibrary = new WeakMap<SqlDatabase, DirectoryEntry[]>();
+type CachedDirectory = { version: number | undefined; directory: DirectoryEntry[] };
 
-/** Read once for each connection. A content update opens a new connection. */
+const cachedDirectories = new WeakMap<SqlDatabase, CachedDirectory>();
+
+/** Read once for each content version, because an update replaces the file behind `library`. */
 export async function getInstrumentDirectory(library: SqlDatabase): Promise<DirectoryEntry[]> {
-  const cachedDirectory = directoriesByLibrary.get(library);
-  if (cachedDirectory) return cachedDirectory;
+  const meta = await library.getFirst<{ version: number }>('SELECT version FROM content_meta');
+  const cached = cachedDirectories.get(library);
+  if (cached && cached.version === meta?.version) return cached.directory;
   const rows = await library.getAll<InstrumentRow>(
     `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.chapter, instruments.aliases
      FROM instruments JOIN documents ON documents.id = instruments.document_id`,
   );
   const directory = rows.map(buildDirectoryEntry);
-  directoriesByLibrary.set(library, directory);
+  cachedDirectories.set(library, { version: meta?.version, directory });
   return directory;
 }
