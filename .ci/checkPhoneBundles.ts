@@ -1,0 +1,37 @@
+/** Exports the Android and iOS bundles, and checks what each one holds. */
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { REPOSITORY_DIRECTORY, runExpo } from '../dev/node/expoCli';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/export');
+const UNSHIPPED_SOURCE_PATTERN = /^\/(dev|test|e2e|bench|pipeline|server)\//;
+
+function readJson(fileName: string) {
+  return JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
+}
+
+runExpo('.', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]);
+
+for (const platform of ['android', 'ios']) {
+  const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
+  const sources: string[] = readJson(`${bundle}.map`).sources;
+
+  // This also proves that source paths have the form that UNSHIPPED_SOURCE_PATTERN expects.
+  assert(
+    sources.includes('/src/services/native/createNativeServices.ts'),
+    `Bundle has no Expo adapters: platform=${platform}`,
+  );
+  const unshippedSources = sources.filter((source) => UNSHIPPED_SOURCE_PATTERN.test(source));
+  assert.deepEqual(
+    unshippedSources,
+    [],
+    `Bundle holds development code: platform=${platform}, sources=${unshippedSources}`,
+  );
+  assert(
+    assets.some(({ ext }: { ext: string }) => ext === 'db'),
+    `Bundle has no library.db: platform=${platform}`,
+  );
+  console.log(`Bundle checked: platform=${platform}, sourceCount=${sources.length}`);
+}

@@ -1,0 +1,11 @@
+import type { Services } from '../types';
+import { contentFiles } from './contentFiles';
+import { databases } from './databases';
+import { device } from './device';
+import { secureStorage } from './secureStorage';
+import { deleteSharedFiles, sharing } from './sharing';
+
+export function createNativeServices(): Services {
+  deleteSharedFiles();
+  return { databases, contentFiles, secureStorage, sharing, device };
+}

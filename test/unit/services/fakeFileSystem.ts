@@ -1,0 +1,72 @@
+/** An in-memory expo-file-system: `files` maps each URI to its content. */
+export const files = new Map<string, string | Uint8Array>();
+
+function joinUri(segments) {
+  return segments.map((segment) => segment.uri ?? segment).join('/');
+}
+
+export class Directory {
+  uri: string;
+  constructor(...segments) {
+    this.uri = joinUri(segments);
+  }
+  get exists() {
+    return this.list().length > 0;
+  }
+  create() {}
+  list() {
+    return [...files.keys()]
+      .filter((uri) => uri.startsWith(`${this.uri}/`))
+      .map((uri) => new File(uri));
+  }
+  delete() {
+    for (const file of this.list()) file.delete();
+  }
+}
+
+export class File {
+  static pickFileAsync = jest.fn();
+  uri: string;
+  constructor(...segments) {
+    this.uri = joinUri(segments);
+  }
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+  get exists() {
+    return files.has(this.uri);
+  }
+  get size() {
+    return files.get(this.uri)?.length ?? 0;
+  }
+  get md5() {
+    return this.exists ? `md5 of ${files.get(this.uri)}` : null;
+  }
+  create() {
+    files.set(this.uri, '');
+  }
+  write(content) {
+    files.set(this.uri, content);
+  }
+  async text() {
+    return files.get(this.uri);
+  }
+  delete() {
+    if (!files.delete(this.uri)) throw new Error(`File does not exist: uri=${this.uri}`);
+  }
+  async copy(target, { overwrite = false } = {}) {
+    if (!this.exists) throw new Error(`File does not exist: uri=${this.uri}`);
+    if (target.exists && !overwrite) throw new Error(`Target exists: uri=${target.uri}`);
+    target.write(files.get(this.uri));
+  }
+  async move(target, options?) {
+    await this.copy(target, options);
+    this.delete();
+  }
+}
+
+export const Paths = {
+  cache: new Directory('file:///cache'),
+  document: new Directory('file:///documents'),
+  availableDiskSpace: 5000,
+};
