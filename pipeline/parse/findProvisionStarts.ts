@@ -1,10 +1,12 @@
 import { calculateSortValue, readLeadingNumber } from './numbering';
 import { HEADING_SIMILARITY_THRESHOLD, splitExpectedHeading } from './splitHeading';
-import { isBackMatterStart } from './structuralLines';
+import { isBackMatterStart, isSubsidiaryBanner } from './structuralLines';
 import { calculateSimilarity, isOperativeText } from './text';
 import type { ArrangementEntry, ProvisionStart, SourceLine } from './types';
 
 const MAXIMUM_SKIPPED_CANDIDATE_COUNT = 150;
+const MAXIMUM_MARGINAL_NOTE_DISTANCE = 60;
+const CITATION_PATTERN = /(?<!["“])\bThis (?:Act|Decree) may be cited/;
 const REFERENCE_END_PATTERN = /\b(?:sections?|rules?|Cap\.|No\.|paragraphs?|Order|Form|article)$/i;
 
 type Candidate = ProvisionStart & {
@@ -17,14 +19,42 @@ type Candidate = ProvisionStart & {
   backMatterCount: number;
 };
 
+/** True when the numbering continues across `lines[index]`, so that it is a marginal note. */
+function isNumberingContinued(lines: SourceLine[], index: number, lastValue: number): boolean {
+  for (const line of lines.slice(index + 1, index + MAXIMUM_MARGINAL_NOTE_DISTANCE)) {
+    const numbered = readLeadingNumber(line.text, line.headingLevel > 0);
+    if (!numbered?.isWellFormed) continue;
+    const step = calculateSortValue(numbered.number) - lastValue;
+    return lastValue > 1 && step > 0 && step <= 1;
+  }
+  return false;
+}
+
+/** Returns the index of the subsidiary legislation's banner, or the line count. */
+function findSubsidiaryIndex(lines: SourceLine[]): number {
+  const firstTextIndex = lines.findIndex(({ text }) => isOperativeText(text));
+  const index = lines.findIndex(
+    (line, index) => index > firstTextIndex && isSubsidiaryBanner(line),
+  );
+  return index < 0 ? lines.length : index;
+}
+
 function listCandidates(lines: SourceLine[], entries: ArrangementEntry[]): Candidate[] {
   const headings = new Map(entries.map(({ number, heading }) => [number, heading]));
   const candidates: Candidate[] = [];
   let backMatterCount = 0;
-  lines.forEach((line, lineIndex) => {
-    if (candidates.length > 0 && isBackMatterStart(lines, lineIndex)) backMatterCount += 1;
+  let isAfterCitation = false;
+  for (const [lineIndex, line] of lines.slice(0, findSubsidiaryIndex(lines)).entries()) {
+    const lastValue = candidates.at(-1)?.value ?? 0;
+    if (lastValue > 0 && isBackMatterStart(lines, lineIndex)) {
+      if (!isNumberingContinued(lines, lineIndex, lastValue)) backMatterCount += 1;
+      if (isAfterCitation && backMatterCount > 0) break;
+    }
     const numbered = readLeadingNumber(line.text, line.headingLevel > 0);
-    if (!numbered) return;
+    if (isAfterCitation && numbered?.number === '1') break;
+    // An Act gives its short title either among its first sections or among its last.
+    if (CITATION_PATTERN.test(line.text) && lastValue > 3) isAfterCitation = true;
+    if (!numbered) continue;
     const { number, text, isWellFormed } = numbered;
     const previousText = lines[lineIndex - 1]?.text ?? '';
     const expectedHeading = headings.get(number);
@@ -34,7 +64,9 @@ function listCandidates(lines: SourceLine[], entries: ArrangementEntry[]): Candi
         calculateSimilarity(previousText, expectedHeading) > HEADING_SIMILARITY_THRESHOLD);
     const isWrappedReference = line.headingLevel === 0 && REFERENCE_END_PATTERN.test(previousText);
     const hasText = isOperativeText(text) || isOperativeText(lines[lineIndex + 1]?.text ?? '');
-    if (!isConfirmed && (isWrappedReference || (!isWellFormed && !hasText))) return;
+    if (!isConfirmed && (isWrappedReference || (!isWellFormed && !hasText))) continue;
+    const isListed = expectedHeading !== undefined;
+    if (backMatterCount > 0 && entries.length > 0 && !isListed) continue;
 
     const score =
       (isWellFormed ? 1 : 0.4) +
@@ -43,7 +75,6 @@ function listCandidates(lines: SourceLine[], entries: ArrangementEntry[]): Candi
       (hasText ? 0.3 : 0) -
       (/^[a-z]/.test(text) ? 0.7 : 0);
     const value = calculateSortValue(number);
-    const isListed = expectedHeading !== undefined;
     candidates.push({
       lineIndex,
       number,
@@ -54,7 +85,7 @@ function listCandidates(lines: SourceLine[], entries: ArrangementEntry[]): Candi
       isListed,
       backMatterCount,
     });
-  });
+  }
   return candidates;
 }
 
@@ -68,16 +99,16 @@ function calculateLinkCost(
   if (current.value <= previous.value) return Infinity;
   const gapSize = Math.max(0, Math.floor(current.value) - Math.floor(previous.value) - 1);
   const gapCost = gapSize === 0 ? 0 : Math.min(0.6 + gapSize * 0.25, 5);
-  if (current.isConfirmed) return Math.min(gapCost, 2);
 
   // The candidate continues a numbered list that the sequence skipped.
   const isListItem =
     skippedCandidate?.value === current.value - 1 &&
     skippedCandidate.backMatterCount === current.backMatterCount;
   if (current.backMatterCount > previous.backMatterCount) {
-    const isExpected = current.isListed || !hasArrangement;
-    return isExpected && gapSize === 0 && !isListItem ? 1 : Infinity;
+    const isExpected = current.isConfirmed || gapSize === 0;
+    return isExpected && !isListItem ? 1 + gapCost : Infinity;
   }
+  if (current.isConfirmed) return Math.min(gapCost, 2);
   if (isListItem && hasArrangement && !current.isListed) return Infinity;
   return gapCost + (isListItem ? 0.9 : 0);
 }
@@ -96,7 +127,7 @@ export function findProvisionStarts(
   let bestIndex = -1;
 
   candidates.forEach((current, index) => {
-    const canOpen = current.backMatterCount === 0 || current.isConfirmed;
+    const canOpen = current.backMatterCount === 0 || (current.isConfirmed && current.value === 1);
     let bestTotal = canOpen ? -Math.min((current.value - 1) * 0.5, 3) - index * 0.01 : -Infinity;
     let predecessorIndex = -1;
     const firstIndex = Math.max(0, index - MAXIMUM_SKIPPED_CANDIDATE_COUNT);

@@ -8,8 +8,17 @@ const REFERENCE_END_PATTERN =
   /\b(?:(?:sub-? ?)?(?:sections?|paragraphs?|rules?|regulations?|articles?|clauses?)(?: \d+[A-Z]?)?(?: ?\(\w{1,4}\),?)*(?:(?<=[\d),]) (?:and|or|to))?)$/i;
 const REFERENCE_TAIL_PATTERN =
   /^(?:[,.;)]|of (?:this|that|the said) (?:sub-?)?(?:section|rule|paragraph|Act)\b|(?:above|hereof)\b|(?:and|or|to) \(\w{1,4}\))/;
-const INLINE_ITEM_PATTERN =
-  /(?<=[;:—–]|[a-z] ?-|; (?:and|or)) (?=\((?:[a-z]|[ivx]{1,4})\) ?[a-z"“])|(?<=[a-z]{2}\.|\.\]) (?=\(\d{1,2}\) [A-Z])|(?<=[;—–\]-]) (?=["“][^"”]{2,50}["”],? (?:means|includes|has the)\b)|(?<=[:;]) (?=Provided (?:that|further|always))/;
+/** Spaces before a paragraph, subsection, definition or proviso that shares a line. */
+const INLINE_ITEM_PATTERN = new RegExp(
+  [
+    / (?=\((?:[a-z]|[ivx]{1,4})\) ?[a-z"“])(?<=(?:[;:—–]|[a-z] ?-|; (?:and|or)) )/,
+    / (?=\(\d{1,2}\) [A-Z])(?<=(?:[a-z]{2}\.|\.\]) )/,
+    / (?=["“][^"”]{2,50}["”],? (?:means|includes|has the)\b)(?<=[;—–\]-] )/,
+    / (?=Provided (?:that|further|always))(?<=[:;] )/,
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+);
 const CLOSED_LINE_PATTERN = /(?:[.;:—–\]?-]["”’]?|[;,] ?(?:and|or|but))$/;
 
 export const DEFINITION_PATTERN =

@@ -8,6 +8,8 @@ const ARRANGEMENT_PATTERN =
 const OPENING_PATTERN =
   /^(?:A Bill,? for,? )?(?:An Act|A Decree|A Law)\b,? (?:to|for|[a-z]+ing)\b|^ENACTED by|^(?:- )?In exercise of|\[ ?(?:Date of )?Commencement/i;
 const MINIMUM_UNTITLED_ENTRY_COUNT = 3;
+/** A few headings read like operative text: "When bail shall be granted". */
+const MAXIMUM_OPERATIVE_SHARE = 0.15;
 
 export type ArrangementSplit = {
   /** One list for each restart of the numbering: the Act first, then any schedule or Order. */
@@ -31,18 +33,23 @@ function hasOperativeText(lines: SourceLine[], index: number): boolean {
 }
 
 function findArrangementStart(lines: SourceLine[]): number {
-  const firstNumberIndex = lines.findIndex((line) => readNumber(line)?.number === '1');
   const titleIndex = lines.findIndex((line) => ARRANGEMENT_PATTERN.test(line.text));
-  const firstProvisionIndex = lines.findIndex(
-    (line, index) => readNumber(line) !== null && hasOperativeText(lines, index),
-  );
-  if (titleIndex >= 0 && (firstProvisionIndex < 0 || titleIndex < firstProvisionIndex)) {
-    return titleIndex;
+  const entryIndexes: number[] = [];
+  let operativeCount = 0;
+  for (const [index, line] of lines.entries()) {
+    const isList = operativeCount <= entryIndexes.length * MAXIMUM_OPERATIVE_SHARE;
+    if (index === titleIndex && isList) return index;
+    const number = readNumber(line)?.number;
+    if (number === undefined) continue;
+    const isOperative = hasOperativeText(lines, index);
+    if (number === '1' && isOperative) {
+      const isUntitledList = isList && entryIndexes.length >= MINIMUM_UNTITLED_ENTRY_COUNT;
+      return isUntitledList ? Math.max(0, (entryIndexes[0] as number) - 1) : -1;
+    }
+    entryIndexes.push(index);
+    operativeCount += Number(isOperative);
   }
-  if (firstNumberIndex < 0) return -1;
-  const entryCount = lines.slice(firstNumberIndex, firstProvisionIndex).filter(readNumber).length;
-  const isRestart = readNumber(lines[firstProvisionIndex])?.number === '1';
-  return isRestart && entryCount >= MINIMUM_UNTITLED_ENTRY_COUNT ? firstNumberIndex : -1;
+  return -1;
 }
 
 function findArrangementEnd(lines: SourceLine[], startIndex: number): number {
@@ -84,7 +91,9 @@ function findOpeningDivision(lines: SourceLine[], startIndex: number, endIndex: 
 
 /** Separates entries that PDF extraction ran together: "4. Fees. 5. Offences." */
 function splitRunInEntries(line: SourceLine): SourceLine[] {
-  const parts = line.text.split(/(?<=[a-z)]\.|SECTIONS?) (?=\d{1,3}[A-Z]?\. ?[A-Z])/);
+  const parts = line.text
+    .replace(/^\d{1,3}[A-Z]?$/, '$&.')
+    .split(/ (?=\d{1,3}[A-Z]?\. ?[A-Z])(?<![Ss]ections? |and |Cap\. |No\. |PART |Part )/);
   return parts.map((text) => ({ ...line, text }));
 }
 
@@ -92,6 +101,7 @@ function readEntryLists(lines: SourceLine[]): ArrangementEntry[][] {
   const entryLists: ArrangementEntry[][] = [[]];
   let order: number | null = null;
   let openEntry: ArrangementEntry | null = null;
+  let isAfterSchedule = false;
   for (const line of lines.flatMap(splitRunInEntries)) {
     const entries = entryLists.at(-1) as ArrangementEntry[];
     const numbered = readNumber(line);
@@ -102,12 +112,16 @@ function readEntryLists(lines: SourceLine[]): ArrangementEntry[][] {
       } else {
         openEntry = null;
       }
-      if (readScheduleHeading(line) && entries.length > 0) entryLists.push([]);
+      isAfterSchedule ||= readScheduleHeading(line) !== null;
       continue;
     }
     const heading = numbered.text.replace(/(?<=[a-z]{4}\.) (?:[A-Z].*)$|\s+SECTION$/, '');
     openEntry = { order, number: numbered.number, heading };
-    if (numbered.number === '1' && entries.length > 1) entryLists.push([openEntry]);
+    const isNext = parseInt(numbered.number) === parseInt(entries.at(-1)?.number ?? '0') + 1;
+    const isRestart =
+      (numbered.number === '1' && entries.length > 1) || (isAfterSchedule && !isNext);
+    isAfterSchedule = false;
+    if (isRestart) entryLists.push([openEntry]);
     else if (!entries.some((entry) => entry.number === numbered.number && entry.order === order)) {
       entries.push(openEntry);
     }

@@ -9,6 +9,7 @@ const GAP_NOTE_PATTERN = /not available|is missing/i;
 const EDITORIAL_QUOTE_PATTERN = /^>(?! (?:I certify|Know ye|Do I understand))/i;
 const TRAILER_PATTERN = /^(?:## Reference\s*$|Subscribe to our Newsletter)/m;
 const FRONT_MATTER_PATTERN = /^---\n[\s\S]*?\n---\n/;
+const DETACHED_FULL_STOP_PATTERN = /^(\d{1,3}[A-Z]?)\n+\.(?= )/gm;
 const NON_TEXT_PATTERN = /^(?:```.*|[-_=*|: ]*)$/;
 const GAZETTE_TITLE = String.raw`[A-Z][^.;]{5,160}?(?:\.\)[^.;]{0,60}?)?Act,? \d{4}`;
 const GAZETTE_HEADER_PATTERN = new RegExp(
@@ -22,20 +23,32 @@ const TITLE_FIRST_HEADER_PATTERN = new RegExp(
   String.raw`^${GAZETTE_TITLE} (?:A ?\d+ \d{4} No\. ?\d+|\d{4} No\. ?\d+ A ?\d+)`,
 );
 
-/** Positions inside a line at which PDF extraction ran two structural elements together. */
+/**
+ * Spaces at which PDF extraction ran two structural elements together, as pairs of what follows
+ * and what precedes. The lookahead is tested first because it is far cheaper.
+ */
 const RUN_IN_PATTERN = new RegExp(
   [
-    String.raw`(?<!Bill [Ff]or|BILL FOR) (?=An Act to |AN ACT TO |ENACTED by|ARRANGEMENT OF [A-Z])`,
-    String.raw` (?=A Bill [Ff]or An Act|EXPLANATORY MEMORANDUM|SUBSIDIARY LEGISLATION)`,
-    String.raw`(?<=[.\]_—-]|SECTIONS?|Section ?:) (?=(?:PART|CHAPTER|ORDER) ?[IVXLl\d]+\b)`,
-    String.raw`(?<=[.\]_]) (?=(?:[A-Z]+(?:ST|ND|RD|TH) )?SCHEDULES?\b)`,
-    String.raw`(?<=^(?:PART|CHAPTER) [^.]{1,150}) (?=(?:PART|CHAPTER) [IVXL\d]+\b)`,
-    String.raw`(?<=SECTIONS?|Sections? ?:|Commencement\.? ?\]|Nigeria ?[—:-]) (?=[1Il]\. ?[A-Z(—])`,
-    String.raw`(?<=[.;] ?) (?=\d{1,3}\. ?[—–-] ?\(1\))`,
-  ].join('|'),
+    ['An Act (?:to|for) |AN ACT TO |ENACTED by|ARRANGEMENT OF [A-Z]', '(?<!Bill [Ff]or|BILL FOR)'],
+    ['A Bill [Ff]or An Act|EXPLANATORY MEMORANDUM|SUBSIDIARY LEGISLATION', '(?<!LIST OF|NO)'],
+    [
+      String.raw`(?:PART|CHAPTER|ORDER) ?[IVXLl\d]+\b`,
+      String.raw`(?:[.\]_—-]|SECTIONS?|Section ?:)`,
+    ],
+    [String.raw`(?:[A-Z]+(?:ST|ND|RD|TH) )?SCHEDULES?\b`, String.raw`[.\]_]`],
+    [String.raw`(?:PART|CHAPTER) [IVXL\d]+\b`, '^(?:PART|CHAPTER) [^.]{1,150}'],
+    [
+      String.raw`[1Il]\. ?[A-Z(—]`,
+      String.raw`(?:SECTIONS?|Sections? ?:|ment\.? ?\]|Nigeria ?[—:-])`,
+    ],
+    [String.raw`\d{1,3}\. ?[—–-] ?\(1\)`, '[.;]'],
+  ]
+    .map(([following, preceding]) => ` (?=${following})(?<=${preceding} )`)
+    .join('|'),
 );
 
 function removeMarkup(text: string): string {
+  if (!/^[>#-]|[<*_\\]|\]\(/.test(text)) return text;
   return text
     .replace(/^(?:> ?|#{1,6} +|- (?=\S))/, '')
     .replace(/<\/?(?:a|br|sup|sub|u|b|i)\b[^>]*>/g, ' ')
@@ -49,7 +62,8 @@ function normaliseCharacters(text: string): string {
   return text
     .replace(/[\u2010\u2011]/g, '-')
     .replace(/[\u00ad\u200b\ufeff\ufffd]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\p{Cc}\u00a0]/gu, ' ')
+    .replace(/\s{2,}/g, ' ')
     .replace(/([._…])\1{11,}/g, (run) => run.slice(0, 12))
     .trim();
 }
@@ -77,6 +91,7 @@ export function readSourceLines(layout: CopyLayout, sourceText: string): SourceL
     .replace(/\r\n?/g, '\n')
     .replace(FRONT_MATTER_PATTERN, '')
     .replace(/<!--.*?-->/g, '')
+    .replace(DETACHED_FULL_STOP_PATTERN, '$1.')
     .split(TRAILER_PATTERN);
 
   const lines: SourceLine[] = [];

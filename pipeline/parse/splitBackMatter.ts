@@ -45,9 +45,14 @@ function takeWrappedTitle(previousLines: SourceLine[], title: string): string {
   return isWrapped ? `${previousText} ${title}` : title;
 }
 
+/** False for an empty draft, and for the Act's title repeated above its subsidiary legislation. */
+function hasContent({ lines }: SectionDraft): boolean {
+  return lines.some(({ text }) => !/^[^a-z]* ACT(?:,? \d{4})?$/.test(text));
+}
+
 /** Splits what follows the provisions into schedules, the certificate and subsidiary legislation. */
 export function splitBackMatter(lines: SourceLine[]): SectionDraft[] {
-  const drafts = [createDraft('schedule', 'sch-1', 'Schedule')];
+  const drafts = [createDraft('text', 'annex', 'Further text')];
   const openDraft = (draft: SectionDraft, firstText: string) => {
     if (firstText !== '') draft.lines.push({ text: firstText, headingLevel: 0 });
     drafts.push(draft);
@@ -61,7 +66,7 @@ export function splitBackMatter(lines: SourceLine[]): SectionDraft[] {
 
     if (isSubsidiaryBanner(line)) {
       const remainder = line.text
-        .replace(/(?:(?:List of|No) )?Subsidiary Legislation\.?/gi, '')
+        .replace(/(?:(?:List of|No) )?Subsidiary Legislations?\.?/gi, '')
         .trim();
       if (!isSubsidiary)
         openDraft(createDraft('subsidiary', 'sub-list', SUBSIDIARY_LABEL), remainder);
@@ -82,5 +87,5 @@ export function splitBackMatter(lines: SourceLine[]): SectionDraft[] {
       current.lines.push(line);
     }
   });
-  return drafts.filter((draft) => draft.lines.length > 0).map(extractScheduleTitle);
+  return drafts.filter(hasContent).map(extractScheduleTitle);
 }

@@ -10,10 +10,12 @@ import {
   splitPrintedHeading,
 } from './splitHeading';
 import { isBackMatterStart, readDivisionHeading } from './structuralLines';
-import { calculateSimilarity, convertToTitleCase, isOperativeText } from './text';
+import { calculateSimilarity, convertToTitleCase, isOperativeText, isUppercase } from './text';
 import type { ArrangementEntry, CopyLayout, Provision, ProvisionStart, SourceLine } from './types';
 
 const MARGINAL_NOTE_DISTANCE = 6;
+const REPEAL_NOTE_PATTERN =
+  /^[[(]? ?(?:Deleted|Repealed|Omitted|Spent|Inserted by)\b(?! (?:enactments?|Acts?|laws?))/i;
 
 export type ProvisionSplit = {
   openingLines: SourceLine[];
@@ -30,6 +32,24 @@ function locateStarts(lines: SourceLine[], entries: ArrangementEntry[], layout: 
     : { lines: restoredLines, starts: findProvisionStarts(restoredLines, entries) };
 }
 
+/** Returns where the last provision ends: at a schedule, or at an upper-case title after the short title. */
+function findBackMatterIndex(lines: SourceLine[], lastStartIndex: number): number {
+  let isAfterCitation = false;
+  for (let index = lastStartIndex + 1; index < lines.length; index += 1) {
+    const previousText = lines[index - 1]?.text ?? '';
+    const { text, headingLevel } = lines[index] as SourceLine;
+    isAfterCitation ||= /\bbe cited as\b/.test(previousText);
+    const isTitle = headingLevel > 0 || isUppercase(text.slice(0, 30)) || text.startsWith('1.');
+    if (
+      isBackMatterStart(lines, index) ||
+      (isAfterCitation && isTitle && /[.\]]$/.test(previousText))
+    ) {
+      return index;
+    }
+  }
+  return lines.length;
+}
+
 /** Reads the heading beside the number, and takes the rest of a wrapped one from `bodyLines`. */
 function takeInlineHeading(
   start: ProvisionStart,
@@ -37,6 +57,7 @@ function takeInlineHeading(
   bodyLines: SourceLine[],
   expectedHeading: string,
 ): HeadingSplit {
+  if (REPEAL_NOTE_PATTERN.test(start.text)) return { heading: '', remainder: start.text };
   const nextText = bodyLines[0]?.text;
   if (nextText !== undefined && expectedHeading !== '') {
     const joinedText = `${start.text} ${nextText}`.trim();
@@ -88,8 +109,7 @@ export function splitProvisions(
   const { lines, starts } = locateStarts(sourceLines, entries, layout);
   const lastStart = starts.at(-1);
   if (!lastStart) return { openingLines: lines, provisions: [], backMatterLines: [] };
-  let endIndex = lastStart.lineIndex + 1;
-  while (endIndex < lines.length && !isBackMatterStart(lines, endIndex)) endIndex += 1;
+  const endIndex = findBackMatterIndex(lines, lastStart.lineIndex);
 
   const openingLines = lines.slice(0, starts[0]?.lineIndex);
   const provisions: Provision[] = [];

@@ -67,13 +67,16 @@ export function isCertificateStart(line: SourceLine): boolean {
 }
 
 export function isSubsidiaryBanner({ text }: SourceLine): boolean {
-  return /^(?:SUBSIDIARY LEGISLATION|(?:(?:List of|No) )?Subsidiary Legislation\.?$)/.test(text);
+  return (
+    text.startsWith('SUBSIDIARY LEGISLATION') ||
+    /^(?:(?:List of|No) )?Subsidiary Legislations?$/i.test(text)
+  );
 }
 
 /** Returns the title when `lines[index]` opens a subsidiary instrument. */
 export function readSubsidiaryTitle(lines: SourceLine[], index: number): string | null {
   const text = lines[index]?.text ?? '';
-  const match = SUBSIDIARY_TITLE_PATTERN.exec(text);
+  const match = /^[A-Z(][A-Z -]/.test(text) ? SUBSIDIARY_TITLE_PATTERN.exec(text) : null;
   if (!match || /^(?:ARRANGEMENT|\d|\[|\|)/.test(text)) return null;
   const title = text.slice(0, match.index + match[0].length);
   if (match.index === 0 || !isUppercase(title) || title.length > 250) return null;
