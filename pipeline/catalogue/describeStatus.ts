@@ -28,10 +28,10 @@ function formatTitles(instruments: RelatedInstrument[]): string {
   return titleListFormat.format(instruments.map(({ title }) => `the ${title}`));
 }
 
-function formatSecondarySource(evidence: Evidence): string[] {
+function formatSecondarySource(subject: string, evidence: Evidence): string[] {
   if ('link' in evidence) return [];
   const { hostname } = new URL(evidence.url);
-  return [`This rests on a secondary source, ${evidence.secondarySource} (${hostname}).`];
+  return [`${subject} rests on a secondary source, ${evidence.secondarySource} (${hostname}).`];
 }
 
 function explainAmendments(entry: CatalogueEntry, amendedBy: RelatedInstrument[]): string[] {
@@ -46,7 +46,10 @@ function explainAmendments(entry: CatalogueEntry, amendedBy: RelatedInstrument[]
       : formatTitles(amendedBy);
   return [
     `Amended by ${amendingTitles}.`,
-    ...entry.amendments.flatMap(({ evidence }) => formatSecondarySource(evidence)),
+    ...entry.amendments.flatMap(({ amendedBy: amendingId, evidence }) => {
+      const title = formatTitles(amendedBy.filter(({ documentId }) => documentId === amendingId));
+      return formatSecondarySource(`The amendment by ${title}`, evidence);
+    }),
     'There may be other amendments, and the text may not include them all.',
   ];
 }
@@ -59,7 +62,7 @@ function explainRepeal(
   if (!('link' in evidence)) {
     const titles = formatTitles(selectRelated(entries, ({ id }) => replacedBy.includes(id)));
     return {
-      sentences: [`Reported as replaced by ${titles}.`, ...formatSecondarySource(evidence)],
+      sentences: [`Reported as replaced by ${titles}.`, ...formatSecondarySource('This', evidence)],
       repealingSectionId: null,
     };
   }
