@@ -8,7 +8,7 @@ import { createThemedStyles, radius, sizes, spacing } from '@/theme';
 export function SearchLauncher() {
   const styles = useStyles();
   return (
-    <Touchable aria-label="Search" onPress={() => router.push('/search')} style={styles.bar}>
+    <Touchable onPress={() => router.push('/search')} style={styles.bar}>
       <Icon name="search-outline" size={20} color="textSecondary" />
       <Typography color="textSecondary" numberOfLines={1} style={styles.prompt}>
         Search, or type “s.36 CFRN”

@@ -71,7 +71,7 @@ export function ListRow(props: Props) {
         <View style={styles.content}>{content}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {!isLast && <View style={styles.divider} />}
+      {!isFirst && <View style={styles.divider} />}
     </View>
   );
 }
@@ -114,7 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     left: ROW_PADDING,
     right: ROW_PADDING,
-    bottom: 0,
+    top: 0,
     height: 1,
     backgroundColor: colors.border,
   },

@@ -1,0 +1,66 @@
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  { name: 'home', url: '/', prepare: (page) => page.getByText('Recently read').waitFor() },
+  {
+    name: 'acts',
+    url: '/library',
+    async prepare(page) {
+      const letterBar = page.getByRole('slider', { name: 'Jump to letter' });
+      await letterBar.getByText('C', { exact: true }).click({ force: true });
+      await page.getByRole('heading', { name: 'C', exact: true }).waitFor();
+    },
+  },
+  {
+    name: 'acts-filtered',
+    url: '/library',
+    async prepare(page) {
+      await page.getByLabel('Filter by title').fill('evidence');
+      await page.getByText('Repealed').first().waitFor();
+    },
+  },
+  {
+    name: 'acts-empty',
+    url: '/library',
+    async prepare(page) {
+      await page.getByLabel('Filter by title').fill('zebra crossings');
+      await page.getByText('No Act has that title').waitFor();
+    },
+  },
+  {
+    name: 'rules',
+    url: '/library?category=rules',
+    prepare: (page) => page.getByRole('heading', { name: 'Federal' }).waitFor(),
+  },
+  {
+    name: 'rules-filter',
+    url: '/library?category=rules',
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Jurisdiction' }).click();
+      await page.getByRole('radio', { name: /Abia/ }).click({ trial: true });
+    },
+  },
+  {
+    name: 'rules-not-held',
+    url: '/library?category=rules',
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Jurisdiction' }).click();
+      await page.getByRole('radio', { name: /Abia/ }).click();
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    },
+  },
+  {
+    name: 'coverage',
+    url: '/coverage',
+    prepare: (page) => page.getByText('Sets of rules').waitFor(),
+  },
+  { name: 'settings', url: '/settings', prepare: (page) => page.getByText('Theme').waitFor() },
+  {
+    name: 'delete-data',
+    url: '/settings',
+    async prepare(page) {
+      await page.getByText('Delete my data').click();
+      await page.getByText('Delete all your data?').waitFor();
+    },
+  },
+];
