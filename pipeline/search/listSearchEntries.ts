@@ -21,9 +21,11 @@ export type SearchEntry = {
 type DocumentRow = LibraryDocument & { kind: InstrumentKind | null; aliases: string | null };
 type SectionRow = Section & { rowId: number };
 
-const WEIGHT_PERCENT = { constitution: 160, commonlyCited: 125, standard: 100, repealed: 45 };
+const WEIGHT_PERCENT = { constitution: 175, commonlyCited: 140, standard: 100, repealed: 45 };
 const ANCILLARY_WEIGHT_RATIO = 0.75;
 const TITLE_ENTRY_WEIGHT_RATIO = 1.2;
+
+const isAbbreviation = (alias: string) => /^[A-Z]{3,}$/.test(alias);
 
 function calculateDocumentWeight(document: DocumentRow, aliases: string[]): number {
   if (document.status === 'repealed') return WEIGHT_PERCENT.repealed;
@@ -47,7 +49,7 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
     document,
     sectionRowId: null,
     weightPercent: Math.round(weightPercent * TITLE_ENTRY_WEIGHT_RATIO),
-    title: document.title,
+    title: [document.title, ...aliases.slice(0, 1).filter(isAbbreviation)].join(' '),
     passages: isSingleResult
       ? [
           document.type === 'case' ? document.subtitle : '',

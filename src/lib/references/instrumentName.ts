@@ -53,12 +53,15 @@ export function joinDottedLetters(text: string): string {
   );
 }
 
+const STATE_PHRASES = STATES.map((state) => ({
+  state,
+  phrase: ` ${extractWords(state).map(singularizeWord).join(' ')} `,
+}));
+
 function findState(words: string[]): Jurisdiction | null {
   if (words.includes('fct')) return 'FCT';
-  const phrase = ` ${words.join(' ')} `;
-  const isNamed = (state: string) =>
-    phrase.includes(` ${extractWords(state).map(singularizeWord).join(' ')} `);
-  return STATES.find(isNamed) ?? null;
+  const text = ` ${words.join(' ')} `;
+  return STATE_PHRASES.find(({ phrase }) => text.includes(phrase))?.state ?? null;
 }
 
 export function parseInstrumentName(text: string): InstrumentName {

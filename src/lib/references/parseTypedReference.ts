@@ -27,6 +27,7 @@ function cleanQuery(query: string): string {
     .replace(/ +/g, ' ')
     .replace(/\((\w{1,3})$/, '($1)')
     .replace(/(?<=(?<!\d)\d{1,3})\.(\d{1,2})\b/g, '($1)')
+    .replace(/(?<=[a-z]{3})(?=\d)/g, ' ')
     .replace(SPACED_LETTER_PATTERN, '$1');
 }
 

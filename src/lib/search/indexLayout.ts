@@ -10,7 +10,7 @@ export function getIndexTableName(type: ResultType, field: IndexField, isExact: 
   return `search_${type}_${field}_${isExact ? 'exact' : 'singular'}`;
 }
 
-const MAXIMUM_WEIGHT_PERCENT = 200;
+const MAXIMUM_WEIGHT_PERCENT = 250;
 const IDS_PER_WEIGHT = 1_000_000;
 
 /**

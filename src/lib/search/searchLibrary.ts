@@ -44,11 +44,11 @@ export async function searchLibrary(
   const { highlightQuery, parsedQuery, filters } = indexQuery;
   if (parsedQuery.phrases.length === 0) return { reference, groups: [], highlightQuery };
 
-  // Under "not found", another provision that shares the words would read as the answer.
-  const hidesLegislation = reference?.targets.length === 0;
+  // Under a reference, another provision that shares its words would read as the answer.
+  const hidesLegislation = reference !== null;
   const types = RESULT_TYPES.filter(
     (type) =>
-      (filters.types.length === 0 || filters.types.includes(type)) &&
+      (filters.type === null || filters.type === type) &&
       !(hidesLegislation && (type === 'act' || type === 'rule')),
   );
   const page = { offset: 0, limit: GROUP_PREVIEW_COUNT };

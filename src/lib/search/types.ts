@@ -7,15 +7,14 @@ import type { ResultType } from './indexLayout';
 import type { MatchRange } from './matchRanges';
 
 export type SearchFilters = {
-  /** Empty selects every type. */
-  types: ResultType[];
+  type: ResultType | null;
   jurisdiction: Jurisdiction | null;
   fromYear: number | null;
   toYear: number | null;
 };
 
 export const NO_FILTERS: SearchFilters = {
-  types: [],
+  type: null,
   jurisdiction: null,
   fromYear: null,
   toYear: null,

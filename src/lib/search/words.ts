@@ -22,6 +22,7 @@ const STANDARD_SPELLINGS = new Map([
   ['offenses', 'offences'],
   ['defense', 'defence'],
   ['defenses', 'defences'],
+  ['labor', 'labour'],
   ['connexion', 'connection'],
 ]);
 

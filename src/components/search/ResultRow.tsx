@@ -1,0 +1,42 @@
+import { ListRow, type RowEdges } from '@/components/ui/ListRow';
+import { Typography } from '@/components/ui/Typography';
+import type { ReaderLocation } from '@/lib/library/readerLocation';
+import { describeResult } from '@/lib/search/describeResult';
+import { findMatchRanges } from '@/lib/search/matchRanges';
+import type { SearchResult } from '@/lib/search/types';
+
+import { HighlightedText } from './HighlightedText';
+import { SourceLine } from './SourceLine';
+
+export type Highlight = { highlight: string; isExactPhrase: boolean };
+
+type Props = RowEdges &
+  Highlight & { result: SearchResult; onOpen: (location: ReaderLocation) => void };
+
+export function ResultRow({ result, highlight, isExactPhrase, onOpen, ...edges }: Props) {
+  const { type, document, section, snippet } = result;
+  const { title, source } = describeResult(result);
+  const sourceLine = source !== '' && <SourceLine source={source} status={document.status} />;
+
+  return (
+    <ListRow
+      {...edges}
+      onPress={() =>
+        onOpen({ documentId: document.id, sectionId: section?.id, highlight, isExactPhrase })
+      }
+    >
+      {title !== '' && (
+        <Typography variant="bodyStrong" numberOfLines={3}>
+          <HighlightedText text={title} ranges={findMatchRanges(title, highlight, isExactPhrase)} />
+        </Typography>
+      )}
+      {type !== 'principle' && sourceLine}
+      {section !== null && snippet.text !== '' && (
+        <Typography variant="excerpt">
+          <HighlightedText {...snippet} isSerif />
+        </Typography>
+      )}
+      {type === 'principle' && sourceLine}
+    </ListRow>
+  );
+}

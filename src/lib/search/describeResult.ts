@@ -1,0 +1,48 @@
+import type { Section } from '@contracts/library';
+
+import { parseSectionBody } from '@/lib/reader/sectionBody';
+
+import type { ResultType } from './indexLayout';
+import type { SearchResult } from './types';
+
+export const RESULT_TYPE_LABELS: Record<ResultType, string> = {
+  act: 'Acts',
+  rule: 'Court Rules',
+  case: 'Cases',
+  principle: 'Principles',
+  note: 'Notes',
+  term: 'Dictionary',
+};
+
+const joinParts = (...parts: (string | number | null | undefined)[]) =>
+  [...new Set(parts)].filter(Boolean).join(' · ');
+
+/** "Section 36(6)(c) · Right to fair hearing". */
+export function formatSectionTitle(
+  section: Pick<Section, 'label' | 'heading'>,
+  pinpoint = '',
+): string {
+  return joinParts(section.label + pinpoint, section.heading);
+}
+
+/** Returns a result's title and the line that says where it is from. Either may be empty. */
+export function describeResult({ type, document, section }: SearchResult): {
+  title: string;
+  source: string;
+} {
+  if (type === 'term') return { title: document.title, source: '' };
+  if (type === 'case')
+    return { title: document.title, source: joinParts('Summary', document.subtitle) };
+  if (type === 'principle') return { title: '', source: joinParts(document.title, document.year) };
+  if (section === null) return { title: document.title, source: document.subtitle };
+  return { title: formatSectionTitle(section), source: document.shortTitle };
+}
+
+/** Returns the paragraph of `body` at `pinpoint` and those within it, or the whole body for null. */
+export function extractPinpointText(body: string, pinpoint: string | null): string {
+  return parseSectionBody(body)
+    .filter((block) => block.type === 'paragraph')
+    .filter((block) => block.pinpoint.startsWith(pinpoint ?? ''))
+    .map(({ marker, text }) => (marker === null ? text : `${marker} ${text}`))
+    .join('\n');
+}
