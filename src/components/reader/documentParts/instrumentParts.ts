@@ -1,0 +1,13 @@
+import { buildInstrumentCitation } from '@/lib/reader/citation';
+
+import { DocumentTitle } from '../DocumentTitle';
+import { OfficialSource } from '../InstrumentDetails';
+import { InstrumentNotice } from '../InstrumentNotice';
+import type { DocumentParts } from './types';
+
+export const INSTRUMENT_PARTS: DocumentParts = {
+  TitleBlock: DocumentTitle,
+  DocumentNotice: InstrumentNotice,
+  DocumentEnd: OfficialSource,
+  buildCitation: buildInstrumentCitation,
+};

@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+
+import type { ReaderRow } from '@/lib/reader/readerRows';
+import { calculateOpeningOffset, findTopRowIndex } from '@/lib/reader/viewport';
+
+/** The next page loads when less than this many viewport heights remain in its direction. */
+const PRELOAD_VIEWPORT_COUNT = 2;
+/** Lets the layout and scroll events of one page load arrive before they are evaluated. */
+const EVALUATION_DELAY_MS = 60;
+
+export type ViewportOptions = {
+  rows: ReaderRow[];
+  viewportHeight: number;
+  /** The point of the first row to show on opening, from 0 to 1. */
+  openingOffsetRatio: number;
+  onTopRowChange: (row: ReaderRow) => void;
+  onEdgeReached: (edge: 'start' | 'end') => void;
+};
+
+/** Derives the top row and the need for more rows from measured heights. Nothing is estimated. */
+export function useListViewport(options: ViewportOptions) {
+  const { rows, viewportHeight, openingOffsetRatio, onTopRowChange, onEdgeReached } = options;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const heightsByKeyRef = useRef(new Map<string, number>());
+  const scrollOffsetRef = useRef<number | null>(null);
+  const [isEvaluationDue, setIsEvaluationDue] = useState(false);
+
+  const evaluateViewport = useEffectEvent(() => {
+    setIsEvaluationDue(false);
+    const heights = rows.map(({ key }) => heightsByKeyRef.current.get(key));
+    if (heights.includes(undefined)) return;
+
+    if (scrollOffsetRef.current === null) {
+      const y = calculateOpeningOffset(heights[0] ?? 0, viewportHeight, openingOffsetRatio);
+      scrollViewRef.current?.scrollTo({ y, animated: false });
+      scrollOffsetRef.current = y;
+    }
+    const scrollOffset = scrollOffsetRef.current;
+    const topRow = rows[findTopRowIndex(heights, scrollOffset) ?? -1];
+    if (topRow) onTopRowChange(topRow);
+
+    const contentHeight = heights.reduce((sum: number, height = 0) => sum + height, 0);
+    const preloadDistance = PRELOAD_VIEWPORT_COUNT * viewportHeight;
+    if (scrollOffset < preloadDistance) onEdgeReached('start');
+    if (contentHeight - scrollOffset - viewportHeight < preloadDistance) onEdgeReached('end');
+  });
+
+  useEffect(() => {
+    if (!isEvaluationDue) return;
+    const timeout = setTimeout(() => evaluateViewport(), EVALUATION_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [isEvaluationDue]);
+
+  function recordRowHeight(key: string, height: number) {
+    heightsByKeyRef.current.set(key, height);
+    setIsEvaluationDue(true);
+  }
+
+  function recordScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+    setIsEvaluationDue(true);
+  }
+
+  return { scrollViewRef, recordRowHeight, recordScroll };
+}
