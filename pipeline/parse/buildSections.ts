@@ -3,9 +3,11 @@ import { formatBody } from './formatBody';
 import { createSlug } from './text';
 import type { SectionDraft } from './types';
 
-/** A section other than a provision is split at a subheading past the first length, else at the second. */
-const PREFERRED_BODY_LENGTH = 3000;
+// A long body is split at each Part, else at a subheading, else at the maximum length.
+const MINIMUM_BODY_LENGTH = 400;
+const PREFERRED_BODY_LENGTH = 5000;
 const MAXIMUM_BODY_LENGTH = 9000;
+const PART_PATTERN = /^# PART ([IVX]+|\d+|[A-H])\b/i;
 
 function splitLongBody(body: string): string[] {
   if (body.length <= MAXIMUM_BODY_LENGTH) return [body];
@@ -14,9 +16,10 @@ function splitLongBody(body: string): string[] {
   let isAfterSubheading = false;
   for (const block of body.split('\n')) {
     const isSubheading = block.startsWith('# ');
-    const nestedAllowance = block.startsWith('\t') ? PREFERRED_BODY_LENGTH : 0;
+    const nestedAllowance = block.startsWith('\t') ? MAXIMUM_BODY_LENGTH / 3 : 0;
     const limit = isSubheading ? PREFERRED_BODY_LENGTH : MAXIMUM_BODY_LENGTH + nestedAllowance;
-    if (chunkLength > limit && !isAfterSubheading) {
+    const isPart = PART_PATTERN.test(block) && chunkLength > MINIMUM_BODY_LENGTH;
+    if (isPart || (chunkLength > limit && !isAfterSubheading)) {
       chunks.push([]);
       chunkLength = 0;
     }
@@ -46,6 +49,11 @@ export function buildSections(
     if (fields.kind === 'provision') return [{ ...fields, id: reserveId(slug), body }];
     return splitLongBody(body).map((chunk, index) => {
       if (index === 0) return { ...fields, id: reserveId(slug), body: chunk };
+      const part = fields.kind === 'schedule' ? PART_PATTERN.exec(chunk)?.[1] : undefined;
+      if (part !== undefined) {
+        const id = reserveId(`${slug}-part-${part.toLowerCase()}`);
+        return { ...fields, id, label: `${fields.label}, Part ${part}`, body: chunk };
+      }
       const openingWords = createSlug(chunk.slice(0, 200)).split('-').slice(0, 3).join('-');
       const id = reserveId(`${slug}-${openingWords || 'continued'}`);
       return { ...fields, id, label: `${fields.label} (continued)`, body: chunk };

@@ -33,7 +33,7 @@ function draftRule(provision: Provision, order: OrderSegment | null): SectionDra
     ...draftSection({ ...provision, divisions: [...orderDivisions, ...provision.divisions] }),
     slug: `${order ? `o-${order.number}-` : ''}r-${provision.number.toLowerCase()}`,
     number,
-    label: number,
+    label: provision.isArticle ? `Article ${provision.number}` : number,
   };
 }
 
@@ -52,6 +52,9 @@ export function draftAct(
 ): DraftedInstrument {
   const [entries = [], codeEntries = []] = entryLists;
   const act = splitProvisions(lines, entries, layout);
+  // A copy that holds only a treaty has articles, which are not sections of the Act.
+  if (act.openingLines.some(({ text }) => /have agreed as follows/i.test(text)))
+    return { drafts: [], entries };
   const preamble = draftPassage('preamble', 'preamble', 'Preamble', act.openingLines);
   const actSections = fillHeadings(act.provisions, entries).map(draftSection);
 
@@ -127,6 +130,8 @@ export function draftRules(
       const endIndex = openingLines.findIndex((_, index) => isBackMatterStart(openingLines, index));
       if (provisions.length === 0 && endIndex >= 0)
         backMatterLines.push(...openingLines.splice(endIndex));
+      const isOnlyNotes = openingLines.every(({ text }) => text.startsWith('['));
+      if (isOnlyNotes && provisions[0]) provisions[0].lines.push(...openingLines.splice(0));
       const label = `Order ${order.number}`;
       const passages = draftPassage('text', `o-${order.number}`, label, openingLines);
       drafts.push(

@@ -3,6 +3,8 @@ import { calculateSimilarity, convertToTitleCase, splitWords } from './text';
 import type { ArrangementEntry, Provision } from './types';
 
 const NEIGHBOUR_COUNT = 3;
+/** The mean score by which a shifted alignment must win. */
+const SHIFT_MARGIN = 0.1;
 const STEM_LENGTH = 5;
 
 function listStems(text: string): string[] {
@@ -50,7 +52,8 @@ export function fillHeadings(provisions: Provision[], entries: ArrangementEntry[
     );
     const [alignedScore = 0, ...shiftedScores] = scoresByProvision[index] ?? [];
     const isShifted =
-      Math.max(...shiftedTotals) > alignedTotal && Math.max(...shiftedScores) >= alignedScore;
+      Math.max(...shiftedTotals) > alignedTotal + neighbours.length * SHIFT_MARGIN &&
+      Math.max(...shiftedScores) >= alignedScore;
     if (isShifted) return provision;
     return { ...provision, heading: convertToTitleCase(cleanHeading(entry.heading)) };
   });

@@ -34,7 +34,7 @@ function isNumberingContinued(lines: SourceLine[], index: number, lastValue: num
 function findSubsidiaryIndex(lines: SourceLine[]): number {
   const firstTextIndex = lines.findIndex(({ text }) => isOperativeText(text));
   const index = lines.findIndex(
-    (line, index) => index > firstTextIndex && isSubsidiaryBanner(line),
+    (_, index) => index > firstTextIndex && isSubsidiaryBanner(lines, index),
   );
   return index < 0 ? lines.length : index;
 }

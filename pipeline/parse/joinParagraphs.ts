@@ -13,7 +13,7 @@ const INLINE_ITEM_PATTERN = new RegExp(
   [
     / (?=\((?:[a-z]|[ivx]{1,4})\) ?[a-z"“])(?<=(?:[;:—–]|[a-z] ?-|; (?:and|or)) )/,
     / (?=\(\d{1,2}\) [A-Z])(?<=(?:[a-z]{2}\.|\.\]) )/,
-    / (?=["“][^"”]{2,50}["”],? (?:means|includes|has the)\b)(?<=[;—–\]-] )/,
+    / (?=["“][^"”]{2,50}["”],? (?:means|includes|has the|in relation)\b)(?<=[.;:—–\]-] )/,
     / (?=Provided (?:that|further|always))(?<=[:;] )/,
   ]
     .map((pattern) => pattern.source)

@@ -5,7 +5,8 @@ const LABELLED_NUMBER_PATTERN = /^(?:Section|Rule|Article) (\d{1,3}[A-Z]{0,2})\b
 const DOTTED_NUMBER_PATTERN =
   /^(\d{1,3}(?: ?[A-Z]{1,2}|[a-z])?) ?\.(?!\d|\.\.)[\s.]*(?:[—–-]+ ?)?(.*)$/;
 const UNDOTTED_NUMBER_PATTERN = /^(\d{1,3}[A-Z]?)[,:]? ?[—–-]* ?(\( ?[1lI] ?\).*|(?<= )[A-Z].*)$/;
-const MISREAD_NUMBER_PATTERN = /^([\dIl] ?[\dIlO]?(?: ?[\dIlO])?) ?\. ?[—–-]* ?([A-Z(].*)$/;
+const MISREAD_NUMBER_PATTERN =
+  /^([\dIl] ?[\dIlO]?(?: ?[\dIlO])?(?: ?[A-H])?) ?\. ?[—–-]* ?([A-Z(].*)$/;
 
 export type NumberedText = {
   number: string;
@@ -47,4 +48,11 @@ export function readLeadingNumber(text: string, isMarkedHeading: boolean): Numbe
   if (!match) return null;
   const number = (match[1] ?? '').replaceAll(' ', '').replace(/[Il]/g, '1').replaceAll('O', '0');
   return { number, text: match[2] ?? '', isWellFormed: false };
+}
+
+/** Lists the whole numbers strictly between two provision numbers. */
+export function listNumbersBetween(firstNumber: string, lastNumber: string): string[] {
+  const firstValue = parseInt(firstNumber);
+  const length = Math.max(0, parseInt(lastNumber) - firstValue - 1);
+  return Array.from({ length }, (_, index) => String(firstValue + index + 1));
 }

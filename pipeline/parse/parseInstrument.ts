@@ -2,11 +2,10 @@ import type { NewSection } from '../build/buildContext';
 import { buildSections } from './buildSections';
 import { draftAct, draftRules, draftUnsplitText, formatRuleNumber } from './draftSections';
 import { detectHardWrapping } from './joinParagraphs';
+import { listNumbersBetween } from './numbering';
 import { readArrangement } from './readArrangement';
 import { GAP_NOTICE, readSourceLines } from './readSourceLines';
 import type { InstrumentSource, ParsedInstrument } from './types';
-
-const MAXIMUM_GAP_SIZE = 30;
 
 export function hasText({ body }: NewSection): boolean {
   return body.replace(GAP_NOTICE, '').trim() !== '';
@@ -14,13 +13,12 @@ export function hasText({ body }: NewSection): boolean {
 
 /** Lists the numbers that the sequence skips: "4" between "3" and "5", in each Order. */
 function listSkippedNumbers(numbers: string[]): string[] {
-  const lastValues = new Map<string, number>();
+  const lastNumbers = new Map<string, string>();
   return numbers.flatMap((number) => {
     const [, prefix = '', digits = ''] = /^(.*?)(\d+)[A-Z]*$/.exec(number) ?? [];
-    const lastValue = lastValues.get(prefix) ?? 0;
-    const gapSize = Math.min(Math.max(0, Number(digits) - lastValue - 1), MAXIMUM_GAP_SIZE);
-    lastValues.set(prefix, Math.max(lastValue, Number(digits)));
-    return Array.from({ length: gapSize }, (_, index) => `${prefix}${lastValue + index + 1}`);
+    const lastNumber = lastNumbers.get(prefix) ?? '0';
+    lastNumbers.set(prefix, digits);
+    return listNumbersBetween(lastNumber, digits).map((skipped) => prefix + skipped);
   });
 }
 

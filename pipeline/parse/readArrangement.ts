@@ -93,7 +93,9 @@ function findOpeningDivision(lines: SourceLine[], startIndex: number, endIndex: 
 function splitRunInEntries(line: SourceLine): SourceLine[] {
   const parts = line.text
     .replace(/^\d{1,3}[A-Z]?$/, '$&.')
-    .split(/ (?=\d{1,3}[A-Z]?\. ?[A-Z])(?<![Ss]ections? |and |Cap\. |No\. |PART |Part )/);
+    .split(
+      / (?=[1-9]\d{0,2}[A-Z]?\. ?[A-Z])(?<!^[\dIl] |[Ss]ections? |and |Cap\. |No\. |PART |Part )/,
+    );
   return parts.map((text) => ({ ...line, text }));
 }
 

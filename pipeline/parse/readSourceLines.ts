@@ -7,7 +7,8 @@ const EDITORIAL_NOTE_PATTERN =
   /[[(]\s*(?:Editor(?:ial|['’]s) Note|The text of this rule is missing)(?:[^[\]()]|\([^()]*\))*[\])]?/gi;
 const GAP_NOTE_PATTERN = /not available|is missing/i;
 const EDITORIAL_QUOTE_PATTERN = /^>(?! (?:I certify|Know ye|Do I understand))/i;
-const TRAILER_PATTERN = /^(?:## Reference\s*$|Subscribe to our Newsletter)/m;
+const TRAILER_PATTERN =
+  /^(?:## Reference\s*$|Subscribe to our Newsletter|Previous [A-Z]{4}.* Next .* Home Page)/m;
 const FRONT_MATTER_PATTERN = /^---\n[\s\S]*?\n---\n/;
 const DETACHED_FULL_STOP_PATTERN = /^(\d{1,3}[A-Z]?)\n+\.(?= )/gm;
 const NON_TEXT_PATTERN = /^(?:```.*|[-_=*|: ]*)$/;
@@ -42,6 +43,10 @@ const RUN_IN_PATTERN = new RegExp(
       String.raw`(?:SECTIONS?|Sections? ?:|ment\.? ?\]|Nigeria ?[—:-])`,
     ],
     [String.raw`\d{1,3}\. ?[—–-] ?\(1\)`, '[.;]'],
+    [
+      '(?:I,? )?(?:CERTIFY|certify),? (?:IN ACCORDANCE|in accordance) (?:WITH|with) (?:SECTION|section) 2',
+      '[^I,]',
+    ],
   ]
     .map(([following, preceding]) => ` (?=${following})(?<=${preceding} )`)
     .join('|'),

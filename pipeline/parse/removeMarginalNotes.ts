@@ -36,3 +36,12 @@ export function removeMarginalNotes(lines: SourceLine[], nearbyHeadings: string[
     return [line];
   });
 }
+
+/** Removes, in place, a marginal note that repeats `heading` after the first sub-rule's number. */
+export function removeRepeatedHeading(lines: SourceLine[], heading: string): void {
+  const [, marker, text = ''] = /^(\(\d+\)) (.*)$/.exec(lines[0]?.text ?? '') ?? [];
+  const remainder = text.slice(heading.length);
+  if (heading !== '' && text.startsWith(heading) && /^\.? [A-Z]/.test(remainder)) {
+    lines[0] = { text: marker + remainder.replace(/^\./, ''), headingLevel: 0 };
+  }
+}

@@ -1,27 +1,50 @@
-import { readLeadingNumber } from './numbering';
+import { listNumbersBetween, readLeadingNumber } from './numbering';
 import { splitExpectedHeading } from './splitHeading';
 import { isBackMatterStart } from './structuralLines';
 import { calculateSimilarity, isOperativeText } from './text';
 import type { ArrangementEntry, ProvisionStart, SourceLine } from './types';
 
 const UNNUMBERED_HEADING_THRESHOLD = 0.88;
+const REFERENCE_END_PATTERN =
+  /(?:\b(?:sections?|rules?|paragraphs?|Order|Form|Part|Cap\.?|No\.?|and|or|to)|["“])$/i;
+
+/** Stands in for an arrangement: every number from 1 to the last start, without headings. */
+function listSequenceEntries(starts: ProvisionStart[]): ArrangementEntry[] {
+  return starts
+    .flatMap(({ number }, index) => [
+      ...listNumbersBetween(starts[index - 1]?.number ?? '0', number),
+      number,
+    ])
+    .map((number) => ({ order: null, number, heading: '' }));
+}
 
 /** Splits "…of the Board. 7. Tenure of office" before the number. */
-function splitRunInProvision(line: SourceLine, entry: ArrangementEntry): SourceLine[] | null {
-  const pattern = new RegExp(String.raw`(?<![\w(/,-])${entry.number} ?\.[ —–-]*(?=[A-Z(])`, 'g');
+function splitRunInProvision(
+  line: SourceLine,
+  entry: ArrangementEntry,
+  isMarked: boolean,
+): SourceLine[] | null {
+  const pattern = new RegExp(
+    String.raw`(?<![\w(/,])(?<!\d[.-])${entry.number} ?\.[ —–-]*(?=[A-Z(])`,
+    'g',
+  );
   for (const match of line.text.matchAll(pattern)) {
     const before = line.text.slice(0, match.index).trim();
     const after = line.text.slice(match.index + match[0].length);
-    if (before === '' || /\b(?:sections?|Cap\.?|No\.?|and|or|to|of|rule)$/i.test(before)) continue;
-    const isSentenceBreak = /[.\]]$/.test(before) && isOperativeText(after.slice(0, 200));
-    const isBelowHeading =
-      calculateSimilarity(before, entry.heading) > UNNUMBERED_HEADING_THRESHOLD;
-    if (isSentenceBreak || isBelowHeading || splitExpectedHeading(after, entry.heading)) {
-      return [
-        { ...line, text: before },
-        { text: line.text.slice(match.index), headingLevel: 0 },
-      ];
-    }
+    if ((before === '' && !isMarked) || REFERENCE_END_PATTERN.test(before)) continue;
+    const isProvisionStart =
+      isOperativeText(after.slice(0, 400)) ||
+      after.startsWith('Whoever ') ||
+      calculateSimilarity(before, entry.heading) > UNNUMBERED_HEADING_THRESHOLD ||
+      splitExpectedHeading(after, entry.heading) !== null;
+    if (!isProvisionStart) continue;
+    const provisionLines = isMarked
+      ? [
+          { text: `${entry.number}.`, headingLevel: 3 },
+          { text: after, headingLevel: 0 },
+        ]
+      : [{ text: line.text.slice(match.index), headingLevel: 0 }];
+    return before === '' ? provisionLines : [{ ...line, text: before }, ...provisionLines];
   }
   return null;
 }
@@ -48,14 +71,16 @@ function numberHeadingLine(
 }
 
 /**
- * Looks for each arrangement entry that has no start, between its neighbours only. Returns
+ * Looks for each expected number that has no start, between its neighbours only. Returns
  * `lines` with the recovered provisions on numbered lines of their own.
  */
 export function restoreProvisionLines(
   lines: SourceLine[],
-  entries: ArrangementEntry[],
+  arrangement: ArrangementEntry[],
   starts: ProvisionStart[],
+  isMarked: boolean,
 ): SourceLine[] {
+  const entries = arrangement.length > 0 ? arrangement : listSequenceEntries(starts);
   const startIndexes = new Map(starts.map(({ number, lineIndex }) => [number, lineIndex]));
   const usedIndexes = new Set(startIndexes.values());
   const replacements = new Map<number, SourceLine[]>();
@@ -75,7 +100,7 @@ export function restoreProvisionLines(
       const line = parts.at(-1) as SourceLine;
       const isNumbered = usedIndexes.has(index) || replacements.has(index);
       const replacement =
-        splitRunInProvision(line, entry) ??
+        splitRunInProvision(line, entry, isMarked) ??
         (isNumbered ? null : numberHeadingLine(line, lines[index + 1], entry));
       if (replacement) {
         replacements.set(index, [...parts.slice(0, -1), ...replacement]);

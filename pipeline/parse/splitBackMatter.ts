@@ -50,6 +50,11 @@ function hasContent({ lines }: SectionDraft): boolean {
   return lines.some(({ text }) => !/^[^a-z]* ACT(?:,? \d{4})?$/.test(text));
 }
 
+/** The table of a Bill's passage is headed "Schedule to the…" but is no schedule of the Act. */
+function isBillSummary(current: SectionDraft, scheduleRemainder: string): boolean {
+  return current.slug === 'endnotes' && /^to\b/i.test(scheduleRemainder);
+}
+
 /** Splits what follows the provisions into schedules, the certificate and subsidiary legislation. */
 export function splitBackMatter(lines: SourceLine[]): SectionDraft[] {
   const drafts = [createDraft('text', 'annex', 'Further text')];
@@ -62,9 +67,10 @@ export function splitBackMatter(lines: SourceLine[]): SectionDraft[] {
     const current = drafts.at(-1) as SectionDraft;
     const isSubsidiary = current.kind === 'subsidiary';
     const subsidiaryTitle = readSubsidiaryTitle(lines, index);
-    const schedule = isSubsidiary ? null : readScheduleHeading(line);
+    const isWrappedReference = /^(?:to|of) this /.test(lines[index + 1]?.text ?? '');
+    const schedule = isSubsidiary || isWrappedReference ? null : readScheduleHeading(line);
 
-    if (isSubsidiaryBanner(line)) {
+    if (isSubsidiaryBanner(lines, index)) {
       const remainder = line.text
         .replace(/(?:(?:List of|No) )?Subsidiary Legislations?\.?/gi, '')
         .trim();
@@ -79,9 +85,13 @@ export function splitBackMatter(lines: SourceLine[]): SectionDraft[] {
       if (compactText(current.heading) === compactText(title)) current.lines.push(line);
       else openDraft(draft, remainder);
     } else if (!isSubsidiary && isCertificateStart(line)) {
-      if (current.kind === 'text') current.lines.push(line);
+      if (current.slug === 'endnotes') current.lines.push(line);
       else openDraft(createDraft('text', 'endnotes', 'Certificate and notes'), line.text);
-    } else if (schedule && (schedule.slug !== current.slug || current.lines.length === 0)) {
+    } else if (
+      schedule &&
+      !isBillSummary(current, schedule.remainder) &&
+      (schedule.slug !== current.slug || current.lines.length === 0)
+    ) {
       openDraft(createDraft('schedule', schedule.slug, schedule.label), schedule.remainder);
     } else {
       current.lines.push(line);

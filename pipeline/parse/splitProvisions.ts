@@ -1,6 +1,8 @@
 import { type DivisionStack, findTrailingHeadingsIndex, updateDivisions } from './divisions';
 import { findMarkedProvisionStarts, findProvisionStarts } from './findProvisionStarts';
-import { removeMarginalNotes } from './removeMarginalNotes';
+import { listNumbersBetween } from './numbering';
+import { GAP_NOTICE } from './readSourceLines';
+import { removeMarginalNotes, removeRepeatedHeading } from './removeMarginalNotes';
 import { restoreProvisionLines } from './restoreProvisionLines';
 import {
   cleanHeading,
@@ -24,12 +26,26 @@ export type ProvisionSplit = {
 };
 
 function locateStarts(lines: SourceLine[], entries: ArrangementEntry[], layout: CopyLayout) {
-  if (layout === 'normalized') return { lines, starts: findMarkedProvisionStarts(lines) };
-  const starts = findProvisionStarts(lines, entries);
-  const restoredLines = restoreProvisionLines(lines, entries, starts);
-  return restoredLines === lines
-    ? { lines, starts }
-    : { lines: restoredLines, starts: findProvisionStarts(restoredLines, entries) };
+  const isMarked = layout === 'normalized';
+  const findStarts = (candidateLines: SourceLine[]) =>
+    isMarked
+      ? findMarkedProvisionStarts(candidateLines)
+      : findProvisionStarts(candidateLines, entries);
+  const starts = findStarts(lines);
+  const restoredLines = restoreProvisionLines(lines, entries, starts, isMarked);
+  return {
+    lines: restoredLines,
+    starts: restoredLines === lines ? starts : findStarts(restoredLines),
+  };
+}
+
+/** Warns that the text before a skipped number may hold that provision's words. */
+function createUnmarkedNotice(number: string, nextNumber = number): SourceLine[] {
+  const skippedNumbers = listNumbersBetween(number, nextNumber);
+  if (skippedNumbers.length === 0) return [];
+  const range = [...new Set([skippedNumbers[0], skippedNumbers.at(-1)])].join(' to ');
+  const text = `[The source copy has nothing numbered ${range}. The text above may include its wording.]`;
+  return [{ text, headingLevel: 0 }];
 }
 
 /** Returns where the last provision ends: at a schedule, or at an upper-case title after the short title. */
@@ -39,7 +55,10 @@ function findBackMatterIndex(lines: SourceLine[], lastStartIndex: number): numbe
     const previousText = lines[index - 1]?.text ?? '';
     const { text, headingLevel } = lines[index] as SourceLine;
     isAfterCitation ||= /\bbe cited as\b/.test(previousText);
-    const isTitle = headingLevel > 0 || isUppercase(text.slice(0, 30)) || text.startsWith('1.');
+    const isTitle =
+      headingLevel > 0 ||
+      isUppercase(text.slice(0, 30)) ||
+      /^(?:1\.|\[?Sections? \d|Supplementary )/.test(text);
     if (
       isBackMatterStart(lines, index) ||
       (isAfterCitation && isTitle && /[.\]]$/.test(previousText))
@@ -57,7 +76,9 @@ function takeInlineHeading(
   bodyLines: SourceLine[],
   expectedHeading: string,
 ): HeadingSplit {
-  if (REPEAL_NOTE_PATTERN.test(start.text)) return { heading: '', remainder: start.text };
+  const isWholeText = bodyLines.length === 0 && /^The .* is repealed/.test(start.text);
+  if (isWholeText || REPEAL_NOTE_PATTERN.test(start.text))
+    return { heading: '', remainder: start.text };
   const nextText = bodyLines[0]?.text;
   if (nextText !== undefined && expectedHeading !== '') {
     const joinedText = `${start.text} ${nextText}`.trim();
@@ -125,9 +146,13 @@ export function splitProvisions(
       isMarked && (layout === 'normalized' || layout === 'anchored_markdown')
         ? { heading: start.text, remainder: '' }
         : takeInlineHeading(start, isMarked, bodyLines, expectedHeading);
+    if (layout === 'anchored_markdown') removeRepeatedHeading(bodyLines, inline.heading);
     if (inline.remainder !== '') bodyLines.unshift({ text: inline.remainder, headingLevel: 0 });
 
-    const hasHeadingAbove = inline.heading === '' && layout !== 'normalized';
+    const hasHeadingAbove =
+      inline.heading === '' &&
+      layout !== 'normalized' &&
+      (index === 0 || precedingLines.length > 1);
     const heading = hasHeadingAbove
       ? takeHeadingAbove(precedingLines, expectedHeading)
       : inline.heading;
@@ -146,10 +171,21 @@ export function splitProvisions(
     precedingLines = hasMarginalNotes ? removeMarginalNotes(bodyLines, nearbyHeadings) : bodyLines;
     provisions.push({
       number: start.number,
+      isArticle: /^article/i.test(lines[start.lineIndex]?.text ?? ''),
       heading: convertToTitleCase(cleanHeading(heading)),
       divisions: divisions.map(({ text }) => text),
       lines: precedingLines,
     });
+  });
+
+  provisions.forEach((provision, index) => {
+    if (provision.lines.length === 0) {
+      provision.lines.push({ text: GAP_NOTICE, headingLevel: 0 });
+    } else if (layout !== 'normalized') {
+      provision.lines.push(
+        ...createUnmarkedNotice(provision.number, provisions[index + 1]?.number),
+      );
+    }
   });
   return { openingLines, provisions, backMatterLines: lines.slice(endIndex) };
 }

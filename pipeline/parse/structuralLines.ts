@@ -11,10 +11,12 @@ const SCHEDULE_PATTERN = new RegExp(
   'i',
 );
 const DIVISION_PATTERN =
-  /^(PART|Part|CHAPTER|Chapter) ?([IVXLl1]+[A-E]?|\d+[A-Z]?|[A-H]|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE|TEN)(?![\w’'])[\s.:—–-]*(.*)$/;
+  /^(PART|Part|CHAPTER|Chapter) ?([IVXLl1]+[A-E]?|(?<= )Y[Il]*|\d+[A-Z]?|[A-H]|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE|TEN)(?![\w’'])[\s.:—–-]*(.*)$/;
 const ORDER_PATTERN = /^(?:ORDER|Order) ?([IVXLl]+|\d+)(?!\w)[\s.:—–-]*(.*)$/;
 const CERTIFICATE_PATTERN =
-  /^(?:I,? certify,? (?:in accordance|that this Bill)|EXPLANATORY (?:MEMORANDUM|NOTE)|SCHEDULE TO (?:THE )?.*\bBILL\b)/i;
+  /^(?:[I1l]?[,.]? ?certify,? (?:in accordance|that this Bill)|EXPLANATORY (?:MEMORANDUM|NOTE)|SCHEDULE TO (?:THE )?.*\bBILL\b)/i;
+const SUBSIDIARY_BANNER_PATTERN =
+  /^(?:SUBSIDIARY LEGISLATION|(?:(?:List of|LIST OF|No|NO) )?S(?:ubsidiary [Ll]egislations?|UBSIDIARY LEGISLATION)$)/;
 const SUBSIDIARY_TITLE_PATTERN =
   /\b(?:REGULATIONS?|RULES|ORDERS?|NOTICE|BYE-?LAWS|DIRECTIONS?|PROCLAMATION|GUIDELINES)(?: IN COUNCIL)?,?(?: \d{4})?\.?(?= ARRANGEMENT| ?\[| under |$)/;
 const SUBSIDIARY_OPENING_PATTERN =
@@ -26,12 +28,12 @@ export type ScheduleHeading = { slug: string; label: string; remainder: string }
 export function readDivisionHeading({ text, headingLevel }: SourceLine): DivisionHeading | null {
   const [, keyword, numeral = '', title = ''] = DIVISION_PATTERN.exec(text) ?? [];
   if (keyword === undefined) return null;
-  const isSentence = /^[a-z,(]/.test(title) || isOperativeText(title);
+  const isSentence = /^[a-z,(]|\(rules? \d/.test(title) || isOperativeText(title);
   if (headingLevel === 0 && isSentence) return null;
-  const isRoman = /^[IVXLl1]+$/.test(numeral) && !/^\d+$/.test(numeral);
+  const isRoman = /^[IVXYLl1]+$/.test(numeral) && !/^\d+$/.test(numeral);
   return {
     type: /^p/i.test(keyword) ? 'Part' : 'Chapter',
-    numeral: isRoman ? numeral.replace(/[l1]/g, 'I') : numeral,
+    numeral: isRoman ? numeral.replace(/[l1]/g, 'I').replace('Y', 'V') : numeral,
     title,
   };
 }
@@ -46,6 +48,7 @@ export function readOrderHeading({ text, headingLevel }: SourceLine) {
 export function readScheduleHeading({ text, headingLevel }: SourceLine): ScheduleHeading | null {
   const [, ordinal, keyword, numeral, remainder = ''] = SCHEDULE_PATTERN.exec(text) ?? [];
   if (keyword === undefined) return null;
+  if (/^(?:to|of) this /.test(remainder)) return null;
   const isProminent = headingLevel > 0 || keyword === keyword.toUpperCase();
   const isStandalone = /^(?:$|[[(] ?Sections?)/i.test(remainder) && !text.endsWith('.');
   if (/^forms/i.test(keyword) ? headingLevel === 0 : !isProminent && !isStandalone) return null;
@@ -66,11 +69,11 @@ export function isCertificateStart(line: SourceLine): boolean {
   return CERTIFICATE_PATTERN.test(line.text);
 }
 
-export function isSubsidiaryBanner({ text }: SourceLine): boolean {
-  return (
-    text.startsWith('SUBSIDIARY LEGISLATION') ||
-    /^(?:(?:List of|No) )?Subsidiary Legislations?$/i.test(text)
-  );
+/** True for the "Subsidiary Legislation" banner, unless it is the title of a Part. */
+export function isSubsidiaryBanner(lines: SourceLine[], index: number): boolean {
+  if (!SUBSIDIARY_BANNER_PATTERN.test(lines[index]?.text ?? '')) return false;
+  const previousLine = lines[index - 1];
+  return !previousLine || readDivisionHeading(previousLine)?.title !== '';
 }
 
 /** Returns the title when `lines[index]` opens a subsidiary instrument. */
@@ -96,7 +99,7 @@ export function isBackMatterStart(lines: SourceLine[], index: number): boolean {
   return (
     readScheduleHeading(line) !== null ||
     isCertificateStart(line) ||
-    isSubsidiaryBanner(line) ||
+    isSubsidiaryBanner(lines, index) ||
     readSubsidiaryTitle(lines, index) !== null
   );
 }

@@ -37,6 +37,8 @@ export type ProvisionStart = { lineIndex: number; number: string; text: string }
 
 export type Provision = {
   number: string;
+  /** The print calls it an Article, as practice directions do. */
+  isArticle: boolean;
   heading: string;
   divisions: string[];
   lines: SourceLine[];
