@@ -19,7 +19,7 @@ function isTitleLine({ text }: SourceLine): boolean {
 
 function isCrossheading(line: SourceLine, previousLine: SourceLine | undefined): boolean {
   if (!isTitleLine(line)) return false;
-  if (line.headingLevel > 0) return true;
+  if (line.headingLevel > 0) return !/^\d/.test(line.text);
   const isAfterSentence = !previousLine || /[.\]]["”’)]?$/.test(previousLine.text);
   const isPhrase = /^[A-Z][^\d:]{2,110}(?:[a-zA-Z)]|etc\.)$/.test(line.text);
   return isAfterSentence && isPhrase;

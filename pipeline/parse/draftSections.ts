@@ -1,4 +1,4 @@
-import { formatDivision } from './divisions';
+import { findTrailingHeadingsIndex, formatDivision } from './divisions';
 import { fillHeadings } from './fillHeadings';
 import { splitBackMatter } from './splitBackMatter';
 import { splitProvisions } from './splitProvisions';
@@ -85,6 +85,13 @@ export function draftAct(
   return { drafts, entries: codeEntries };
 }
 
+/** A Part that groups Orders is printed after the last rule of the Order before it. */
+function removeTrailingPartHeading(lines: SourceLine[]): void {
+  const headingsIndex = findTrailingHeadingsIndex(lines);
+  const line = lines[headingsIndex];
+  if (line && readDivisionHeading(line)) lines.length = headingsIndex;
+}
+
 /** Splits at Order headings that ascend. The lines before the first Order come back separately. */
 function splitOrders(lines: SourceLine[]) {
   const leadingLines: SourceLine[] = [];
@@ -93,6 +100,7 @@ function splitOrders(lines: SourceLine[]) {
     const heading = readOrderHeading(line);
     const current = orders.at(-1);
     if (heading && heading.number > (current?.number ?? 0)) {
+      removeTrailingPartHeading(current?.lines ?? leadingLines);
       orders.push({ ...heading, lines: [] });
     } else if (current?.title === '' && current.lines.length === 0 && isOrderTitle(line)) {
       current.title = line.text;

@@ -42,7 +42,8 @@ export function fillHeadings(provisions: Provision[], entries: ArrangementEntry[
 
   return provisions.map((provision, index) => {
     const entry = entries[entryIndexes.get(provision.number) ?? -1];
-    if (provision.heading !== '' || !entry) return provision;
+    if (provision.heading !== '' || !entry || /^\(1\)|may be cited/.test(entry.heading))
+      return provision;
     const neighbours = scoresByProvision.slice(
       Math.max(0, index - NEIGHBOUR_COUNT),
       index + NEIGHBOUR_COUNT + 1,

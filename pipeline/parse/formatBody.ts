@@ -19,6 +19,9 @@ function isNextLetter(previousLabel: string | undefined, label: string): boolean
 /** Decides whether "(i)", "(v)", "(x)" and "(l)" are letters or numerals from their neighbours. */
 function classifyMarker(marker: string, openLists: OpenList[], nextLabel: string): ListStyle {
   const label = getLabel(marker);
+  // OCR prints the paragraph letter "l" as 1.
+  const isAfterLetterK = openLists.some((list) => list.style === 'letter' && list.label === 'k');
+  if (marker === '(1)' && isAfterLetterK) return 'letter';
   if (/^\d/.test(label)) return marker.startsWith('(') ? 'arabic' : 'dotted';
   const findLabel = (style: ListStyle) => openLists.findLast((list) => list.style === style)?.label;
   const followsLetter = isNextLetter(findLabel('letter'), label);
@@ -81,7 +84,8 @@ function formatParagraphs(paragraphs: Paragraph[]): string[] {
     const nextLabel = getLabel(nextParagraph?.marker);
     if (marker !== null) {
       const style = classifyMarker(marker, openLists, nextLabel);
-      const printedMarker = style === 'arabic' ? marker.replace(/^\([lI]\)$/, '(1)') : marker;
+      const printedMarker =
+        style === 'arabic' ? marker.replace(/^\([lI]\)$/, '(1)') : marker.replace('(1)', '(l)');
       const depth = enterList(openLists, style, getLabel(printedMarker), baseDepth);
       return `${'\t'.repeat(depth)}${printedMarker}\t${text}`;
     }

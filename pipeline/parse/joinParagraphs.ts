@@ -19,6 +19,7 @@ const INLINE_ITEM_PATTERN = new RegExp(
     .map((pattern) => pattern.source)
     .join('|'),
 );
+const OPEN_LINE_PATTERN = / (?:the|of|to|an?|and|or|in|by|for|this|with|under)$/;
 const CLOSED_LINE_PATTERN = /(?:[.;:—–\]?-]["”’]?|[;,] ?(?:and|or|but))$/;
 
 export const DEFINITION_PATTERN =
@@ -55,8 +56,7 @@ function isContinuation(previous: Paragraph, text: string, isHardWrapped: boolea
   if (CLOSED_LINE_PATTERN.test(ending)) return false;
   if (ending.endsWith(','))
     return isHardWrapped || previous.marker === null || /^[A-Z\d]/.test(text);
-  if (/^[a-z]/.test(text) || /\b(?:the|of|to|an?|and|or|in|by|for|this|with)$/.test(ending))
-    return true;
+  if (/^[a-z]/.test(text) || OPEN_LINE_PATTERN.test(ending)) return true;
   return isHardWrapped && previous.text.length >= 55 && !isUppercase(text) && !isUppercase(ending);
 }
 
@@ -83,7 +83,7 @@ export function joinParagraphs(lines: SourceLine[], isHardWrapped: boolean): Par
       paragraphs.push({ type: 'tableRow', marker: null, text: line.text });
       continue;
     }
-    if (isSubheading(line)) {
+    if (isSubheading(line) && !OPEN_LINE_PATTERN.test(paragraphs.at(-1)?.text.slice(-20) ?? '')) {
       paragraphs.push({ type: 'subheading', marker: null, text: line.text });
       continue;
     }

@@ -40,7 +40,7 @@ export function readLeadingNumber(text: string, isMarkedHeading: boolean): Numbe
     DOTTED_NUMBER_PATTERN.exec(text);
   if (wellFormedMatch) {
     const number = (wellFormedMatch[1] ?? '').replace(' ', '').toUpperCase();
-    if (!/^\d[IO]$/.test(number) || isMarkedHeading) {
+    if (!/^(?:\d[IO]|\d+l)$/.test(wellFormedMatch[1] ?? '') || isMarkedHeading) {
       return { number, text: wellFormedMatch[2] ?? '', isWellFormed: true };
     }
   }

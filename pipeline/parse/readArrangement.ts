@@ -117,7 +117,10 @@ function readEntryLists(lines: SourceLine[]): ArrangementEntry[][] {
       isAfterSchedule ||= readScheduleHeading(line) !== null;
       continue;
     }
-    const heading = numbered.text.replace(/(?<=[a-z]{4}\.) (?:[A-Z].*)$|\s+SECTION$/, '');
+    const heading = numbered.text.replace(
+      /(?<=[a-z]{4}\.) (?:[A-Z].*)$|\s+SECTION$|(?<=^Citation) .*Act, \d{4}.*$/,
+      '',
+    );
     openEntry = { order, number: numbered.number, heading };
     const isNext = parseInt(numbered.number) === parseInt(entries.at(-1)?.number ?? '0') + 1;
     const isRestart =

@@ -4,7 +4,7 @@ import type { CopyLayout, SourceLine } from './types';
 export const GAP_NOTICE = '[Text is missing here in the source copy.]';
 
 const EDITORIAL_NOTE_PATTERN =
-  /[[(]\s*(?:Editor(?:ial|['’]s) Note|The text of this rule is missing)(?:[^[\]()]|\([^()]*\))*[\])]?/gi;
+  /[[(]\s*(?:Editor(?:ial|['’]s) Note|NOTE:(?= ?\(| This Act has)|The text of this rule is missing)(?:[^[\]()]|\([^()]*\))*[\])]?/gi;
 const GAP_NOTE_PATTERN = /not available|is missing/i;
 const EDITORIAL_QUOTE_PATTERN = /^>(?! (?:I certify|Know ye|Do I understand))/i;
 const TRAILER_PATTERN =
@@ -17,6 +17,7 @@ const GAZETTE_HEADER_PATTERN = new RegExp(
   [
     String.raw`(?:A ?\d+ \d{4} No\. ?\d+|\d{4} No\. ?\d+ A ?\d+)(?: ${GAZETTE_TITLE})?`,
     String.raw`^\d{4} No\. ?\d+ ${GAZETTE_TITLE}(?: A ?\d+)?$`,
+    String.raw`^\d{4} No\. ?\d+ (?:[A-Z][a-z]+ |and |of ){2,9}Act,(?: \d{4})?`,
   ].join('|'),
   'g',
 );
@@ -43,6 +44,7 @@ const RUN_IN_PATTERN = new RegExp(
       String.raw`(?:SECTIONS?|Sections? ?:|ment\.? ?\]|Nigeria ?[—:-])`,
     ],
     [String.raw`\d{1,3}\. ?[—–-] ?\(1\)`, '[.;]'],
+    ['[A-Z][a-z]', String.raw`^\[[^\]]{1,60}\.\]`],
     [
       '(?:I,? )?(?:CERTIFY|certify),? (?:IN ACCORDANCE|in accordance) (?:WITH|with) (?:SECTION|section) 2',
       '[^I,]',

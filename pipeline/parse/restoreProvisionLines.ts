@@ -24,8 +24,9 @@ function splitRunInProvision(
   entry: ArrangementEntry,
   isMarked: boolean,
 ): SourceLine[] | null {
+  const numberPattern = entry.number.replaceAll('1', '[1l]');
   const pattern = new RegExp(
-    String.raw`(?<![\w(/,])(?<!\d[.-])${entry.number} ?\.[ —–-]*(?=[A-Z(])`,
+    String.raw`(?<![\w(/,])(?<!\d[.-])${numberPattern} ?\.[ —–-]*(?=[A-Z(])`,
     'g',
   );
   for (const match of line.text.matchAll(pattern)) {

@@ -76,8 +76,8 @@ function takeInlineHeading(
   bodyLines: SourceLine[],
   expectedHeading: string,
 ): HeadingSplit {
-  const isWholeText = bodyLines.length === 0 && /^The .* is repealed/.test(start.text);
-  if (isWholeText || REPEAL_NOTE_PATTERN.test(start.text))
+  const isWholeText = /^Th(?:e|is) .* (?:is repealed|may be cited)/.test(start.text);
+  if (isWholeText || start.text.startsWith('(1)') || REPEAL_NOTE_PATTERN.test(start.text))
     return { heading: '', remainder: start.text };
   const nextText = bodyLines[0]?.text;
   if (nextText !== undefined && expectedHeading !== '') {
@@ -167,7 +167,11 @@ export function splitProvisions(
     const nearbyHeadings = entries
       .slice(Math.max(0, entryIndex - MARGINAL_NOTE_DISTANCE), entryIndex + MARGINAL_NOTE_DISTANCE)
       .map((entry) => entry.heading);
-    const hasMarginalNotes = layout === 'unit_markers' && inline.heading === '' && entryIndex >= 0;
+    const hasMarginalNotes =
+      layout === 'unit_markers' &&
+      inline.heading === '' &&
+      entryIndex >= 0 &&
+      !REPEAL_NOTE_PATTERN.test(start.text);
     precedingLines = hasMarginalNotes ? removeMarginalNotes(bodyLines, nearbyHeadings) : bodyLines;
     provisions.push({
       number: start.number,
