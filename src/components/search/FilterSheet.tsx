@@ -67,7 +67,7 @@ function FilterForm({ filters, onApply }: FormProps) {
         )}
       />
       <View>
-        <Typography variant="captionStrong">Content type</Typography>
+        <Typography variant="bodyMedium">Content type</Typography>
         <Controller
           control={control}
           name="type"

@@ -19,28 +19,31 @@ import { SourceLine } from './SourceLine';
 
 type OpenHandler = { onOpen: (location: ReaderLocation) => void };
 
-const SINGLE_TARGET_LINE_COUNT = 10;
-const LISTED_TARGET_LINE_COUNT = 3;
+const SINGLE_TARGET_LINE_COUNT = 14;
+const LISTED_TARGET_LINE_COUNT = 2;
 
-function TargetRow({
-  target,
-  lineCount,
-  onOpen,
-  ...edges
-}: RowEdges & OpenHandler & { target: ReferenceTarget; lineCount: number }) {
+type TargetProps = RowEdges & OpenHandler & { target: ReferenceTarget; isCandidate: boolean };
+
+function TargetRow({ target, isCandidate, onOpen, ...edges }: TargetProps) {
   const { document, section, pinpoint } = target;
+  const names = section
+    ? [formatSectionTitle(section, pinpoint ?? ''), document.shortTitle]
+    : [document.title, document.subtitle];
+  // Candidates share their number and differ in their instrument, so the instrument leads.
+  const [title, source = ''] = isCandidate && section ? [...names].reverse() : names;
+  const isOnlyTarget = edges.isFirst && edges.isLast;
   return (
     <ListRow
       {...edges}
-      title={section ? formatSectionTitle(section, pinpoint ?? '') : document.title}
+      title={title}
       onPress={() => onOpen({ documentId: document.id, sectionId: section?.id, pinpoint })}
     >
-      <SourceLine
-        source={section ? document.shortTitle : document.subtitle}
-        status={document.status}
-      />
+      <SourceLine source={source} status={document.status} />
       {section && (
-        <Typography variant="excerpt" numberOfLines={lineCount}>
+        <Typography
+          variant="excerpt"
+          numberOfLines={isOnlyTarget ? SINGLE_TARGET_LINE_COUNT : LISTED_TARGET_LINE_COUNT}
+        >
           {extractPinpointText(section.body, pinpoint)}
         </Typography>
       )}
@@ -97,7 +100,7 @@ export function ReferenceAnswerView({ answer: { targets, gaps, isAmbiguous }, on
           key={index}
           {...getRowEdges(index, targets.length)}
           target={target}
-          lineCount={targets.length === 1 ? SINGLE_TARGET_LINE_COUNT : LISTED_TARGET_LINE_COUNT}
+          isCandidate={isAmbiguous}
           onOpen={onOpen}
         />
       ))}

@@ -18,7 +18,7 @@ export function describeGap(gap: ReferenceGap): GapDescription {
       return {
         title: `${gap.label} not found`,
         message: isSingle
-          ? `Our copy of the ${document.shortTitle} has no such provision. Check the number and the year.`
+          ? `${document.shortTitle} has no such provision in our copy. Check the number and the year.`
           : 'None of the laws that fit has such a provision. Check the number and the name.',
         documents: isSingle ? [document] : [],
       };

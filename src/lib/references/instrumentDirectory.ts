@@ -53,7 +53,7 @@ export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
     hasAlias: aliases.length > 0,
     nameKeys: names.map(buildNameKey),
     baseTitleKey: buildNameKey(baseWords),
-    initials: (baseTitle.match(/(?:^| )[A-Z]/g) ?? []).join('').replaceAll(' ', '').toLowerCase(),
+    initials: (baseTitle.match(/(?<![\w'’])[A-Z]/g) ?? []).join('').toLowerCase(),
     titleWordCount: titleWords.length,
     words: [...new Set([...names.flat(), ...impliedWords])],
   };

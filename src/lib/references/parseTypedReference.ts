@@ -17,7 +17,9 @@ export type TypedReference = {
 
 /** The "254 C" of "s 254 C(1)". Later letters are left alone, since they start "r 2" or "s 18". */
 const SPACED_LETTER_PATTERN = /(?<=(?<!\d)\d{1,3})[ -]([a-k])(?= ?\(|[ ,]|$)/g;
-const BARE_NUMBER_PATTERN = /(?<![a-z\d(]|\bno\.? )\d{1,3}(?!\d| act\b)/;
+/** The "c" of "s 36 (6) c". */
+const SPACED_PARAGRAPH_PATTERN = /(?<=\d\)) ([a-n])(?=[ ,]|$)/g;
+const BARE_NUMBER_PATTERN = /(?<![a-z\d(]|\d,|\bno\.? )\d{1,3}(?!\d| act\b)/;
 
 function cleanQuery(query: string): string {
   return joinDottedLetters(cleanReferenceText(query))
@@ -28,6 +30,7 @@ function cleanQuery(query: string): string {
     .replace(/\((\w{1,3})$/, '($1)')
     .replace(/(?<=(?<!\d)\d{1,3})\.(\d{1,2})\b/g, '($1)')
     .replace(/(?<=[a-z]{3})(?=\d)/g, ' ')
+    .replace(SPACED_PARAGRAPH_PATTERN, '($1)')
     .replace(SPACED_LETTER_PATTERN, '$1');
 }
 

@@ -1,8 +1,8 @@
 import type { PhraseMatch, PhraseMatcher } from './matchRanges';
 import type { HighlightedText } from './types';
 
-const SNIPPET_LENGTH = 170;
-const LEADING_CONTEXT_LENGTH = 40;
+const SNIPPET_LENGTH = 140;
+const LEADING_CONTEXT_LENGTH = 30;
 const ADJACENT_GAP_LENGTH = 2;
 /** The layout characters of a section's body, and runs of white space. */
 const LAYOUT_PATTERN = /^# |\s*[\t\n|][\s|]*(?:# )?/g;

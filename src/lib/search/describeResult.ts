@@ -38,11 +38,17 @@ export function describeResult({ type, document, section }: SearchResult): {
   return { title: formatSectionTitle(section), source: document.shortTitle };
 }
 
-/** Returns the paragraph of `body` at `pinpoint` and those within it, or the whole body for null. */
+/** Returns the paragraph at `pinpoint` with its lead-in and sub-paragraphs, or all of `body` for null. */
 export function extractPinpointText(body: string, pinpoint: string | null): string {
-  return parseSectionBody(body)
-    .filter((block) => block.type === 'paragraph')
-    .filter((block) => block.pinpoint.startsWith(pinpoint ?? ''))
+  const paragraphs = parseSectionBody(body).filter((block) => block.type === 'paragraph');
+  const target = pinpoint ?? '';
+  const targetIndex = paragraphs.findIndex((block) => block.pinpoint.startsWith(target));
+  const parentPinpoint = target.slice(0, target.lastIndexOf('('));
+  const leadIn = paragraphs
+    .slice(0, targetIndex)
+    .find((block) => block.pinpoint === parentPinpoint);
+  return paragraphs
+    .filter((block) => block === leadIn || block.pinpoint.startsWith(target))
     .map(({ marker, text }) => (marker === null ? text : `${marker} ${text}`))
     .join('\n');
 }

@@ -1,0 +1,66 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import Database from 'better-sqlite3';
+
+import { wrapNodeDatabase } from '../../../pipeline/sqlite/openNodeDatabase';
+import { writeSearchIndex } from '../../../pipeline/stages/searchIndex';
+
+const SCHEMA_PATH = path.join(__dirname, '../../../pipeline/build/schema.sql');
+
+function insertRow(database, table, row) {
+  const columns = Object.keys(row);
+  database
+    .prepare(`INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})`)
+    .run(Object.values(row));
+}
+
+function insertDocument(database, document) {
+  const { id, title, type = 'act', year = 2000, sections = [] } = document;
+  const isInstrument = type === 'act' || type === 'rule';
+  insertRow(database, 'documents', {
+    id,
+    type,
+    title,
+    short_title: `${title} ${year}`,
+    subtitle: '',
+    sort_key: title,
+    year,
+    jurisdiction: document.jurisdiction ?? 'Federal',
+    status: document.status ?? (isInstrument ? 'unverified' : null),
+    section_count: sections.length,
+  });
+  if (isInstrument) {
+    insertRow(database, 'instruments', {
+      document_id: id,
+      kind: document.kind ?? (type === 'rule' ? 'rules' : 'act'),
+      chapter: document.chapter ?? null,
+      aliases: JSON.stringify(document.aliases ?? []),
+      details: JSON.stringify({ amends: document.amends ?? [] }),
+    });
+  }
+  sections.forEach((section, position) => {
+    const { number = String(position + 1), kind = 'provision', heading = '', body = '' } = section;
+    insertRow(database, 'sections', {
+      id: `${id}/${section.slug ?? number}`,
+      document_id: id,
+      position,
+      kind,
+      number: kind === 'provision' ? number : null,
+      label: number,
+      heading,
+      division: '',
+      body,
+    });
+  });
+}
+
+/** Returns an indexed in-memory library. A section's id is `<document id>/<slug or number>`. */
+export function createTestLibrary(documents, version = 1) {
+  const database = new Database(':memory:');
+  database.exec(readFileSync(SCHEMA_PATH, 'utf8'));
+  insertRow(database, 'content_meta', { version, built_at: '' });
+  for (const document of documents) insertDocument(database, document);
+  writeSearchIndex(database);
+  return wrapNodeDatabase(database);
+}
