@@ -1,6 +1,6 @@
-const ROMAN_PATTERN = /^(?=[ivxlc])c?(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})$/i;
-const ROMAN_VALUES: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
+import { parseRomanNumeral, ROMAN_NUMERAL_SOURCE } from '@/lib/references/romanNumerals';
 
+const ROMAN_PATTERN = new RegExp(`^${ROMAN_NUMERAL_SOURCE}$`, 'i');
 const LABELLED_NUMBER_PATTERN = /^(?:Section|Rule|Article) (\d{1,3}[A-Z]{0,2})\b[\s.:—–-]*(.*)$/i;
 const DOTTED_NUMBER_PATTERN =
   /^(\d{1,3}(?: ?[A-Z]{1,2}|[a-z])?) ?\.(?!\d|\.\.)[\s.]*(?:[—–-]+ ?)?(.*)$/;
@@ -18,12 +18,7 @@ export type NumberedText = {
 /** Returns null when `numeral` is neither an arabic nor a roman numeral. */
 export function parseNumeral(numeral: string): number | null {
   if (/^\d+$/.test(numeral)) return Number(numeral);
-  if (!ROMAN_PATTERN.test(numeral)) return null;
-  const values = [...numeral.toLowerCase()].map((letter) => ROMAN_VALUES[letter] ?? 0);
-  return values.reduce(
-    (total, value, index) => total + (value < (values[index + 1] ?? 0) ? -value : value),
-    0,
-  );
+  return ROMAN_PATTERN.test(numeral) ? parseRomanNumeral(numeral) : null;
 }
 
 /** Orders provision numbers: 254 < 254A < 254B < 255. */

@@ -19,7 +19,9 @@ export function splitExpectedHeading(text: string, expectedHeading: string): Hea
   // A heading ends at the end of the line or before the start of a sentence.
   for (const { index } of text.slice(0, 400).matchAll(/ (?=[A-Z("“[])|(?=\(1\))|$/g)) {
     const heading = text.slice(0, index);
-    if (compactText(heading).length > expectedLength * 1.5) break;
+    const headingLength = compactText(heading).length;
+    if (bestSimilarity === 1 || headingLength > expectedLength * 1.5) break;
+    if (headingLength < expectedLength * 0.6) continue;
     const similarity = calculateSimilarity(heading, expectedHeading);
     if (similarity > bestSimilarity) {
       bestSimilarity = similarity;
