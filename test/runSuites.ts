@@ -6,7 +6,7 @@ import path from 'node:path';
 import { getChromiumPath } from '../dev/node/chromium';
 import { runServerStatement } from './support/postgres';
 
-type Suite = { projects: string[]; checkPrerequisite?: () => unknown };
+type Suite = { projects: string[]; jestOptions?: string[]; checkPrerequisite?: () => unknown };
 type SuiteResult = { passedCount: number; failedCount: number; error?: string };
 
 async function checkPostgres() {
@@ -22,14 +22,16 @@ async function checkPostgres() {
 const SUITES: Suite[] = [
   { projects: ['unit'] },
   { projects: ['screens-ios', 'screens-android'] },
-  { projects: ['browser'], checkPrerequisite: getChromiumPath },
+  // Parallel workers would each export the preview.
+  { projects: ['browser'], jestOptions: ['--runInBand'], checkPrerequisite: getChromiumPath },
   { projects: ['server'], checkPrerequisite: checkPostgres },
 ];
 
-function runJest(projects: string[], reportPath: string): SuiteResult {
+function runJest({ projects, jestOptions = [] }: Suite, reportPath: string): SuiteResult {
   const jestArguments = [
     require.resolve('jest/bin/jest'),
     ...process.argv.slice(2),
+    ...jestOptions,
     '--passWithNoTests',
     '--json',
     `--outputFile=${reportPath}`,
@@ -48,11 +50,12 @@ function runJest(projects: string[], reportPath: string): SuiteResult {
   };
 }
 
-async function runSuite({ projects, checkPrerequisite }: Suite): Promise<SuiteResult> {
+async function runSuite(suite: Suite): Promise<SuiteResult> {
+  const { projects, checkPrerequisite } = suite;
   const reportDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'coram-report-'));
   try {
     await checkPrerequisite?.();
-    return runJest(projects, path.join(reportDirectory, 'report.json'));
+    return runJest(suite, path.join(reportDirectory, 'report.json'));
   } catch (error) {
     return { passedCount: 0, failedCount: 1, error: `${projects}: ${(error as Error).message}` };
   } finally {
