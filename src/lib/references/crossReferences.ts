@@ -31,6 +31,7 @@ type CitingContext = {
 
 const AMENDING_WORDS_PATTERN =
   /\b(?:is|are) (?:hereby |further )?amended\b|\bby (?:inserting|substituting|deleting)\b/i;
+const NUMBERED_ORDER_PATTERN = /\b(?:[Oo]rder|ORDER) (?:\d|[IVXL]+\b)/;
 /** A capitalised word and then "Act", as in "the Police Act" but not "This Act". */
 const OTHER_INSTRUMENT_PATTERN =
   /\b(?!This|The |These|An )[A-Z][\w.]*\)? (?:Act|Decree|Ordinance|Code|Law|Rules)\b|\b(?:[Tt]he|that|said|repealed|former) (?:Act|Constitution|Convention)\b/;
@@ -77,11 +78,10 @@ function refersToOwnInstrument({ scope, unit, order }: TextReference, context: C
   if (scope.kind === 'this') {
     return section.kind !== 'subsidiary' && listSelfNouns(instrument).includes(scope.noun);
   }
-  return (
-    scope.kind === 'implicit' &&
-    section.kind === 'provision' &&
-    (order !== null || !OTHER_INSTRUMENT_PATTERN.test(section.body))
-  );
+  if (scope.kind !== 'implicit' || section.kind !== 'provision') return false;
+  // A bare number is certain only where the section names nothing else that it could belong to.
+  const namesOtherOrder = unit === 'rule' && NUMBERED_ORDER_PATTERN.test(section.body);
+  return order !== null || !(namesOtherOrder || OTHER_INSTRUMENT_PATTERN.test(section.body));
 }
 
 function findTargetDocumentId(reference: TextReference, context: CitingContext): string | null {

@@ -10,7 +10,7 @@ const NUMERALS: [string, number][] = [
 ];
 
 /** Matches the lower-case numerals from 1 to 99. */
-export const ROMAN_NUMERAL_SOURCE = '(?=[ivxl])(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
+export const ROMAN_NUMERAL_SOURCE = '(?=[ivxl]+\\b)(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})(?![a-z])';
 
 /** `value` must be an integer from 1 to 99. */
 export function formatRomanNumeral(value: number): string {

@@ -105,9 +105,10 @@ export function buildRankingQuery(
   }
 
   const { sql, parameters } = joinWithUnion(scores);
+  // The limit is a literal, because SQLite compiles the statement again when it is a parameter.
   return {
     sql: `SELECT entry_id, sum(score) * ${ENTRY_WEIGHT_SQL} AS score FROM (${sql})
-      GROUP BY entry_id ORDER BY 2 DESC, entry_id LIMIT ? OFFSET ?`,
-    parameters: [...parameters, page.limit, page.offset],
+      GROUP BY entry_id ORDER BY 2 DESC, entry_id LIMIT ${page.limit} OFFSET ${page.offset}`,
+    parameters,
   };
 }

@@ -79,6 +79,8 @@ test.each([
   ['rule 2 of this Order', ['rule 2 -> lagos/Order 5 Rule 2']],
   ['subject to Rule 1, a claim', ['Rule 1 -> lagos/Order 5 Rule 1']],
   ['Order 2 Rule 1 of these Rules', ['Order 2 Rule 1 -> lagos/Order 2 Rule 1']],
+  ['where an order is made', []],
+  ['Order 2 Rule 1 and Rule 2', ['Order 2 Rule 1 -> lagos/Order 2 Rule 1']],
   ['rule 1 of Order 2', ['rule 1 -> lagos/Order 2 Rule 1']],
 ])('within Order 5, %j links %j', async (text, expectedLinks) => {
   expect(await listLinks('lagos', text, { number: 'Order 5 Rule 9' })).toEqual(expectedLinks);

@@ -276,6 +276,8 @@ test.each([
   'CAMA 2020',
   'order of mandamus',
   'rule of law',
+  'order in council',
+  'order is void',
   '419',
   'SC/123/2020',
   '(1986) 2 NWLR (Pt. 25) 710',
