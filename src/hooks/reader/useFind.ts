@@ -1,6 +1,7 @@
 import { type QueryKey, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useDebouncedValue } from '@/hooks/search/useDebouncedValue';
 import { MINIMUM_QUERY_LENGTH } from '@/lib/search/parseQuery';
 
 const DEBOUNCE_MS = 250;
@@ -20,20 +21,21 @@ export type FindState = Omit<ReturnType<typeof useFind>, 'activeMatch'>;
 export function useFind<Match>({ queryKey, findMatches, isAhead, onShowMatch }: Options<Match>) {
   const [isOpen, setIsOpen] = useState(false);
   const [input, setInput] = useState('');
-  const [stepCount, setStepCount] = useState(0);
-  const query = input.trim().length >= MINIMUM_QUERY_LENGTH ? input.trim() : '';
+  const [steps, setSteps] = useState({ query: '', count: 0 });
+  const debouncedInput = useDebouncedValue(input.trim(), DEBOUNCE_MS);
+  const query = isOpen && debouncedInput.length >= MINIMUM_QUERY_LENGTH ? debouncedInput : '';
 
   const { data, error, isLoading } = useQuery({
     queryKey: [...queryKey, query],
     queryFn: async ({ signal }) => {
-      await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_MS));
-      const matches = signal.aborted ? [] : await findMatches(query, signal);
+      const matches = await findMatches(query, signal);
       return { matches, firstIndex: Math.max(0, matches.findIndex(isAhead)) };
     },
     enabled: query !== '',
     gcTime: 0,
   });
 
+  const stepCount = steps.query === query ? steps.count : 0;
   const matchCount = data?.matches.length ?? 0;
   const activeIndex = data && matchCount > 0 ? (data.firstIndex + stepCount) % matchCount : null;
   const activeMatch = activeIndex === null ? undefined : data?.matches[activeIndex];
@@ -42,11 +44,6 @@ export function useFind<Match>({ queryKey, findMatches, isAhead, onShowMatch }: 
   useEffect(() => {
     if (activeMatch !== undefined) showMatch(activeMatch);
   }, [activeMatch, stepCount]);
-
-  function changeInput(text: string) {
-    setInput(text);
-    if (text.trim() !== input.trim()) setStepCount(0);
-  }
 
   return {
     isOpen,
@@ -58,14 +55,15 @@ export function useFind<Match>({ queryKey, findMatches, isAhead, onShowMatch }: 
     matchCount,
     activeIndex,
     activeMatch,
-    changeInput,
-    showNextMatch: () => setStepCount(stepCount + 1),
+    changeInput: setInput,
+    showNextMatch: () => setSteps({ query, count: stepCount + 1 }),
     // Stepping forward by all but one wraps backwards without a negative remainder.
-    showPreviousMatch: () => setStepCount(stepCount + matchCount - 1),
+    showPreviousMatch: () => setSteps({ query, count: stepCount + matchCount - 1 }),
     openFind: () => setIsOpen(true),
     closeFind() {
       setIsOpen(false);
-      changeInput('');
+      setInput('');
+      setSteps({ query: '', count: 0 });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
 import type { ReaderRow } from '@/lib/reader/readerRows';
@@ -20,14 +20,21 @@ export type ViewportOptions = {
 
 /** Derives the top row and the need for more rows from measured heights. Nothing is estimated. */
 export function useListViewport(options: ViewportOptions) {
-  const { rows, viewportHeight, openingOffsetRatio, onTopRowChange, onEdgeReached } = options;
+  const optionsRef = useRef(options);
   const scrollViewRef = useRef<ScrollView>(null);
   const heightsByKeyRef = useRef(new Map<string, number>());
   const scrollOffsetRef = useRef<number | null>(null);
-  const [isEvaluationDue, setIsEvaluationDue] = useState(false);
+  const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const evaluateViewport = useEffectEvent(() => {
-    setIsEvaluationDue(false);
+  useEffect(() => {
+    optionsRef.current = options;
+  });
+  useEffect(() => () => clearTimeout(timeoutRef.current), []);
+
+  function evaluateViewport() {
+    timeoutRef.current = undefined;
+    const { rows, viewportHeight, openingOffsetRatio, onTopRowChange, onEdgeReached } =
+      optionsRef.current;
     const heights = rows.map(({ key }) => heightsByKeyRef.current.get(key));
     if (heights.includes(undefined)) return;
 
@@ -44,22 +51,21 @@ export function useListViewport(options: ViewportOptions) {
     const preloadDistance = PRELOAD_VIEWPORT_COUNT * viewportHeight;
     if (scrollOffset < preloadDistance) onEdgeReached('start');
     if (contentHeight - scrollOffset - viewportHeight < preloadDistance) onEdgeReached('end');
-  });
+  }
 
-  useEffect(() => {
-    if (!isEvaluationDue) return;
-    const timeout = setTimeout(() => evaluateViewport(), EVALUATION_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [isEvaluationDue]);
+  function scheduleEvaluation() {
+    if (timeoutRef.current !== undefined) return;
+    timeoutRef.current = setTimeout(evaluateViewport, EVALUATION_DELAY_MS);
+  }
 
   function recordRowHeight(key: string, height: number) {
     heightsByKeyRef.current.set(key, height);
-    setIsEvaluationDue(true);
+    scheduleEvaluation();
   }
 
   function recordScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     scrollOffsetRef.current = nativeEvent.contentOffset.y;
-    setIsEvaluationDue(true);
+    scheduleEvaluation();
   }
 
   return { scrollViewRef, recordRowHeight, recordScroll };

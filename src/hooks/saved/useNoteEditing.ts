@@ -12,7 +12,10 @@ import {
 
 import { useSavedMutation } from './useSavedItems';
 
-/** The result is not cached, so the editor never starts from an outdated body. */
+/**
+ * The result is not cached, so the editor never starts from an outdated body. The key is outside
+ * 'user' and 'library', so a content update does not remount the editor and discard typed text.
+ */
 export function useEditableNote(location: NoteLocation) {
   const library = useLibrary();
   const userDatabase = useUserDatabase();

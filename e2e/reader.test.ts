@@ -1,0 +1,86 @@
+import type { Page } from 'playwright-core';
+
+import { openApp } from './support/openApp';
+
+const LONG_ACT_ID = 'long-voyages-act-2015';
+
+const buildSectionUrl = (sectionNumber: number, query = '') =>
+  `/reader/${LONG_ACT_ID}?sectionId=${LONG_ACT_ID}/s-${sectionNumber}${query}`;
+
+/** Returns the text of the first row whose bottom edge is inside the list's viewport. */
+function getTopRowText(page: Page): Promise<string> {
+  return page.getByTestId('reader-list').evaluate((list) => {
+    const { top } = list.getBoundingClientRect();
+    const rows = [...list.querySelectorAll('[data-testid="reader-row"]')];
+    return rows.find((row) => row.getBoundingClientRect().bottom > top + 2)?.textContent ?? '';
+  });
+}
+
+/** Waits until the rows above the opening position have been prepended. */
+function waitForSection(page: Page, sectionNumber: number) {
+  return page.getByText(`Waypoint ${sectionNumber}`, { exact: true }).waitFor();
+}
+
+test.each([
+  [0.8, 647],
+  [1, 870],
+  [1.6, 647],
+])('at font scale %d, stays on section %d after earlier rows load', async (fontScale, number) => {
+  const { page } = await openApp({
+    initialUrl: buildSectionUrl(number),
+    settings: { fontScale },
+    viewport: { width: 320, height: 640 },
+  });
+  await waitForSection(page, number - 3);
+  expect(await getTopRowText(page)).toBe(`Section ${number}Waypoint ${number}`);
+});
+
+test('stays on a requested subsection after earlier rows load', async () => {
+  const { page } = await openApp({ initialUrl: buildSectionUrl(647, '&pinpoint=(3)') });
+  await waitForSection(page, 644);
+  expect(await getTopRowText(page)).toContain('ring the bell 3 times');
+});
+
+test('keeps the top row when the text size changes', async () => {
+  const { page } = await openApp({ initialUrl: buildSectionUrl(647) });
+  await page.getByRole('button', { name: 'Text size' }).click();
+  for (let step = 0; step < 6; step++) await page.getByLabel('Larger text').click();
+  await page.getByText('160%').waitFor();
+  await waitForSection(page, 644);
+  expect(await getTopRowText(page)).toBe('Section 647Waypoint 647');
+});
+
+test('scrolls through many pages with a bounded row count, then resumes there', async () => {
+  const { page, restartApp } = await openApp({ initialUrl: buildSectionUrl(300) });
+  for (let number = 303; number <= 372; number += 3) {
+    await page
+      .getByText(`Section ${number}`, { exact: true })
+      .evaluate((label) => label.closest('[data-testid="reader-row"]')?.scrollIntoView());
+  }
+  expect(await page.getByTestId('reader-row').count()).toBeLessThanOrEqual(240);
+  await page.waitForRequest((request) => /INTO history.*s-372/s.test(request.postData() ?? ''));
+
+  await restartApp(`/reader/${LONG_ACT_ID}`);
+  await waitForSection(page, 369);
+  expect(await getTopRowText(page)).toBe('Section 372Waypoint 372');
+});
+
+test('acceptance check 12: dark theme and 140% text persist after a restart', async () => {
+  const { page, restartApp } = await openApp({ initialUrl: buildSectionUrl(5) });
+  await page.getByRole('button', { name: 'Text size' }).click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  for (let step = 0; step < 3; step++) await page.getByLabel('Larger text').click();
+  await Promise.all([
+    page.waitForResponse((response) =>
+      /INTO settings.*1\.4/s.test(response.request().postData() ?? ''),
+    ),
+    page.getByLabel('Larger text').click(),
+  ]);
+
+  await restartApp(buildSectionUrl(5));
+  const style = await page.getByText('record waypoint 5 in').evaluate((text) => {
+    const { color, fontSize } = getComputedStyle(text);
+    return { color, fontSize };
+  });
+  expect(style).toEqual({ color: 'rgb(236, 239, 244)', fontSize: '23.8px' });
+});
