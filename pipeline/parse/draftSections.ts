@@ -89,7 +89,8 @@ export function draftAct(
 function removeTrailingPartHeading(lines: SourceLine[]): void {
   const headingsIndex = findTrailingHeadingsIndex(lines);
   const line = lines[headingsIndex];
-  if (line && readDivisionHeading(line)) lines.length = headingsIndex;
+  const isLabelAndTitle = lines.length - headingsIndex <= 2;
+  if (line && isLabelAndTitle && readDivisionHeading(line)) lines.length = headingsIndex;
 }
 
 /** Splits at Order headings that ascend. The lines before the first Order come back separately. */

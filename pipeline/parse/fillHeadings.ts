@@ -42,7 +42,7 @@ export function fillHeadings(provisions: Provision[], entries: ArrangementEntry[
 
   return provisions.map((provision, index) => {
     const entry = entries[entryIndexes.get(provision.number) ?? -1];
-    if (provision.heading !== '' || !entry || /^\(1\)|may be cited/.test(entry.heading))
+    if (provision.heading !== '' || !entry || /^\(1\)|^[\d.]+$|may be cited/.test(entry.heading))
       return provision;
     const neighbours = scoresByProvision.slice(
       Math.max(0, index - NEIGHBOUR_COUNT),

@@ -65,6 +65,8 @@ function listCandidates(lines: SourceLine[], entries: ArrangementEntry[]): Candi
     const isWrappedReference = line.headingLevel === 0 && REFERENCE_END_PATTERN.test(previousText);
     const hasText = isOperativeText(text) || isOperativeText(lines[lineIndex + 1]?.text ?? '');
     if (!isConfirmed && (isWrappedReference || (!isWellFormed && !hasText))) continue;
+    // Two numbers together are a column of the margin, not the start of a provision.
+    if (/^(?!1\.)\d{1,3}[.,](?: |$)/.test(text)) continue;
     const isListed = expectedHeading !== undefined;
     if (backMatterCount > 0 && entries.length > 0 && !isListed) continue;
 
@@ -109,6 +111,8 @@ function calculateLinkCost(
     return isExpected && !isListItem ? 1 + gapCost : Infinity;
   }
   if (current.isConfirmed) return Math.min(gapCost, 2);
+  // A lettered section far from its own number is quoted by an amending Act.
+  if (gapSize > 1 && !Number.isInteger(current.value) && !current.isListed) return Infinity;
   if (isListItem && hasArrangement && !current.isListed) return Infinity;
   return gapCost + (isListItem ? 0.9 : 0);
 }
@@ -127,7 +131,9 @@ export function findProvisionStarts(
   let bestIndex = -1;
 
   candidates.forEach((current, index) => {
-    const canOpen = current.backMatterCount === 0 || (current.isConfirmed && current.value === 1);
+    const isOpeningNumber = current.value < 2 || Number.isInteger(current.value);
+    const canOpen =
+      current.backMatterCount === 0 ? isOpeningNumber : current.isConfirmed && current.value === 1;
     let bestTotal = canOpen ? -Math.min((current.value - 1) * 0.5, 3) - index * 0.01 : -Infinity;
     let predecessorIndex = -1;
     const firstIndex = Math.max(0, index - MAXIMUM_SKIPPED_CANDIDATE_COUNT);

@@ -20,6 +20,7 @@ const INLINE_ITEM_PATTERN = new RegExp(
     .join('|'),
 );
 const OPEN_LINE_PATTERN = / (?:the|of|to|an?|and|or|in|by|for|this|with|under)$/;
+const BROKEN_WORD_PATTERN = /[a-z]-$/;
 const CLOSED_LINE_PATTERN = /(?:[.;:—–\]?-]["”’]?|[;,] ?(?:and|or|but))$/;
 
 export const DEFINITION_PATTERN =
@@ -53,6 +54,8 @@ function isContinuation(previous: Paragraph, text: string, isHardWrapped: boolea
   if (previous.text === '' || /^(?:and|or)$/.test(text)) return true;
   if (/^(?:\[|Provided\b)/i.test(text) || DEFINITION_PATTERN.test(text)) return false;
   if (/\b(?:No|Cap|etc)\.$/.test(ending) && /^[a-z\d)]/.test(text)) return true;
+  if (REFERENCE_END_PATTERN.test(ending) && /^\d/.test(text)) return true;
+  if (BROKEN_WORD_PATTERN.test(ending) && /^[a-z]/.test(text)) return true;
   if (CLOSED_LINE_PATTERN.test(ending)) return false;
   if (ending.endsWith(','))
     return isHardWrapped || previous.marker === null || /^[A-Z\d]/.test(text);
@@ -90,7 +93,8 @@ export function joinParagraphs(lines: SourceLine[], isHardWrapped: boolean): Par
     for (const text of line.text.split(INLINE_ITEM_PATTERN)) {
       const previous = paragraphs.at(-1);
       if (previous && isContinuation(previous, text, isHardWrapped)) {
-        previous.text = `${previous.text} ${text}`.trim();
+        const separator = BROKEN_WORD_PATTERN.test(previous.text.slice(-2)) ? '' : ' ';
+        previous.text = `${previous.text}${separator}${text}`.trim();
         continue;
       }
       let split = splitMarker(text);

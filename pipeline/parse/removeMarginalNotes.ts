@@ -2,6 +2,7 @@ import { compactText } from './text';
 import type { SourceLine } from './types';
 
 const MINIMUM_HEADING_LENGTH = 5;
+const MINIMUM_INTERRUPTION_LENGTH = 20;
 
 function consistsOfHeadings(text: string, compactHeadings: string[]): boolean {
   let remainder = compactText(text);
@@ -16,7 +17,7 @@ function consistsOfHeadings(text: string, compactHeadings: string[]): boolean {
 
 /**
  * Removes the Gazette's marginal notes, which PDF extraction leaves inside the text. Only exact
- * repetitions of `nearbyHeadings` are removed, as a whole line or after a line's last sentence.
+ * repetitions of `nearbyHeadings` are removed, as a whole line or at the end of a line.
  */
 export function removeMarginalNotes(lines: SourceLine[], nearbyHeadings: string[]): SourceLine[] {
   const compactHeadings = ['Commencement', ...nearbyHeadings]
@@ -24,16 +25,27 @@ export function removeMarginalNotes(lines: SourceLine[], nearbyHeadings: string[
     .filter((heading) => heading.length >= MINIMUM_HEADING_LENGTH)
     .sort((left, right) => right.length - left.length);
 
-  return lines.flatMap((line) => {
-    if (line.headingLevel > 0 || line.text.startsWith('|')) return [line];
-    if (/^[A-Z]/.test(line.text) && consistsOfHeadings(line.text, compactHeadings)) return [];
+  const isNote = ({ text }: SourceLine) =>
+    /^[A-Z]/.test(text) && consistsOfHeadings(text, compactHeadings);
+  const keptLines = lines.filter((line) => line.headingLevel > 0 || !isNote(line));
+
+  return keptLines.map((line, lineIndex) => {
+    const isSentenceContinued = /^(?!Provided)[A-Za-z]/.test(keptLines[lineIndex + 1]?.text ?? '');
     const offset = Math.max(0, line.text.length - 300);
-    for (const { index } of line.text.slice(offset).matchAll(/(?<=[.;—]|; and|; or) (?=[A-Z])/g)) {
-      if (consistsOfHeadings(line.text.slice(offset + index), compactHeadings)) {
-        return [{ ...line, text: line.text.slice(0, offset + index) }];
+    for (const { index } of line.text.slice(offset).matchAll(/ (?=[A-Z])/g)) {
+      const text = line.text.slice(0, offset + index);
+      const note = line.text.slice(offset + index);
+      const isAfterSentence = /(?:[.;—]|; and|; or)$/.test(text.slice(-5));
+      const isInterruption =
+        isSentenceContinued &&
+        note.length >= MINIMUM_INTERRUPTION_LENGTH &&
+        note.endsWith('.') &&
+        !text.endsWith(' the');
+      if ((isAfterSentence || isInterruption) && consistsOfHeadings(note, compactHeadings)) {
+        return { ...line, text };
       }
     }
-    return [line];
+    return line;
   });
 }
 
