@@ -23,6 +23,7 @@ type SectionRow = Section & { rowId: number };
 
 const WEIGHT_PERCENT = { constitution: 175, commonlyCited: 140, standard: 100, repealed: 45 };
 const ANCILLARY_WEIGHT_RATIO = 0.75;
+const DEFINITION_WEIGHT_RATIO = 1.2;
 const TITLE_ENTRY_WEIGHT_RATIO = 1.2;
 
 const isAbbreviation = (alias: string) => /^[A-Z]{3,}$/.test(alias);
@@ -32,6 +33,11 @@ function calculateDocumentWeight(document: DocumentRow, aliases: string[]): numb
   if (document.kind === 'constitution') return WEIGHT_PERCENT.constitution;
   // The catalogue gives short names to the instruments that lawyers cite most.
   return aliases.length > 0 ? WEIGHT_PERCENT.commonlyCited : WEIGHT_PERCENT.standard;
+}
+
+function getSectionWeightRatio({ kind, heading }: Section): number {
+  if (['preamble', 'schedule', 'subsidiary'].includes(kind)) return ANCILLARY_WEIGHT_RATIO;
+  return /^(definition|meaning) of\b|\bdefined$/i.test(heading) ? DEFINITION_WEIGHT_RATIO : 1;
 }
 
 function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): SearchEntry[] {
@@ -60,12 +66,11 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
   };
 
   const sectionEntries = sections.filter(isSeparate).map((section): SearchEntry => {
-    const isAncillary = ['preamble', 'schedule', 'subsidiary'].includes(section.kind);
     return {
       type: section.kind === 'principle' ? 'principle' : document.type,
       document,
       sectionRowId: section.rowId,
-      weightPercent: Math.round(weightPercent * (isAncillary ? ANCILLARY_WEIGHT_RATIO : 1)),
+      weightPercent: Math.round(weightPercent * getSectionWeightRatio(section)),
       title: section.kind === 'schedule' ? `${section.label} ${section.heading}` : section.heading,
       passages: [section.body],
       context,

@@ -23,7 +23,7 @@ export type ProvisionMention = Provision & {
 /** "sections 97, 98 and 99". `end` is where the name of the instrument may follow. */
 export type ProvisionList = { start: number; end: number; mentions: ProvisionMention[] };
 
-const GAP = '[ .:]{0,3}(?:no\\.? ?)?';
+const GAP = '[ .:/-]{0,3}(?:no\\.? ?)?';
 const SECTION_WORD = '(?:sections?|sects?|secs?|s\\.? ?s|s|§§?)';
 const RULE_WORD = '(?:rules?|rl|rr|r)';
 const ORDER_WORD = '(?:orders?|ord|or(?=\\.| ?\\d+ ?r)|o)';

@@ -17,6 +17,10 @@ export type DirectoryEntry = {
   /** The title without its bracketed parts. */
   baseTitleKey: string;
   initials: string;
+  /** The aliases that are no ordinary word, in lower case: "cfrn". */
+  abbreviations: string[];
+  /** The year of the title, and any other that an alias gives, such as the year of assent. */
+  years: (number | null)[];
   titleWordCount: number;
   words: string[];
 };
@@ -35,9 +39,13 @@ export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
   const { kind, chapter, aliases: aliasesJson, ...document } = row;
   const aliases = JSON.parse(aliasesJson) as string[];
   const hasShortTitle = !document.shortTitle.startsWith(document.title);
-  const names = [document.title, ...(hasShortTitle ? [document.shortTitle] : []), ...aliases].map(
-    (name) => parseInstrumentName(name).words,
-  );
+  const parsedNames = [
+    document.title,
+    ...(hasShortTitle ? [document.shortTitle] : []),
+    ...aliases,
+  ].map(parseInstrumentName);
+  const names = parsedNames.map((name) => name.words);
+  const aliasYears = parsedNames.slice(1).map((name) => name.year);
   const titleWords = names[0] ?? [];
   const baseTitle = document.title.replace(/\(.*?\)/g, ' ');
   const baseWords =
@@ -54,6 +62,10 @@ export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
     nameKeys: names.map(buildNameKey),
     baseTitleKey: buildNameKey(baseWords),
     initials: (baseTitle.match(/(?<![\w'’])[A-Z]/g) ?? []).join('').toLowerCase(),
+    abbreviations: aliases
+      .filter((alias) => /^[A-Z]{4,}$/.test(alias))
+      .map((alias) => alias.toLowerCase()),
+    years: [document.year, ...aliasYears],
     titleWordCount: titleWords.length,
     words: [...new Set([...names.flat(), ...impliedWords])],
   };

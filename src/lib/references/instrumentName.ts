@@ -32,7 +32,7 @@ const CATEGORIES = new Map<string, InstrumentName['category']>([
   ['law', 'law'],
 ]);
 const FILLER_WORDS = new Set(
-  'a an and etc for in nigeria nigerian no of on see state the to under'.split(' '),
+  'a an and does etc for in nigeria nigerian no of on say see state the to under what'.split(' '),
 );
 const EXPANSIONS = new Map([
   ['abuja', 'fct'],

@@ -1,6 +1,16 @@
 import { buildNameKey, type DirectoryEntry } from './instrumentDirectory';
 import type { InstrumentName } from './instrumentName';
 
+/** With one of these, "CAMA" is part of the name of another text. */
+const RELATED_TEXT_WORDS = new Set([
+  'alteration',
+  'amendment',
+  'bill',
+  'guideline',
+  'order',
+  'regulation',
+  'schedule',
+]);
 const MINIMUM_ABBREVIATION_LENGTH = 3;
 /** Acts are also cited by the year of the revised edition that reprints them. */
 const REVISED_EDITION_YEARS = [1990, 2004];
@@ -39,19 +49,29 @@ export function matchWholeName(entries: DirectoryEntry[], name: InstrumentName):
 }
 
 /** Returns the instruments of which `name` is a part, the initials or an abbreviation. */
-export function matchPartialName(entries: DirectoryEntry[], { words }: InstrumentName) {
+export function matchPartialName(entries: DirectoryEntry[], { words, state }: InstrumentName) {
   if (words.length === 0) return [];
   const isAbbreviationOf = (entry: DirectoryEntry, word: string) =>
     word.length >= MINIMUM_ABBREVIATION_LENGTH
       ? entry.words.some((entryWord) => entryWord.startsWith(word))
       : entry.words.includes(word);
+  const namesOtherText = state !== null || words.some((word) => RELATED_TEXT_WORDS.has(word));
   const predicates: ((entry: DirectoryEntry) => boolean)[] = [
     (entry) => words.every((word) => entry.words.includes(word)),
     (entry) => [words.join(''), `${words.join('')}a`].includes(entry.initials),
     (entry) => words.every((word) => isAbbreviationOf(entry, word)),
+    // The other words describe the provision: "s.36 CFRN fair hearing".
+    (entry) => !namesOtherText && entry.abbreviations.some((word) => words.includes(word)),
   ];
   const predicate = predicates.find((candidate) => entries.some(candidate));
-  return predicate ? preferEntries(entries.filter(predicate), (entry) => !entry.isAmending) : [];
+  const matches = preferEntries(
+    predicate ? entries.filter(predicate) : [],
+    (entry) => !entry.isAmending,
+  );
+  // A shortened title keeps its first word: "Arbitration Act". The titles of rules vary in order.
+  return matches.some(isRules)
+    ? matches
+    : preferEntries(matches, (entry) => entry.words[0] === words[0]);
 }
 
 export function namesEdition(name: InstrumentName): boolean {
@@ -75,8 +95,8 @@ export function filterByEdition(entries: DirectoryEntry[], name: InstrumentName)
     const reprinted = listReprinted(LAST_REVISION_YEAR);
     return preferEntries(candidates, (entry) => reprinted.includes(entry));
   }
-  const sameYear = candidates.filter((entry) => entry.document.year === year);
-  if (sameYear.length > 0) return sameYear;
+  const sameYear = entries.filter((entry) => entry.years.includes(year));
+  if (sameYear.length > 0) return preferEntries(sameYear, (entry) => candidates.includes(entry));
   if (REVISED_EDITION_YEARS.includes(year)) return listReprinted(year);
   return entries.length === 1 ? entries.filter((entry) => entry.document.year === null) : [];
 }

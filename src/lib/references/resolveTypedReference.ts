@@ -3,6 +3,7 @@ import type { LibraryDocument, Section } from '@contracts/library';
 
 import type { SqlDatabase } from '@/services/types';
 
+import { findDivision } from './findDivision';
 import { formatProvision, type Provision, type ProvisionMention } from './findProvisions';
 import { getInstrumentDirectory, type DirectoryEntry } from './instrumentDirectory';
 import { isRules } from './matchInstruments';
@@ -130,6 +131,8 @@ export async function resolveTypedReference(
   query: string,
   homeState: Jurisdiction | null,
 ): Promise<ReferenceAnswer | null> {
+  const division = await findDivision(library, query);
+  if (division !== null) return { targets: [division], isAmbiguous: false, gaps: [] };
   const reference = parseTypedReference(query);
   if (reference === null) return null;
   const directory = await getInstrumentDirectory(library);
@@ -146,6 +149,10 @@ export async function resolveTypedReference(
     const targets = candidates.map(({ document }) => ({ document, section: null, pinpoint: null }));
     return { targets, isAmbiguous: targets.length > 1, gaps: [] };
   }
+  // The articles of a treaty are in a schedule to its Act, where a text search finds them.
+  const isTreatyArticle =
+    provisions[0]?.unit === 'article' && candidates.every(({ kind }) => kind === 'act');
+  if (isTreatyArticle) return null;
   const hasText = (entry: DirectoryEntry) => entry.document.sectionCount > 0;
   if (!candidates.some(hasText))
     return reportGap({ kind: 'text', documents: listDocuments(candidates) });

@@ -25,7 +25,12 @@ export const REFERENCE_DOCUMENTS = [
   createAct('cfrn', 'Constitution of the Federal Republic of Nigeria', 1999, {
     kind: 'constitution',
     aliases: ['CFRN', 'Constitution'],
-    sections: createSections('5', '36', '254', '254C'),
+    sections: [
+      ...createSections('5'),
+      { number: '33', division: 'Chapter IV · Rights' },
+      ...createSections('36', '254', '254C'),
+      { kind: 'schedule', slug: 'sch-2', label: 'Second Schedule' },
+    ],
   }),
   createAct('cama', 'Companies and Allied Matters Act', 2020, { aliases: ['CAMA'] }),
   createAct('old-cama', 'Companies and Allied Matters Act', 1990, {
@@ -48,7 +53,7 @@ export const REFERENCE_DOCUMENTS = [
   createAct('scpa', 'Sheriffs and Civil Process Act', 1945, { aliases: ['SCPA'], chapter: 'S6' }),
   createAct('acja', 'Administration of Criminal Justice Act', 2015, { aliases: ['ACJA'] }),
   createAct('criminal-code', 'Criminal Code Act', 1916, { aliases: ['Criminal Code'] }),
-  createAct('fraud', 'Advance Fee Fraud Act', 2006, { aliases: ['419 Act'] }),
+  createAct('fraud', 'Advance Fee Fraud Act', 2006, { aliases: ['419 Act', 'AFF Act 2007'] }),
   createAct('ndlea', 'National Drug Law Enforcement Agency Act', 1989),
   createAct('niger-delta', 'Niger-Delta Development Commission (Establishment, etc.) Act', 2000),
   createAct('appeal-act', 'Court of Appeal Act', 1976),

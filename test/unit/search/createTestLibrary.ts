@@ -47,9 +47,9 @@ function insertDocument(database, document) {
       position,
       kind,
       number: kind === 'provision' ? number : null,
-      label: number,
+      label: section.label ?? number,
       heading,
-      division: '',
+      division: section.division ?? '',
       body,
     });
   });
