@@ -22,7 +22,7 @@ export function listActs(library: SqlDatabase, titleFilter: string): Promise<Lis
        SELECT 1 FROM json_each(?) AS word
        WHERE instr(sort_key || ' ' || lower(aliases || ' ' || subtitle), word.value) = 0
      )
-     ORDER BY sort_key`,
+     ORDER BY sort_key, year DESC`,
     [JSON.stringify(words)],
   );
 }
