@@ -5,10 +5,12 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
+// expo-router's test helpers replace reanimated with this module, which lacks `useReducedMotion`.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock').bottomSheetMock);
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
