@@ -3,7 +3,7 @@ import { openApp } from './support/openApp';
 test('acceptance check 2: offline search shows grouped results with highlighted snippets', async () => {
   const phone = await openApp({ initialUrl: '/' });
   const { page } = phone;
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('button', { name: /^Search/ }).click();
   await phone.setOnline(false);
 
   await page.getByLabel('Search the library').pressSequentially('fundamental rights');

@@ -5,6 +5,7 @@ import { GroupTitle } from '@/components/ui/GroupTitle';
 import { Icon } from '@/components/ui/Icon';
 import { getRowEdges, ListRow, type RowEdges } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
+import { useSettings } from '@/context/SettingsContext';
 import type { ReaderLocation } from '@/lib/library/readerLocation';
 import { describeGap } from '@/lib/references/describeGap';
 import type {
@@ -25,6 +26,7 @@ const LISTED_TARGET_LINE_COUNT = 2;
 type TargetProps = RowEdges & OpenHandler & { target: ReferenceTarget; isCandidate: boolean };
 
 function TargetRow({ target, isCandidate, onOpen, ...edges }: TargetProps) {
+  const { fontScale } = useSettings().settings;
   const { document, section, pinpoint } = target;
   const names = section
     ? [formatSectionTitle(section, pinpoint ?? ''), document.shortTitle]
@@ -42,6 +44,7 @@ function TargetRow({ target, isCandidate, onOpen, ...edges }: TargetProps) {
       {section && (
         <Typography
           variant="excerpt"
+          scale={fontScale}
           numberOfLines={isOnlyTarget ? SINGLE_TARGET_LINE_COUNT : LISTED_TARGET_LINE_COUNT}
         >
           {extractPinpointText(section.body, pinpoint)}

@@ -1,5 +1,6 @@
 import { ListRow, type RowEdges } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
+import { useSettings } from '@/context/SettingsContext';
 import type { ReaderLocation } from '@/lib/library/readerLocation';
 import { describeResult } from '@/lib/search/describeResult';
 import { findMatchRanges } from '@/lib/search/matchRanges';
@@ -8,12 +9,13 @@ import type { SearchResult } from '@/lib/search/types';
 import { HighlightedText } from './HighlightedText';
 import { SourceLine } from './SourceLine';
 
-export type Highlight = { highlight: string; isExactPhrase: boolean };
+type Highlight = { highlight: string; isExactPhrase: boolean };
 
 type Props = RowEdges &
   Highlight & { result: SearchResult; onOpen: (location: ReaderLocation) => void };
 
 export function ResultRow({ result, highlight, isExactPhrase, onOpen, ...edges }: Props) {
+  const { fontScale } = useSettings().settings;
   const { type, document, section, snippet } = result;
   const { title, source } = describeResult(result);
   const sourceLine = source !== '' && <SourceLine source={source} status={document.status} />;
@@ -32,7 +34,7 @@ export function ResultRow({ result, highlight, isExactPhrase, onOpen, ...edges }
       )}
       {type !== 'principle' && sourceLine}
       {section !== null && snippet.text !== '' && (
-        <Typography variant="excerpt">
+        <Typography variant="excerpt" scale={fontScale}>
           <HighlightedText {...snippet} isSerif />
         </Typography>
       )}

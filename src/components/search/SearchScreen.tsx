@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BackButton } from '@/components/ui/BackButton';
 import { Notice } from '@/components/ui/Notice';
@@ -21,6 +21,8 @@ import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 
 const DEBOUNCE_DELAY_MS = 150;
+/** On a narrower screen the icon would push the pill on to a second row. */
+const MINIMUM_FILTER_ICON_WIDTH = 360;
 const MODE_OPTIONS = [
   { value: false, label: 'All words' },
   { value: true, label: 'Exact phrase' },
@@ -34,6 +36,7 @@ export function SearchScreen({ initialInput }: Props) {
   const [input, setInput] = useState(initialInput);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const debouncedQuery = useDebouncedValue(input.query, DEBOUNCE_DELAY_MS);
+  const { width } = useWindowDimensions();
   const filterCount = countActiveFilters(input.filters);
 
   function updateInput(changes: Partial<SearchInput>) {
@@ -86,7 +89,7 @@ export function SearchScreen({ initialInput }: Props) {
         />
         <Pill
           label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
-          icon="options-outline"
+          icon={width < MINIMUM_FILTER_ICON_WIDTH ? undefined : 'options-outline'}
           isSelected={filterCount > 0}
           onPress={() => setIsFilterSheetOpen(true)}
         />

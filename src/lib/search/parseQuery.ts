@@ -13,6 +13,8 @@ export type ParsedQuery = {
 };
 
 const QUOTED_PHRASE_PATTERN = /["“”„«»]([^"“”„«»]*)["“”„«»]/;
+/** The library names a case by its first parties only. */
+const OTHER_PARTIES_PATTERN = /(?:&|\band) ?(?:\d+ )?(?:ors|anor)\b/gi;
 const PREFIX_MARKER_PATTERN = /[^\s*]\*\s*$/;
 
 /** Quotation marks make a phrase, a final `*` makes a prefix, and other punctuation is ignored. */
@@ -22,8 +24,8 @@ export function parseQuery(query: string, isExactPhrase: boolean): ParsedQuery {
   const isExact = segments.length > 1;
   const phrases = segments
     .flatMap((segment, index) => {
-      const words = extractWords(segment);
-      if (index % 2 === 1) return [words];
+      if (index % 2 === 1) return [extractWords(segment)];
+      const words = extractWords(segment.replace(OTHER_PARTIES_PATTERN, ' '));
       return words.map((word) => [isExact ? word : singularizeWord(word)]);
     })
     .filter((phrase) => phrase.length > 0);

@@ -23,6 +23,7 @@ const STANDARD_SPELLINGS = new Map([
   ['defense', 'defence'],
   ['defenses', 'defences'],
   ['labor', 'labour'],
+  ['vs', 'v'],
   ['connexion', 'connection'],
 ]);
 
