@@ -16,9 +16,15 @@ function getTopRowText(page: Page): Promise<string> {
   });
 }
 
-/** Waits until the rows above the opening position have been prepended. */
+/** Waits until the page that holds the section has been added to the list. */
 function waitForSection(page: Page, sectionNumber: number) {
   return page.getByText(`Waypoint ${sectionNumber}`, { exact: true }).waitFor();
+}
+
+function scrollToSection(page: Page, sectionNumber: number) {
+  return page
+    .getByText(`Section ${sectionNumber}`, { exact: true })
+    .evaluate((label) => label.closest('[data-testid="reader-row"]')?.scrollIntoView());
 }
 
 test.each([
@@ -50,20 +56,32 @@ test('keeps the top row when the text size changes', async () => {
   expect(await getTopRowText(page)).toBe('Section 647Waypoint 647');
 });
 
-test('scrolls through many pages with a bounded row count, then resumes there', async () => {
-  const { page, restartApp } = await openApp({ initialUrl: buildSectionUrl(300) });
-  for (let number = 303; number <= 372; number += 3) {
-    await page
-      .getByText(`Section ${number}`, { exact: true })
-      .evaluate((label) => label.closest('[data-testid="reader-row"]')?.scrollIntoView());
-  }
-  expect(await page.getByTestId('reader-row').count()).toBeLessThanOrEqual(240);
-  await page.waitForRequest((request) => /INTO history.*s-372/s.test(request.postData() ?? ''));
+test.each([
+  ['forwards', 2, 372],
+  ['backwards', -2, 228],
+])(
+  'scrolls %s with a bounded row count, then resumes there',
+  async (_direction, step, lastNumber) => {
+    const { page, restartApp } = await openApp({ initialUrl: buildSectionUrl(300) });
+    const historyWrite = page.waitForResponse(
+      (response) =>
+        new RegExp(`INTO history.*s-${lastNumber}`, 's').test(response.request().postData() ?? ''),
+      { timeout: 60_000 },
+    );
+    for (let number = 300 + step; number !== lastNumber; number += step) {
+      await scrollToSection(page, number);
+    }
+    // A row can reach the top of the screen only after the rows beyond it have loaded.
+    await waitForSection(page, lastNumber + 4 * step);
+    await scrollToSection(page, lastNumber);
+    await historyWrite;
+    expect(await page.getByTestId('reader-row').count()).toBeLessThanOrEqual(240);
 
-  await restartApp(`/reader/${LONG_ACT_ID}`);
-  await waitForSection(page, 369);
-  expect(await getTopRowText(page)).toBe('Section 372Waypoint 372');
-});
+    await restartApp(`/reader/${LONG_ACT_ID}`);
+    await waitForSection(page, lastNumber - 3);
+    expect(await getTopRowText(page)).toBe(`Section ${lastNumber}Waypoint ${lastNumber}`);
+  },
+);
 
 test('acceptance check 12: dark theme and 140% text persist after a restart', async () => {
   const { page, restartApp } = await openApp({ initialUrl: buildSectionUrl(5) });

@@ -13,7 +13,7 @@ export const scenes: Scene[] = [
     name: tab,
     url: `/saved?tab=${tab}`,
     seed,
-    prepare: (page) => page.getByText('Item no longer available').waitFor(),
+    prepare: (page) => page.getByText('Item no longer available').last().waitFor(),
   })),
   {
     name: 'empty',

@@ -43,6 +43,7 @@ export function DocumentReader({ document, location, openingAnchor }: Props) {
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const [dismissedAnchor, setDismissedAnchor] = useState<ReaderAnchor | null>(null);
   const { anchor } = displayedJump;
+  const pinpoint = getRequestedPinpoint(anchor, currentRow);
   const { DocumentNotice } = DOCUMENT_PARTS[document.type];
 
   useHistoryRecording(document, currentRow);
@@ -71,6 +72,7 @@ export function DocumentReader({ document, location, openingAnchor }: Props) {
         <ReaderHeader
           document={document}
           currentRow={currentRow}
+          pinpoint={pinpoint}
           onOpenFind={find.openFind}
           onJump={jumpToAnchor}
         />
@@ -112,11 +114,7 @@ export function DocumentReader({ document, location, openingAnchor }: Props) {
         )}
       </View>
       {!find.isOpen && (
-        <ReaderToolbar
-          document={document}
-          currentRow={currentRow}
-          pinpoint={getRequestedPinpoint(anchor, currentRow)}
-        />
+        <ReaderToolbar document={document} currentRow={currentRow} pinpoint={pinpoint} />
       )}
       {previewLocation && (
         <ReferencePreviewSheet

@@ -13,10 +13,14 @@ import type { ReaderRow } from '@/lib/reader/readerRows';
 import { ContentsSheet } from './ContentsSheet';
 
 /** Names the current division, after the section itself once its heading has scrolled away. */
-function formatSubtitle(document: LibraryDocument, row: ReaderRow | undefined): string {
+function formatSubtitle(
+  document: LibraryDocument,
+  row: ReaderRow | undefined,
+  pinpoint: string,
+): string {
   if (row === undefined || row.type === 'title') return document.subtitle;
-  const { label, division } = row.section;
-  const [outermostDivision] = division.split('\n');
+  const label = row.section.label + pinpoint;
+  const [outermostDivision] = row.section.division.split('\n');
   if (!outermostDivision) return label;
   return row.type === 'heading' ? outermostDivision : `${label} · ${outermostDivision}`;
 }
@@ -24,16 +28,22 @@ function formatSubtitle(document: LibraryDocument, row: ReaderRow | undefined): 
 type Props = {
   document: LibraryDocument;
   currentRow: ReaderRow | undefined;
+  /** The requested subsection, while it is the current row. */
+  pinpoint: string;
   onOpenFind: () => void;
   onJump: (anchor: ReaderAnchor) => void;
 };
 
-export function ReaderHeader({ document, currentRow, onOpenFind, onJump }: Props) {
+export function ReaderHeader({ document, currentRow, pinpoint, onOpenFind, onJump }: Props) {
   const library = useLibrary();
   const [isContentsOpen, setIsContentsOpen] = useState(false);
   const { mutate: jumpToEntry } = useMutation({
-    mutationFn: ({ id, pinpoint }: ContentsEntry) =>
-      findSectionAnchor(library, { documentId: document.id, sectionId: id, pinpoint }),
+    mutationFn: (entry: ContentsEntry) =>
+      findSectionAnchor(library, {
+        documentId: document.id,
+        sectionId: entry.id,
+        pinpoint: entry.pinpoint,
+      }),
     onSuccess(anchor) {
       setIsContentsOpen(false);
       onJump(anchor);
@@ -41,7 +51,10 @@ export function ReaderHeader({ document, currentRow, onOpenFind, onJump }: Props
   });
 
   return (
-    <StackHeader title={document.shortTitle} subtitle={formatSubtitle(document, currentRow)}>
+    <StackHeader
+      title={document.shortTitle}
+      subtitle={formatSubtitle(document, currentRow, pinpoint)}
+    >
       <IconButton icon="search-outline" label="Find" onPress={onOpenFind} />
       {document.sectionCount > 1 && (
         <IconButton icon="list-outline" label="Contents" onPress={() => setIsContentsOpen(true)} />

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { LibraryDocument } from '@contracts/library';
 
+import { Notice } from '@/components/ui/Notice';
 import { useSettings } from '@/context/SettingsContext';
 import { useRequiredContext } from '@/context/useRequiredContext';
 import { useRowLinks } from '@/hooks/reader/useReaderQueries';
@@ -34,6 +35,9 @@ export function ReaderRowView({ document, row, isPinpoint }: Props) {
       return (
         <View style={[styles.row, styles.headingRow]}>
           <RowText row={row} />
+          {section.kind === 'provision' && section.body === '' && (
+            <Notice tone="neutral" message="Our copy has no text under this heading." />
+          )}
           {SectionIntro && <SectionIntro document={document} section={section} />}
         </View>
       );
