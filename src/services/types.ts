@@ -1,5 +1,7 @@
 import type { LibraryManifest } from '@contracts/library';
 
+import type { DatePickerService } from './datePicker';
+
 export type SqlValue = string | number | null | Uint8Array;
 export type SqlStatement = { sql: string; parameters?: SqlValue[] };
 
@@ -64,4 +66,5 @@ export type Services = {
   secureStorage: SecureStorageService;
   sharing: SharingService;
   device: DeviceService;
+  datePicker: DatePickerService;
 };

@@ -2,6 +2,7 @@ import type { Services } from '@/services/types';
 
 import { createFakeContentFiles } from './fakes/fakeContentFiles';
 import { createFakeDatabases } from './fakes/fakeDatabases';
+import { createFakeDatePicker } from './fakes/fakeDatePicker';
 import { createFakeDevice } from './fakes/fakeDevice';
 import { createFakeDisk } from './fakes/fakeDisk';
 import { createFakeSecureStorage } from './fakes/fakeSecureStorage';
@@ -24,6 +25,7 @@ export function createTestServices({ libraryDirectory }: { libraryDirectory?: st
     secureStorage: createFakeSecureStorage(),
     sharing: createFakeSharing(),
     device: createFakeDevice(),
+    datePicker: createFakeDatePicker(),
   } satisfies Services;
   return { ...services, disk };
 }

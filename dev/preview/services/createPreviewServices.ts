@@ -2,10 +2,11 @@ import type { Services } from '@/services/types';
 
 import { contentFiles } from './contentFiles';
 import { databases } from './databases';
+import { datePicker } from './datePicker';
 import { device } from './device';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export function createPreviewServices(): Services {
-  return { databases, contentFiles, secureStorage, sharing, device };
+  return { databases, contentFiles, secureStorage, sharing, device, datePicker };
 }
