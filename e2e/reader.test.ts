@@ -72,7 +72,7 @@ test.each([
       await scrollToSection(page, number);
     }
     // A row can reach the top of the screen only after the rows beyond it have loaded.
-    await waitForSection(page, lastNumber + 4 * step);
+    await waitForSection(page, lastNumber + 2 * step);
     await scrollToSection(page, lastNumber);
     await historyWrite;
     expect(await page.getByTestId('reader-row').count()).toBeLessThanOrEqual(240);
