@@ -46,3 +46,20 @@ export const questionSchema = z.object({
   authorities: z.array(z.object({ link: z.string(), label: z.string() })),
 });
 export type Question = z.infer<typeof questionSchema>;
+
+/** A question as written in content/questions/<subject>/<topic>.json. */
+export const authoredQuestionSchema = z
+  .strictObject({
+    id: z.string().regex(/^[a-z0-9-]+$/),
+    isScenario: z.boolean(),
+    stem: z.string().trim().min(1),
+    options: z.array(z.string().trim().min(1)).length(OPTION_COUNT),
+    correctIndex: optionIndexSchema,
+    explanation: z.string().trim().min(1),
+    authorities: z.array(z.string()).min(1),
+  })
+  .refine(({ options }) => new Set(options).size === options.length, {
+    path: ['options'],
+    message: 'Expected distinct options',
+  });
+export type AuthoredQuestion = z.infer<typeof authoredQuestionSchema>;

@@ -10,8 +10,8 @@ import type { ReaderLocation } from '@/lib/library/readerLocation';
 import type { CitationBuilder, CitationTarget } from '@/lib/reader/citation';
 import { searchContents } from '@/lib/reader/contents';
 import { findOpeningAnchor } from '@/lib/reader/readerAnchor';
-import { listRowTexts, type ReaderRow } from '@/lib/reader/readerRows';
-import { findCrossReferences } from '@/lib/references/crossReferences';
+import type { ReaderRow } from '@/lib/reader/readerRows';
+import { listRowLinks } from '@/lib/reader/rowLinks';
 
 /** Resolves once per mount, because the resume point changes while the user reads. */
 export function useReaderOpening(location: ReaderLocation) {
@@ -42,11 +42,9 @@ export function useInstrument(documentId: string) {
 /** Returns the links in each of the row's texts. */
 export function useRowLinks(row: ReaderRow) {
   const library = useLibrary();
-  const { documentId, id: sectionId } = row.section;
   return useQuery({
-    queryKey: ['library', 'reader', 'links', sectionId, row.rowIndex],
-    queryFn: () =>
-      findCrossReferences(library, { documentId, sectionId, texts: listRowTexts(row) }),
+    queryKey: ['library', 'reader', 'links', row.section.id, row.rowIndex],
+    queryFn: () => listRowLinks(library, row),
     gcTime: 0,
   });
 }
