@@ -55,7 +55,12 @@ export function fillHeadings(provisions: Provision[], entries: ArrangementEntry[
     const isShifted =
       Math.max(...shiftedTotals) > alignedTotal + neighbours.length * SHIFT_MARGIN &&
       Math.max(...shiftedScores) >= alignedScore;
-    if (isShifted) return provision;
+    // An arrangement that prints one heading twice has lost the second, unless that fits better.
+    const isRepeated =
+      entry.heading === entries[entries.indexOf(entry) - 1]?.heading &&
+      alignedScore < 1 &&
+      alignedScore <= (scoresByProvision[index - 1]?.[0] ?? 0);
+    if (isShifted || isRepeated) return provision;
     return { ...provision, heading: convertToTitleCase(cleanHeading(entry.heading)) };
   });
 }

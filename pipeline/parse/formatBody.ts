@@ -27,12 +27,19 @@ function classifyMarker(marker: string, openLists: OpenList[], nextLabel: string
   const followsLetter = isNextLetter(findLabel('letter'), label);
   // OCR prints the subsection number 1 as "l" or "I".
   if (/^[lI]$/.test(label) && !followsLetter && openLists.length === 0) return 'arabic';
+  // OCR prints an italic "b" as "D".
+  if (marker === '(D)' && openLists.at(-1)?.label === 'a') return 'letter';
   if (/^[A-Z•]/.test(label)) return 'capital';
   const value = /^[ivxl]+$/.test(label) ? parseNumeral(label) : null;
   if (value === null || label === 'l') return 'letter';
   if (label === 'i') return followsLetter && nextLabel !== 'ii' ? 'letter' : 'roman';
   const followsNumeral = parseNumeral(findLabel('roman') ?? '') === value - 1;
   return followsLetter && !followsNumeral ? 'letter' : 'roman';
+}
+
+function correctMarker(marker: string, style: ListStyle): string {
+  if (style === 'arabic') return marker.replace(/^\([lI]\)$/, '(1)');
+  return style === 'letter' ? marker.replace('(1)', '(l)').replace('(D)', '(b)') : marker;
 }
 
 /** Opens or continues the list of `style`, closes the lists inside it, and returns its depth. */
@@ -84,8 +91,7 @@ function formatParagraphs(paragraphs: Paragraph[]): string[] {
     const nextLabel = getLabel(nextParagraph?.marker);
     if (marker !== null) {
       const style = classifyMarker(marker, openLists, nextLabel);
-      const printedMarker =
-        style === 'arabic' ? marker.replace(/^\([lI]\)$/, '(1)') : marker.replace('(1)', '(l)');
+      const printedMarker = correctMarker(marker, style);
       const depth = enterList(openLists, style, getLabel(printedMarker), baseDepth);
       return `${'\t'.repeat(depth)}${printedMarker}\t${text}`;
     }

@@ -14,6 +14,7 @@ const INLINE_ITEM_PATTERN = new RegExp(
     / (?=\((?:[a-z]|[ivx]{1,4})\) ?[a-z"“])(?<=(?:[;:—–]|[a-z] ?-|; (?:and|or)) )/,
     / (?=\(\d{1,2}\) [A-Z])(?<=(?:[a-z]{2}\.|\.\]) )/,
     / (?=["“][^"”]{2,50}["”],? (?:means|includes|has the|in relation)\b)(?<=[.;:—–\]-] )/,
+    / (?=\([a-z]\) ?[A-Z])(?<=(?:;|Illustrations\.) )/,
     / (?=Provided (?:that|further|always))(?<=[:;] )/,
   ]
     .map((pattern) => pattern.source)
@@ -69,6 +70,30 @@ function isSubheading(line: SourceLine): boolean {
   return line.text.length <= 160 && (isMarked || isProminent);
 }
 
+function getNextMarker(marker: string): string {
+  const label = marker.slice(1, -1);
+  return `(${/^\d+$/.test(label) ? Number(label) + 1 : String.fromCharCode(label.charCodeAt(0) + 1)})`;
+}
+
+/** Splits "(a) … (b) …" when the next paragraph is "(c)", which shows that "(b)" is no reference. */
+function splitSkippedItem(paragraph: Paragraph, nextParagraph: Paragraph | undefined): Paragraph[] {
+  if (paragraph.marker === null || !/^\((?:\d+|[a-z])\)$/.test(paragraph.marker))
+    return [paragraph];
+  const marker = getNextMarker(paragraph.marker);
+  if (nextParagraph?.marker !== getNextMarker(marker)) return [paragraph];
+  const [before = '', after, ...others] = paragraph.text.split(` ${marker}`);
+  if (after === undefined || others.length > 0) return [paragraph];
+  const isReference =
+    REFERENCE_END_PATTERN.test(before.slice(-80)) ||
+    REFERENCE_TAIL_PATTERN.test(after.trim()) ||
+    (/\d/.test(marker) && !/^ ?[A-Z]/.test(after));
+  if (isReference) return [paragraph];
+  return [
+    { ...paragraph, text: before },
+    { type: 'text', marker, text: after.trim() },
+  ];
+}
+
 /** A copy is hard-wrapped when many lines of ordinary width stop in the middle of a sentence. */
 export function detectHardWrapping(lines: SourceLine[]): boolean {
   const wrappedCount = lines.filter(
@@ -105,5 +130,7 @@ export function joinParagraphs(lines: SourceLine[], isHardWrapped: boolean): Par
       paragraphs.push({ type: 'text', ...split });
     }
   }
-  return paragraphs;
+  return paragraphs.flatMap((paragraph, index) =>
+    splitSkippedItem(paragraph, paragraphs[index + 1]),
+  );
 }

@@ -93,6 +93,7 @@ function findOpeningDivision(lines: SourceLine[], startIndex: number, endIndex: 
 function splitRunInEntries(line: SourceLine): SourceLine[] {
   const parts = line.text
     .replace(/^\d{1,3}[A-Z]?$/, '$&.')
+    .replace(/\$(?=\d\. [A-Z])/g, '5')
     .split(
       / (?=[1-9]\d{0,2}[A-Z]?\. ?[A-Z])(?<!^[\dIl] |[Ss]ections? |and |Cap\. |No\. |PART |Part )/,
     );
@@ -118,7 +119,7 @@ function readEntryLists(lines: SourceLine[]): ArrangementEntry[][] {
       continue;
     }
     const heading = numbered.text.replace(
-      /(?<=[a-z]{4}\.) (?:[A-Z].*)$|\s+SECTION$|(?<=^Citation) .*Act, \d{4}.*$/,
+      /(?<=[a-z]{4}\.) (?:[A-Z].*)$|\s+SECTION$|(?<=^Citation) (?:Schedules? |.*Act, \d{4}).*$/,
       '',
     );
     openEntry = { order, number: numbered.number, heading };

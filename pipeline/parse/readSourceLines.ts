@@ -1,3 +1,4 @@
+import { removeRunningHeaders } from './removeRunningHeaders';
 import type { CopyLayout, SourceLine } from './types';
 
 /** Replaces an upstream note which says that text is missing. */
@@ -8,22 +9,16 @@ const EDITORIAL_NOTE_PATTERN =
 const GAP_NOTE_PATTERN = /not available|is missing/i;
 const EDITORIAL_QUOTE_PATTERN = /^>(?! (?:I certify|Know ye|Do I understand))/i;
 const TRAILER_PATTERN =
-  /^(?:## Reference\s*$|Subscribe to our Newsletter|Previous [A-Z]{4}.* Next .* Home Page)/m;
+  /^(?:## Reference\s*$|\*\*Provenance:|Subscribe to our Newsletter|Previous [A-Z]{4}.* Next .* Home Page)/m;
 const FRONT_MATTER_PATTERN = /^---\n[\s\S]*?\n---\n/;
 const DETACHED_FULL_STOP_PATTERN = /^(\d{1,3}[A-Z]?)\n+\.(?= )/gm;
+/** A number that wrapped after "Form", which the copy's editor marked as the start of a rule. */
+const FALSE_RULE_HEADING_PATTERN = /(?<= Form)\n+(?:<a .*\n)?#+ Rule (\d+)$/gm;
 const NON_TEXT_PATTERN = /^(?:```.*|[-_=*|: ]*)$/;
-const GAZETTE_TITLE = String.raw`[A-Z][^.;]{5,160}?(?:\.\)[^.;]{0,60}?)?Act,? \d{4}`;
-const GAZETTE_HEADER_PATTERN = new RegExp(
-  [
-    String.raw`(?:A ?\d+ \d{4} No\. ?\d+|\d{4} No\. ?\d+ A ?\d+)(?: ${GAZETTE_TITLE})?`,
-    String.raw`^\d{4} No\. ?\d+ ${GAZETTE_TITLE}(?: A ?\d+)?$`,
-    String.raw`^\d{4} No\. ?\d+ (?:[A-Z][a-z]+ |and |of ){2,9}Act,(?: \d{4})?`,
-  ].join('|'),
-  'g',
-);
-const TITLE_FIRST_HEADER_PATTERN = new RegExp(
-  String.raw`^${GAZETTE_TITLE} (?:A ?\d+ \d{4} No\. ?\d+|\d{4} No\. ?\d+ A ?\d+)`,
-);
+/** OCR reads the brackets of "24.—(1)" and "(a)" as "{" and "<". */
+const MISREAD_OPENING_PATTERN = /^(\d{1,3})(?:[.,][-—~ ]*|[-—~]+ ?)[({<] ?[1lI] ?\)(?= ?[A-Z])/;
+const MISREAD_BRACKET_PATTERN = /^[{<](?= ?(?:\d{1,2}|[a-zI]) ?\))/;
+const HYPHENATED_PREFIX_PATTERN = /^(?:non|sub|self|semi|anti|vice|co|geo|socio)$/i;
 
 /**
  * Spaces at which PDF extraction ran two structural elements together, as pairs of what follows
@@ -31,8 +26,12 @@ const TITLE_FIRST_HEADER_PATTERN = new RegExp(
  */
 const RUN_IN_PATTERN = new RegExp(
   [
-    ['An Act (?:to|for) |AN ACT TO |ENACTED by|ARRANGEMENT OF [A-Z]', '(?<!Bill [Ff]or|BILL FOR)'],
-    ['A Bill [Ff]or An Act|EXPLANATORY MEMORANDUM|SUBSIDIARY LEGISLATION', '(?<!LIST OF|NO)'],
+    [
+      'An Act (?:to|for) |AN ACT TO |ENACTED b[yY]|ARRANGEMENT OF [A-Z]',
+      '(?<!Bill [Ff]or|BILL FOR)',
+    ],
+    ['Arrangement of Sections', String.raw`\d{4}`],
+    ['A Bill [Ff]or An |EXPLANATORY MEMORANDUM|SUBSIDIARY LEGISLATION', '(?<!LIST OF|NO)'],
     [
       String.raw`(?:PART|CHAPTER|ORDER) ?[IVXLl\d]+\b`,
       String.raw`(?:[.\]_—-]|SECTIONS?|Section ?:)`,
@@ -62,7 +61,7 @@ function removeMarkup(text: string): string {
     .replace(/\[([^\]]*)\]\((?:#|https?:|\.\.?\/)[^)]*\)/g, '$1')
     .replace(/\*\*([^*]+)\*\*/g, '$1')
     .replace(/(?<![\w*])([*_])(?=[^\s*_])([^*_]*[^\s*_])\1(?![\w*])/g, '$2')
-    .replace(/\\([_*.[\]#|-])/g, '$1');
+    .replace(/\\([_*.[\]#|`-])/g, '$1');
 }
 
 function normaliseCharacters(text: string): string {
@@ -75,19 +74,20 @@ function normaliseCharacters(text: string): string {
     .trim();
 }
 
-/** Rejoins "enforce- ment" when the same text also prints "enforcement". */
+/** Rejoins "enforce- ment" when the same text prints "enforcement", or prints neither half alone. */
 function joinHyphenatedWords(text: string): string {
+  const brokenWordPattern = /\b([A-Za-z]{2,})[-\u2010]\s+([a-z]{2,})/g;
   const lowercaseText = text.toLowerCase();
   let vocabulary: Set<string> | undefined;
-  return text.replace(/\b([A-Za-z]{2,})[-\u2010]\s+([a-z]{2,})/g, (match, head, tail) => {
-    vocabulary ??= new Set(lowercaseText.match(/[a-z]+/g));
+  return text.replace(brokenWordPattern, (match, head: string, tail: string) => {
+    vocabulary ??= new Set(lowercaseText.replace(brokenWordPattern, '').match(/[a-z]+/g));
     const word = `${head}${tail}`;
+    const isHeadFragment = !lowercaseText.includes(` ${head.toLowerCase()} `);
     // U+2010 follows a list's opening words too, but a list item starts with its marker.
-    const isFragment = match.includes('\u2010') && !/^(?:and|or|the|to|in|of|an)$/.test(tail);
-    return vocabulary.has(word.toLowerCase()) ||
-      (isFragment && !lowercaseText.includes(` ${head.toLowerCase()} `))
-      ? word
-      : match;
+    const isTailFragment = match.includes('\u2010')
+      ? !/^(?:and|or|the|to|in|of|an)$/.test(tail)
+      : !vocabulary.has(tail) && !HYPHENATED_PREFIX_PATTERN.test(head);
+    return vocabulary.has(word.toLowerCase()) || (isHeadFragment && isTailFragment) ? word : match;
   });
 }
 
@@ -99,6 +99,7 @@ export function readSourceLines(layout: CopyLayout, sourceText: string): SourceL
     .replace(FRONT_MATTER_PATTERN, '')
     .replace(/<!--.*?-->/g, '')
     .replace(DETACHED_FULL_STOP_PATTERN, '$1.')
+    .replace(FALSE_RULE_HEADING_PATTERN, ' $1.')
     .split(TRAILER_PATTERN);
 
   const lines: SourceLine[] = [];
@@ -110,8 +111,9 @@ export function readSourceLines(layout: CopyLayout, sourceText: string): SourceL
       EDITORIAL_NOTE_PATTERN,
       (note) => (GAP_NOTE_PATTERN.test(note) ? GAP_NOTICE : ''),
     );
-    if (isPdfText && /\d{4} No\./.test(text)) {
-      text = text.replace(TITLE_FIRST_HEADER_PATTERN, '').replace(GAZETTE_HEADER_PATTERN, '');
+    text = removeRunningHeaders(text, isPdfText);
+    if (isPdfText) {
+      text = text.replace(MISREAD_OPENING_PATTERN, '$1.—(1)').replace(MISREAD_BRACKET_PATTERN, '(');
     }
     const isSplittable = isPdfText && headingLevel === 0;
     for (const part of isSplittable ? text.split(RUN_IN_PATTERN) : [text]) {

@@ -57,3 +57,13 @@ export function removeRepeatedHeading(lines: SourceLine[], heading: string): voi
     lines[0] = { text: marker + remainder.replace(/^\./, ''), headingLevel: 0 };
   }
 }
+
+/** Removes a marginal note that repeats the printed `heading` after the end of a sentence. */
+export function removeTrailingHeading(lines: SourceLine[], heading: string): SourceLine[] {
+  if (heading.length < MINIMUM_HEADING_LENGTH) return lines;
+  return lines.map((line) => {
+    const text = line.text.replace(/\.$/, '');
+    const isRepeated = text.endsWith(`. ${heading}`);
+    return isRepeated ? { ...line, text: text.slice(0, -heading.length - 1) } : line;
+  });
+}

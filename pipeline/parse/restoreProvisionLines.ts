@@ -1,4 +1,5 @@
 import { listNumbersBetween, readLeadingNumber } from './numbering';
+import { renumberLine } from './renumberLine';
 import { splitExpectedHeading } from './splitHeading';
 import { isBackMatterStart } from './structuralLines';
 import { calculateSimilarity, isOperativeText } from './text';
@@ -33,6 +34,10 @@ function splitRunInProvision(
     const before = line.text.slice(0, match.index).trim();
     const after = line.text.slice(match.index + match[0].length);
     if ((before === '' && !isMarked) || REFERENCE_END_PATTERN.test(before)) continue;
+    // The marginal note precedes the number, and the heading repeats it.
+    if (isMarked && calculateSimilarity(before, after) === 1) {
+      return [{ text: `${entry.number}. ${after}`, headingLevel: 3 }];
+    }
     const isProvisionStart =
       isOperativeText(after.slice(0, 400)) ||
       after.startsWith('Whoever ') ||
@@ -95,6 +100,9 @@ export function restoreProvisionLines(
     }
     const nextEntry = entries.slice(entryIndex).find(({ number }) => startIndexes.has(number));
     const endIndex = startIndexes.get(nextEntry?.number ?? '') ?? lines.length;
+    const isOnlyMissingNumber = [-1, 1].every((step) =>
+      startIndexes.has(String(Number(entry.number) + step)),
+    );
     for (let index = searchIndex; index < endIndex; index += 1) {
       if (!nextEntry && entryIndex > 0 && isBackMatterStart(lines, index)) break;
       const parts = replacements.get(index) ?? [lines[index] as SourceLine];
@@ -102,7 +110,10 @@ export function restoreProvisionLines(
       const isNumbered = usedIndexes.has(index) || replacements.has(index);
       const replacement =
         splitRunInProvision(line, entry, isMarked) ??
-        (isNumbered ? null : numberHeadingLine(line, lines[index + 1], entry));
+        (isNumbered
+          ? null
+          : (numberHeadingLine(line, lines[index + 1], entry) ??
+            renumberLine(lines, index, entry, { isMarked, isOnlyMissingNumber })));
       if (replacement) {
         replacements.set(index, [...parts.slice(0, -1), ...replacement]);
         searchIndex = index;

@@ -2,22 +2,19 @@ import { type DivisionStack, findTrailingHeadingsIndex, updateDivisions } from '
 import { findMarkedProvisionStarts, findProvisionStarts } from './findProvisionStarts';
 import { listNumbersBetween } from './numbering';
 import { GAP_NOTICE } from './readSourceLines';
-import { removeMarginalNotes, removeRepeatedHeading } from './removeMarginalNotes';
-import { restoreProvisionLines } from './restoreProvisionLines';
 import {
-  cleanHeading,
-  HEADING_SIMILARITY_THRESHOLD,
-  type HeadingSplit,
-  splitExpectedHeading,
-  splitPrintedHeading,
-} from './splitHeading';
-import { isBackMatterStart, readDivisionHeading } from './structuralLines';
-import { calculateSimilarity, convertToTitleCase, isOperativeText, isUppercase } from './text';
-import type { ArrangementEntry, CopyLayout, Provision, ProvisionStart, SourceLine } from './types';
+  removeMarginalNotes,
+  removeRepeatedHeading,
+  removeTrailingHeading,
+} from './removeMarginalNotes';
+import { restoreProvisionLines } from './restoreProvisionLines';
+import { cleanHeading } from './splitHeading';
+import { isBackMatterStart } from './structuralLines';
+import { REPEAL_NOTE_PATTERN, takeHeadingAbove, takeInlineHeading } from './takeHeading';
+import { convertToTitleCase, isUppercase } from './text';
+import type { ArrangementEntry, CopyLayout, Provision, SourceLine } from './types';
 
 const MARGINAL_NOTE_DISTANCE = 6;
-const REPEAL_NOTE_PATTERN =
-  /^[[(]? ?(?:Deleted|Repealed|Omitted|Spent|Inserted by)\b(?! (?:enactments?|Acts?|laws?))/i;
 
 export type ProvisionSplit = {
   openingLines: SourceLine[];
@@ -48,6 +45,19 @@ function createUnmarkedNotice(number: string, nextNumber = number): SourceLine[]
   return [{ text, headingLevel: 0 }];
 }
 
+/**
+ * Handles a marked provision that starts in the middle of a sentence. The fragment ends the
+ * provision above when that stops short, and otherwise the source has lost the opening words.
+ */
+function resolveOpeningFragment(bodyLines: SourceLine[], precedingLines: SourceLine[]): void {
+  if (!/^(?!in this )[a-z]{2}/.test(bodyLines[0]?.text ?? '')) return;
+  if (bodyLines.length > 1 && /[a-z]$/.test(precedingLines.at(-1)?.text ?? '')) {
+    precedingLines.push(...bodyLines.splice(0, 1));
+  } else {
+    bodyLines.unshift({ text: GAP_NOTICE, headingLevel: 0 });
+  }
+}
+
 /** Returns where the last provision ends: at a schedule, or at an upper-case title after the short title. */
 function findBackMatterIndex(lines: SourceLine[], lastStartIndex: number): number {
   let isAfterCitation = false;
@@ -67,58 +77,6 @@ function findBackMatterIndex(lines: SourceLine[], lastStartIndex: number): numbe
     }
   }
   return lines.length;
-}
-
-/** Reads the heading beside the number, and takes the rest of a wrapped one from `bodyLines`. */
-function takeInlineHeading(
-  start: ProvisionStart,
-  isMarked: boolean,
-  bodyLines: SourceLine[],
-  expectedHeading: string,
-): HeadingSplit {
-  const isWholeText = /^Th(?:e|is) .* (?:is repealed|may be cited)/.test(start.text);
-  if (isWholeText || start.text.startsWith('(1)') || REPEAL_NOTE_PATTERN.test(start.text))
-    return { heading: '', remainder: start.text };
-  const nextText = bodyLines[0]?.text;
-  if (nextText !== undefined && expectedHeading !== '') {
-    const joinedText = `${start.text} ${nextText}`.trim();
-    const joinedSplit = splitExpectedHeading(joinedText, expectedHeading);
-    const isWrapped =
-      joinedSplit !== null &&
-      joinedSplit.heading.length > start.text.length &&
-      calculateSimilarity(joinedSplit.heading, expectedHeading) >
-        calculateSimilarity(start.text, expectedHeading) &&
-      !nextText.startsWith('(');
-    if (isWrapped) {
-      bodyLines.shift();
-      return joinedSplit;
-    }
-  }
-  const isMarkedHeading =
-    isMarked &&
-    nextText !== undefined &&
-    !/^\(|[—–:,;-]$/.test(start.text) &&
-    !/^[a-z]/.test(nextText);
-  if (isMarkedHeading && !isOperativeText(start.text))
-    return { heading: start.text, remainder: '' };
-  const expectedSplit = splitExpectedHeading(start.text, expectedHeading);
-  const isSentenceStart = expectedSplit?.remainder === '' && /^[a-z]/.test(nextText ?? '');
-  return expectedSplit && !isSentenceStart
-    ? expectedSplit
-    : splitPrintedHeading(start.text, nextText);
-}
-
-/** Takes the heading printed above a provision's number from the end of `precedingLines`. */
-function takeHeadingAbove(precedingLines: SourceLine[], expectedHeading: string): string {
-  const line = precedingLines.at(-1);
-  if (!line || readDivisionHeading(line)) return '';
-  const lineAbove = precedingLines.at(-2);
-  const isDivisionTitle = lineAbove !== undefined && readDivisionHeading(lineAbove)?.title === '';
-  const isHeading =
-    calculateSimilarity(line.text, expectedHeading) > HEADING_SIMILARITY_THRESHOLD ||
-    (line.headingLevel > 1 && !isDivisionTitle && !isOperativeText(line.text));
-  if (isHeading) precedingLines.pop();
-  return isHeading ? line.text : '';
 }
 
 /** Splits one numbering sequence (an Act, or one Order) into its provisions. */
@@ -148,6 +106,7 @@ export function splitProvisions(
         : takeInlineHeading(start, isMarked, bodyLines, expectedHeading);
     if (layout === 'anchored_markdown') removeRepeatedHeading(bodyLines, inline.heading);
     if (inline.remainder !== '') bodyLines.unshift({ text: inline.remainder, headingLevel: 0 });
+    if (layout === 'normalized') resolveOpeningFragment(bodyLines, precedingLines);
 
     const hasHeadingAbove =
       inline.heading === '' &&
@@ -172,7 +131,9 @@ export function splitProvisions(
       inline.heading === '' &&
       entryIndex >= 0 &&
       !REPEAL_NOTE_PATTERN.test(start.text);
-    precedingLines = hasMarginalNotes ? removeMarginalNotes(bodyLines, nearbyHeadings) : bodyLines;
+    precedingLines = hasMarginalNotes
+      ? removeMarginalNotes(bodyLines, nearbyHeadings)
+      : removeTrailingHeading(bodyLines, cleanHeading(heading));
     provisions.push({
       number: start.number,
       isArticle: /^article/i.test(lines[start.lineIndex]?.text ?? ''),

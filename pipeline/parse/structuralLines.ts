@@ -14,13 +14,13 @@ const DIVISION_PATTERN =
   /^(PART|Part|CHAPTER|Chapter) ?([IVXLl1]+[A-E]?|(?<= )Y[Il]*|\d+[A-Z]?|[A-H]|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE|TEN)(?![\w’'])[\s.:—–-]*(.*)$/;
 const ORDER_PATTERN = /^(?:ORDER|Order) ?([IVXLl]+|\d+)(?!\w)[\s.:—–-]*(.*)$/;
 const CERTIFICATE_PATTERN =
-  /^(?:[I1l]?[,.]? ?certify,? (?:in accordance|that this Bill)|EXPLANATORY (?:MEMORANDUM|NOTE)|SCHEDULE TO (?:THE )?.*\bBILL\b)/i;
+  /^(?:[I1l]?[,.]? ?certify,? (?:in accordance|that this Bill)|EXPLANATORY (?:MEMORANDUM|NOTE)|SCHEDULE TO (?:THE )?.*\bBILL\b|[a-z ]{0,40}See Preface\b)/i;
 const SUBSIDIARY_BANNER_PATTERN =
   /^(?:SUBSIDIARY LEGISLATION|(?:(?:List of|LIST OF|No|NO) )?S(?:ubsidiary [Ll]egislations?|UBSIDIARY LEGISLATION)$)/;
 const SUBSIDIARY_TITLE_PATTERN =
-  /\b(?:REGULATIONS?|RULES|ORDERS?|NOTICE|BYE-?LAWS|DIRECTIONS?|PROCLAMATION|GUIDELINES)(?: IN COUNCIL)?,?(?: \d{4})?\.?(?= ARRANGEMENT| ?\[| under |$)/;
+  /\b(?:REGULATIONS?|RULES|ORDERS?|NOTICE|BYE-?LAWS|DIRECTIONS?|PROCLAMATION|GUIDELINES)(?: IN COUNCIL)?,?(?: \d{4})?\.?(?= ARRANGEMENT| ?\[| under | Rules of Court under |$)/;
 const SUBSIDIARY_OPENING_PATTERN =
-  /^(?:ARRANGEMENT OF|under (?:sections?|the)|\[(?:L\. ?N|S\. ?[Il1])\b)|\[ ?Commencement/i;
+  /^(?:ARRANGEMENT OF|(?:Rules of Court )?under (?:sections?|the)|\[(?:L\. ?N|S\. ?[Il1])\b)|\[ ?Commencement/i;
 
 export type DivisionHeading = { type: 'Part' | 'Chapter'; numeral: string; title: string };
 export type ScheduleHeading = { slug: string; label: string; remainder: string };

@@ -248,3 +248,76 @@ test('returns unique ids for any mixture of lines', () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+describe('damaged copies', () => {
+  const parseSection2 = (lines, options = {}) =>
+    parseLines([...ARRANGEMENT, ...SECTION_1, ...lines, ...SECTION_3], options).getSection('s-2');
+  const parseNormalized = (lines) => parseLines(lines, { layout: 'normalized' });
+
+  test.each([
+    ['a misread bracket', ['2,-{ l) No kite shall fly high.']],
+    ['a misread full stop', ["2' (1) No kite shall fly high."]],
+    ['the next number, under its heading', ['Height limits.', '3 (1) No kite shall fly high.']],
+  ])('recovers a section printed with %s', (_, lines) => {
+    expect(parseSection2(lines)).toMatchObject({
+      heading: 'Height limits',
+      body: '(1)\tNo kite shall fly high.',
+    });
+  });
+
+  test('recovers a section whose number is garbled in a normalized copy', () => {
+    const lines = ['### 1. Kites', 'Kites fly.', '¥4. Strings hold.', '### 3. Tails', 'Tails wag.'];
+    expect(parseNormalized(lines).getSection('s-2').body).toBe('Strings hold.');
+  });
+
+  test('keeps opening words that resemble the heading in the body', () => {
+    const section = parseSection2(['2. The height limits of', 'Kite Boards shall be low.']);
+    expect(section).toMatchObject({
+      heading: 'Height limits',
+      body: 'The height limits of Kite Boards shall be low.',
+    });
+  });
+
+  test('withholds a heading that the arrangement repeats from the entry above', () => {
+    const { getSection } = parseLines([
+      ...ARRANGEMENT.map((line) => line.replace('Height limits', 'Licensing of kites')),
+      ...SECTION_1,
+      '2. No string shall be long.',
+      ...SECTION_3,
+    ]);
+    expect(getSection('s-2').heading).toBe('');
+  });
+
+  test('returns a misplaced fragment to the provision that it completes', () => {
+    const { getSection } = parseNormalized([
+      ...['### 1. Kites', 'A kite shall avoid the', '### 2. Tails'],
+      ...['clouds.', '(1) A tail shall wag.'],
+    ]);
+    expect(getSection('s-1').body).toBe('A kite shall avoid the clouds.');
+  });
+
+  test('marks a provision whose opening words are lost', () => {
+    const lines = ['### 1. Kites', 'Kites fly.', '### 2. Tails', 'shall wag.'];
+    expect(parseNormalized(lines).getSection('s-2').body).toBe(`${GAP_NOTICE}\nshall wag.`);
+  });
+
+  test.each([
+    'K1 - 4 [Issue I] CAP. K1 Kites Act',
+    '[Issue IJ K1-5 CAP.K1 Kites Act',
+    '1/17/2020 KITES ACT - Laws https://example.com/kites/',
+    'Scanned with CamScanner',
+  ])('removes the running header "%s"', (header) => {
+    const section = parseSection2(['2. Height limits', `No kite shall ${header} fly high.`]);
+    expect(section.body).toBe('No kite shall fly high.');
+  });
+
+  test('splits a run-in paragraph that the lettering would otherwise skip', () => {
+    const lines = ['2. Height limits', '(a) red kites (b) blue kites;', '(c) green kites.'];
+    expect(parseSection2(lines).body).toContain('red kites\n(b)\tblue kites;');
+  });
+
+  test('does not split at a reference to the skipped paragraph', () => {
+    const lines = ['2. Height limits', '(a) kites in paragraph (b) only;', '(c) green kites.'];
+    expect(parseSection2(lines).body).toContain('paragraph (b) only;');
+  });
+});
