@@ -3,11 +3,10 @@ import path from 'node:path';
 
 import { SUBJECTS } from '@contracts/questions';
 
-import { extractWords } from '@/lib/search/words';
-
 import type { BuildStage } from '../build/buildContext';
 import { listFiles } from '../build/contentFiles';
 import { insertLinkedDocuments, type LinkedDocument } from '../build/linkedDocuments';
+import { createSlug } from '../parse/text';
 import { parseNote } from '../study/parseNote';
 import { parseTopicPath } from '../study/topicFiles';
 
@@ -31,7 +30,7 @@ function buildNoteDocument(note: ReturnType<typeof readNote>): LinkedDocument {
       status: null,
     },
     sections: sections.map(({ heading, body }, index) => ({
-      id: `${noteId}/${extractWords(heading).join('-')}`,
+      id: `${noteId}/${createSlug(heading)}`,
       kind: 'text',
       number: null,
       label: `Part ${index + 1}`,
