@@ -1,7 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
-import type { ReaderRow } from '@/lib/reader/readerRows';
 import { calculateOpeningOffset, findTopRowIndex } from '@/lib/reader/viewport';
 
 /** The next page loads when less than this many viewport heights remain in its direction. */
@@ -9,17 +8,17 @@ const PRELOAD_VIEWPORT_COUNT = 2;
 /** Lets the layout and scroll events of one page load arrive before they are evaluated. */
 const EVALUATION_DELAY_MS = 60;
 
-export type ViewportOptions = {
-  rows: ReaderRow[];
+export type ViewportOptions<Row> = {
+  rows: Row[];
   viewportHeight: number;
   /** The point of the first row to show on opening, from 0 to 1. */
   openingOffsetRatio: number;
-  onTopRowChange: (row: ReaderRow) => void;
+  onTopRowChange: (row: Row) => void;
   onEdgeReached: (edge: 'start' | 'end') => void;
 };
 
 /** Derives the top row and the need for more rows from measured heights. Nothing is estimated. */
-export function useListViewport(options: ViewportOptions) {
+export function useListViewport<Row extends { key: string }>(options: ViewportOptions<Row>) {
   const optionsRef = useRef(options);
   const scrollViewRef = useRef<ScrollView>(null);
   const heightsByKeyRef = useRef(new Map<string, number>());
