@@ -15,7 +15,7 @@ export function listPresentCopies(entry: CatalogueEntry, corpusDirectory: string
   return entry.copies.filter((copy) => existsSync(path.join(corpusDirectory, copy.path)));
 }
 
-export function readCopyText(copy: Copy, corpusDirectory: string): string {
+export function readCopyText(copy: Pick<Copy, 'path' | 'sha256'>, corpusDirectory: string): string {
   const filePath = path.join(corpusDirectory, copy.path);
   const contents = readFileSync(filePath);
   const actualSha256 = calculateSha256(contents);
