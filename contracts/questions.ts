@@ -26,6 +26,8 @@ export const SUBJECTS: Record<SubjectId, { title: string; isBarFinalsCourse: boo
   tort: { title: 'Tort', isBarFinalsCourse: false },
 };
 
+export const BAR_FINALS_COURSES = SUBJECT_IDS.filter((id) => SUBJECTS[id].isBarFinalsCourse);
+
 export const OPTION_COUNT = 4;
 export const optionIndexSchema = z
   .int()

@@ -12,7 +12,7 @@ export type AnswerBias = {
 };
 
 /** A smaller subject is not checked, because chance alone would often put it outside the band. */
-export const MINIMUM_CHECKED_QUESTION_COUNT = 100;
+const MINIMUM_CHECKED_QUESTION_COUNT = 100;
 const MINIMUM_SHARE = 0.15;
 const MAXIMUM_SHARE = 0.35;
 

@@ -5,7 +5,7 @@ import { extractWords } from '@/lib/search/words';
 type ComparedQuestion = Pick<Question, 'id' | 'stem' | 'options' | 'correctIndex'>;
 export type SimilarPair = { firstId: string; secondId: string; similarity: number };
 
-export const NEAR_DUPLICATE_SIMILARITY = 0.8;
+const NEAR_DUPLICATE_SIMILARITY = 0.8;
 
 function listBigrams({ stem, options, correctIndex }: ComparedQuestion): Set<string> {
   const words = extractWords(`${stem} ${options[correctIndex]}`);

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet, type SheetState } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { type Attempt, isAnswered, isCorrect, isTimed, type QuizItem } from '@/lib/study/attempt';
+import { radius, spacing, TONE_COLORS, useColors } from '@/theme';
+
+const CELL_STATES = {
+  unanswered: { label: 'not answered', tone: 'neutral', icon: 'ellipse-outline' },
+  answered: { label: 'answered', tone: 'primary', icon: 'ellipse' },
+  correct: { label: 'correct', tone: 'success', icon: 'checkmark' },
+  wrong: { label: 'wrong', tone: 'error', icon: 'close' },
+} as const;
+
+function getCellState(attempt: Attempt, item: QuizItem) {
+  if (!isAnswered(item)) return CELL_STATES.unanswered;
+  if (isTimed(attempt)) return CELL_STATES.answered;
+  return isCorrect(item) ? CELL_STATES.correct : CELL_STATES.wrong;
+}
+
+type Props = SheetState & {
+  attempt: Attempt;
+  onSelect: (questionIndex: number) => void;
+  onSubmit: () => void;
+};
+
+export function QuestionGridSheet({ attempt, onSelect, onSubmit, ...sheetState }: Props) {
+  const colors = useColors();
+  const { items, currentIndex } = attempt;
+  return (
+    <Sheet title="All questions" {...sheetState}>
+      <Typography variant="caption" color="textSecondary">
+        {items.filter(isAnswered).length} of {items.length} answered ·{' '}
+        {items.filter((item) => item.isFlagged).length} flagged
+      </Typography>
+      <View style={styles.grid}>
+        {items.map((item, index) => {
+          const { label, tone, icon } = getCellState(attempt, item);
+          const { foreground, background } = TONE_COLORS[tone];
+          return (
+            <View key={index} style={styles.slot}>
+              <Touchable
+                aria-label={`Question ${index + 1}, ${label}${item.isFlagged ? ', flagged' : ''}`}
+                onPress={() => onSelect(index)}
+                style={[
+                  styles.cell,
+                  {
+                    backgroundColor: colors[background],
+                    borderColor: colors[index === currentIndex ? 'text' : background],
+                  },
+                ]}
+              >
+                <Typography variant="bodyStrong" color={foreground} maxFontSizeMultiplier={1.3}>
+                  {index + 1}
+                </Typography>
+                <View style={styles.marks}>
+                  <Icon name={icon} size={11} color={foreground} />
+                  {item.isFlagged && <Icon name="flag" size={12} color="warning" />}
+                </View>
+              </Touchable>
+            </View>
+          );
+        })}
+      </View>
+      <Button label={isTimed(attempt) ? 'Submit now' : 'Finish now'} onPress={onSubmit} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  slot: { width: '20%', padding: spacing.xs },
+  cell: { alignItems: 'center', paddingVertical: 6, borderWidth: 2, borderRadius: radius.sm },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, height: 14 },
+});
