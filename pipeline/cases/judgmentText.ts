@@ -4,6 +4,8 @@ import { deflateRawSync } from 'node:zlib';
 
 import type { CaseEntry, JudgmentParagraph } from '@contracts/cases';
 
+import { OPINION_HEADING_PATTERN } from '@/lib/cases/judgments';
+
 import { readCopyText } from '../catalogue/copies';
 
 const CAPTION_END = '===== JUDGMENT =====';
@@ -19,7 +21,6 @@ const EDITORIAL_MARKER_PATTERN = /-end!/g;
 const HARD_WRAP_RATIO = 0.3;
 const SENTENCE_END_PATTERN = /(?:[a-z]{3}|[\d)])[.?!]["”’']?$|[:;][ -]*$|[.?!]["”]$/;
 const PARAGRAPH_START_PATTERN = /^(?:["“‘]|[A-Z]|\(\w{1,4}\)|\d{1,2}\.)/;
-const OPINION_HEADING_PATTERN = /^[A-Z][A-Z .,'’-]+\b[JC]\.? ?[SCJ]\.? ?[CAN]\b/;
 /** In hard-wrapped text, a sentence that ends a line of at least this length continues its paragraph. */
 const FULL_LINE_LENGTH = 55;
 const MAXIMUM_JOINED_LENGTH = 900;

@@ -7,6 +7,8 @@ import type { Database } from 'better-sqlite3';
 import type { BuildStage } from '../build/buildContext';
 import { type ContentFile, throwContentErrors } from '../build/contentFiles';
 import { findPrincipleFlag } from '../cases/checkPrinciple';
+import { findCaseCitations } from '../cases/findCaseCitations';
+import { findSectionCitations } from '../cases/findSectionCitations';
 import { getPrincipleId, insertCase } from '../cases/insertCase';
 import { compressParagraphs, extractParagraphs, readJudgmentLines } from '../cases/judgmentText';
 import { readCases } from '../cases/readCases';
@@ -63,6 +65,16 @@ export const casesStage: BuildStage = {
       if (availability === 'held') insertJudgment.run(entry.id, compressParagraphs(paragraphs));
       return { entry, paragraphs };
     });
-    void judgments;
+
+    // A judgment that cites a target several times keeps its first passage.
+    const insertCaseCitation = database.prepare(
+      'INSERT OR IGNORE INTO case_citations VALUES (@caseId, @targetId, @lineNumber, @excerpt)',
+    );
+    const insertSectionCitation = database.prepare(
+      'INSERT OR IGNORE INTO section_citations VALUES (@targetId, @caseId, @lineNumber, @excerpt)',
+    );
+    for (const passage of findCaseCitations(judgments)) insertCaseCitation.run(passage);
+    for (const passage of findSectionCitations(database, judgments))
+      insertSectionCitation.run(passage);
   },
 };

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { StandingBadges } from '@/components/cases/StandingBadges';
 import { StatusBadge } from '@/components/library/StatusBadge';
 import { GroupTitle } from '@/components/ui/GroupTitle';
 import { Icon } from '@/components/ui/Icon';
@@ -41,6 +42,7 @@ function TargetRow({ target, isCandidate, onOpen, ...edges }: TargetProps) {
       onPress={() => onOpen({ documentId: document.id, sectionId: section?.id, pinpoint })}
     >
       <SourceLine source={source} status={document.status} />
+      {document.type === 'case' && <StandingBadges caseId={document.id} />}
       {section && (
         <Typography
           variant="excerpt"

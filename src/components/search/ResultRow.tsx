@@ -1,3 +1,4 @@
+import { StandingBadges } from '@/components/cases/StandingBadges';
 import { ListRow, type RowEdges } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
 import { useSettings } from '@/context/SettingsContext';
@@ -39,6 +40,9 @@ export function ResultRow({ result, highlight, isExactPhrase, onOpen, ...edges }
         </Typography>
       )}
       {type === 'principle' && sourceLine}
+      {(type === 'case' || type === 'principle') && (
+        <StandingBadges caseId={document.id} sectionId={section?.id} />
+      )}
     </ListRow>
   );
 }

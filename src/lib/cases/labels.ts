@@ -1,6 +1,16 @@
-import type { CaseCourt, CaseOutcome, LaterTreatment } from '@contracts/cases';
+import type {
+  CaseCourt,
+  CaseOutcome,
+  JudgmentAvailability,
+  LaterTreatment,
+} from '@contracts/cases';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { COURT_TYPE_LABELS } from '@/lib/library/labels';
+
+import type { Standing } from './caseRecords';
+import type { CitationRelation } from './citator';
 
 export const OUTCOME_LABELS: Record<CaseOutcome, string> = {
   allowed: 'Appeal allowed',
@@ -31,3 +41,29 @@ export function formatCaseLine({ court, year, appealNumber, citations }: CaseIde
   const report = citations.find((citation) => citation.includes('NWLR')) ?? citations[0];
   return [COURT_TYPE_LABELS[court], year, report ?? appealNumber].filter(Boolean).join(' · ');
 }
+
+/** "5 December 1986", or the year alone when the source gives no date. */
+export function formatDecisionDate({ date, year }: { date: string | null; year: number }): string {
+  return date === null ? String(year) : format(parseISO(date), 'd MMMM yyyy');
+}
+
+/** Lists the limits on an authority, the gravest first. */
+export function listStandingLabels({ laterTreatment, formerLaw, isObiter }: Standing) {
+  const labels: { label: string; tone: 'error' | 'warning' | 'neutral' }[] = [];
+  if (laterTreatment) labels.push({ label: TREATMENT_LABELS[laterTreatment], tone: 'error' });
+  if (formerLaw) labels.push({ label: `Rests on former law: ${formerLaw}`, tone: 'warning' });
+  if (isObiter) labels.push({ label: 'Obiter', tone: 'neutral' });
+  return labels;
+}
+
+export function describeMissingJudgment(availability: JudgmentAvailability): string {
+  return availability === 'withheld'
+    ? 'The full judgment is left out because it identifies a child or a victim of a sexual offence.'
+    : 'This edition of the library does not include the full judgment.';
+}
+
+export const RELATION_LABELS: Record<CitationRelation, string> = {
+  cites: 'Cites',
+  citedBy: 'Cited by',
+  citesSection: 'Cases that cite this section',
+};

@@ -47,6 +47,19 @@ export function describeGap(gap: ReferenceGap): GapDescription {
         message: 'The library doesn’t have this law or these rules. Another State’s may differ.',
         documents: [],
       };
+    case 'case':
+      return {
+        title: 'That case is not in this library',
+        message:
+          'We hold only some reported cases, so it may well exist. Check the spelling, or type just the two names.',
+        documents: [],
+      };
+    case 'caseName':
+      return {
+        title: 'The name and the citation don’t match',
+        message: 'In this library, that citation belongs to the case below.',
+        documents: [],
+      };
     case 'instrument':
       return {
         title: 'That law isn’t in this library',

@@ -1,7 +1,7 @@
 import type { InstrumentKind, LibraryDocument } from '@contracts/library';
 
+import { cacheByContentVersion } from '@/lib/library/cacheByContentVersion';
 import { DOCUMENT_COLUMNS } from '@/lib/library/documents';
-import type { SqlDatabase } from '@/services/types';
 
 import { parseInstrumentName } from './instrumentName';
 
@@ -71,20 +71,10 @@ export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
   };
 }
 
-type CachedDirectory = { version: number | undefined; directory: DirectoryEntry[] };
+/** Selects an `InstrumentRow` for every instrument. */
+export const INSTRUMENT_ROWS_SQL = `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.chapter, instruments.aliases
+  FROM instruments JOIN documents ON documents.id = instruments.document_id`;
 
-const cachedDirectories = new WeakMap<SqlDatabase, CachedDirectory>();
-
-/** Read once for each content version, because an update replaces the file behind `library`. */
-export async function getInstrumentDirectory(library: SqlDatabase): Promise<DirectoryEntry[]> {
-  const meta = await library.getFirst<{ version: number }>('SELECT version FROM content_meta');
-  const cached = cachedDirectories.get(library);
-  if (cached && cached.version === meta?.version) return cached.directory;
-  const rows = await library.getAll<InstrumentRow>(
-    `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.chapter, instruments.aliases
-     FROM instruments JOIN documents ON documents.id = instruments.document_id`,
-  );
-  const directory = rows.map(buildDirectoryEntry);
-  cachedDirectories.set(library, { version: meta?.version, directory });
-  return directory;
-}
+export const getInstrumentDirectory = cacheByContentVersion(async (library) =>
+  (await library.getAll<InstrumentRow>(INSTRUMENT_ROWS_SQL)).map(buildDirectoryEntry),
+);

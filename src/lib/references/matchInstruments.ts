@@ -14,7 +14,7 @@ const RELATED_TEXT_WORDS = new Set([
 const MINIMUM_ABBREVIATION_LENGTH = 3;
 /** Acts are also cited by the year of the revised edition that reprints them. */
 const REVISED_EDITION_YEARS = [1990, 2004];
-const LAST_REVISION_YEAR = 2004;
+export const LAST_REVISION_YEAR = 2004;
 
 export const isRepealed = (entry: DirectoryEntry) => entry.document.status === 'repealed';
 export const isRules = (entry: DirectoryEntry) => entry.kind === 'rules' || entry.kind === 'forms';

@@ -8,7 +8,7 @@ import type { Provision } from './findProvisions';
 import { formatRomanNumeral } from './romanNumerals';
 
 /** The ways in which `sections.number` may print the provision. An Order opens at its Rule 1. */
-function listPrintedNumbers({ order, number }: Provision): string[] {
+export function listPrintedNumbers({ order, number }: Provision): string[] {
   if (order === null) return [`${number}`, `Rule ${number}`, `Article ${number}`];
   const orders = /^\d\d?$/.test(order) ? [order, formatRomanNumeral(Number(order))] : [order];
   return orders.flatMap((printedOrder) => [

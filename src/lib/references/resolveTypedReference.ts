@@ -25,7 +25,10 @@ export type ReferenceGap =
   | { kind: 'text'; documents: LibraryDocument[] }
   | { kind: 'edition'; year: number; documents: LibraryDocument[] }
   | { kind: 'state'; state: Jurisdiction }
-  | { kind: 'instrument' };
+  | { kind: 'instrument' }
+  | { kind: 'case' }
+  /** The typed citation is that of a case with a different name. */
+  | { kind: 'caseName' };
 
 export type ReferenceAnswer = {
   targets: ReferenceTarget[];

@@ -26,14 +26,18 @@ export function formatSectionTitle(
 }
 
 /** Returns a result's title and the line that says where it is from. Either may be empty. */
-export function describeResult({ type, document, section }: SearchResult): {
+export function describeResult({ type, document, section, snippet }: SearchResult): {
   title: string;
   source: string;
 } {
   if (type === 'term') return { title: document.title, source: '' };
   if (type === 'case')
     return { title: document.title, source: joinParts('Summary', document.subtitle) };
-  if (type === 'principle') return { title: '', source: joinParts(document.title, document.year) };
+  if (type === 'principle') {
+    // The topic is shown only when nothing else explains the match.
+    const title = snippet.ranges.length === 0 ? (section?.heading ?? '') : '';
+    return { title, source: joinParts(document.title, document.year) };
+  }
   if (section === null) return { title: document.title, source: document.subtitle };
   return { title: formatSectionTitle(section), source: document.shortTitle };
 }

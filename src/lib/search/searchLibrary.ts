@@ -1,3 +1,4 @@
+import { resolveTypedCase } from '@/lib/cases/findCases';
 import { resolveTypedReference } from '@/lib/references/resolveTypedReference';
 import type { SqlDatabase } from '@/services/types';
 
@@ -39,7 +40,9 @@ export async function searchLibrary(
   request: SearchRequest,
 ): Promise<SearchResponse> {
   if (!isSearchable(request.query)) return { reference: null, groups: [], highlightQuery: '' };
-  const reference = await resolveTypedReference(library, request.query, request.homeState);
+  const typedCase = await resolveTypedCase(library, request.query);
+  const reference =
+    typedCase?.answer ?? (await resolveTypedReference(library, request.query, request.homeState));
   const indexQuery = await prepareIndexQuery(library, request);
   const { highlightQuery, parsedQuery, filters } = indexQuery;
   if (parsedQuery.phrases.length === 0) return { reference, groups: [], highlightQuery };
@@ -49,7 +52,8 @@ export async function searchLibrary(
   const types = RESULT_TYPES.filter(
     (type) =>
       (filters.type === null || filters.type === type) &&
-      !(hidesLegislation && (type === 'act' || type === 'rule')),
+      !(hidesLegislation && (type === 'act' || type === 'rule')) &&
+      !(typedCase?.hidesCases && (type === 'case' || type === 'principle')),
   );
   const page = { offset: 0, limit: GROUP_PREVIEW_COUNT };
   const counts = await countMatches(library, types, indexQuery);

@@ -4,6 +4,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 
 import { wrapNodeDatabase } from '../../../pipeline/sqlite/openNodeDatabase';
+import { createCaseTables } from '../../../pipeline/stages/cases';
 import { writeSearchIndex } from '../../../pipeline/stages/searchIndex';
 
 const SCHEMA_PATH = path.join(__dirname, '../../../pipeline/build/schema.sql');
@@ -39,6 +40,17 @@ function insertDocument(database, document) {
       details: JSON.stringify({ amends: document.amends ?? [] }),
     });
   }
+  if (type === 'case') {
+    insertRow(database, 'cases', {
+      document_id: id,
+      court: document.court ?? 'supreme',
+      appeal_number: document.appealNumber ?? null,
+      citations: JSON.stringify(document.citations ?? []),
+      subject_ids: '[]',
+      judgment_availability: 'absent',
+      details: '{}',
+    });
+  }
   sections.forEach((section, position) => {
     const { number = String(position + 1), kind = 'provision', heading = '', body = '' } = section;
     insertRow(database, 'sections', {
@@ -59,6 +71,7 @@ function insertDocument(database, document) {
 export function createTestLibrary(documents, version = 1) {
   const database = new Database(':memory:');
   database.exec(readFileSync(SCHEMA_PATH, 'utf8'));
+  createCaseTables(database);
   insertRow(database, 'content_meta', { version, built_at: '' });
   for (const document of documents) insertDocument(database, document);
   writeSearchIndex(database);

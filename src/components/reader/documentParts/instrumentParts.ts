@@ -1,3 +1,4 @@
+import { CitingCasesLink } from '@/components/cases/CitingCasesLink';
 import { buildInstrumentCitation } from '@/lib/reader/citation';
 
 import { DocumentTitle } from '../DocumentTitle';
@@ -8,6 +9,7 @@ import type { DocumentParts } from './types';
 export const INSTRUMENT_PARTS: DocumentParts = {
   TitleBlock: DocumentTitle,
   DocumentNotice: InstrumentNotice,
+  SectionFooter: CitingCasesLink,
   DocumentEnd: OfficialSource,
   buildCitation: buildInstrumentCitation,
 };

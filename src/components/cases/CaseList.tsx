@@ -1,0 +1,101 @@
+import { CASE_COURTS } from '@contracts/cases';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterPill } from '@/components/ui/FilterPill';
+import { getRowEdges } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { SearchField } from '@/components/ui/SearchField';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { useCasesQuery, useCaseYearsQuery, useSubjectsQuery } from '@/hooks/cases/useCaseQueries';
+import type { CaseFilter } from '@/lib/cases/findCases';
+import { formatCount } from '@/lib/format/numbers';
+import { MAXIMUM_TITLE_FILTER_LENGTH } from '@/lib/library/instrumentLists';
+import { COURT_TYPE_LABELS } from '@/lib/library/labels';
+import { sizes, spacing } from '@/theme';
+
+import { CaseListRow } from './CaseListRow';
+import { ListCaption } from './ListCaption';
+
+const NO_FILTER: CaseFilter = { text: '', court: null, year: null, subjectId: null };
+const COURT_OPTIONS = CASE_COURTS.map((value) => ({ value, label: COURT_TYPE_LABELS[value] }));
+
+export function CaseList() {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const casesQuery = useCasesQuery(filter);
+  const years = useCaseYearsQuery().data ?? [];
+  const subjects = useSubjectsQuery().data ?? [];
+  const hasOnlyText =
+    filter.text !== '' && (filter.court ?? filter.year ?? filter.subjectId) === null;
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField
+          label="Name, appeal number or citation"
+          value={filter.text}
+          maxLength={MAXIMUM_TITLE_FILTER_LENGTH}
+          onChangeText={(text) => setFilter({ ...filter, text })}
+        />
+        <View style={styles.filters}>
+          <FilterPill
+            label="Court"
+            clearLabel="Both courts"
+            options={COURT_OPTIONS}
+            value={filter.court}
+            onChange={(court) => setFilter({ ...filter, court })}
+          />
+          <FilterPill
+            label="Year"
+            clearLabel="All years"
+            options={years.map((value) => ({ value, label: String(value) }))}
+            value={filter.year}
+            onChange={(year) => setFilter({ ...filter, year })}
+          />
+          <FilterPill
+            label="Subject"
+            clearLabel="All subjects"
+            options={subjects.map(({ id, title }) => ({ value: id, label: title }))}
+            value={filter.subjectId}
+            onChange={(subjectId) => setFilter({ ...filter, subjectId })}
+          />
+        </View>
+      </View>
+      <QueryView query={casesQuery}>
+        {(cases) => (
+          <VirtualList
+            key={JSON.stringify(filter)}
+            data={cases}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, index }) => (
+              <CaseListRow listedCase={item} {...getRowEdges(index, cases.length)} />
+            )}
+            ListHeaderComponent={
+              cases.length > 0 ? (
+                <ListCaption text={`${formatCount(cases.length, 'case')}, newest first`} />
+              ) : null
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon="briefcase-outline"
+                title={hasOnlyText ? 'Not in this library' : 'No cases match'}
+                message={
+                  hasOnlyText
+                    ? 'We hold only some reported cases. Check the spelling, or try one party’s name.'
+                    : 'No case that we hold fits all of these filters.'
+                }
+                action={{ label: 'Show all cases', onPress: () => setFilter(NO_FILTER) }}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: sizes.screenMargin },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,92 @@
+import type { JudgmentParagraph } from '@contracts/cases';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AnchoredList } from '@/components/reader/AnchoredList';
+import { FindBar } from '@/components/reader/FindBar';
+import { TextSizeControl } from '@/components/settings/TextSizeControl';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { Sheet } from '@/components/ui/Sheet';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useJudgmentWindow } from '@/hooks/cases/useJudgmentWindow';
+import { useFind } from '@/hooks/reader/useFind';
+import type { CaseRecord } from '@/lib/cases/caseRecords';
+import { buildJudgmentRows, findJudgmentMatches, type LineRange } from '@/lib/cases/judgments';
+import { createFindMatcher } from '@/lib/reader/rowMatches';
+import { sizes, spacing } from '@/theme';
+
+import { LaterHistoryNotice } from './CaseNotice';
+import { JudgmentRowView } from './JudgmentRowView';
+
+type Props = { record: CaseRecord; paragraphs: JudgmentParagraph[]; passage: LineRange | null };
+
+export function JudgmentReader({ record, paragraphs, passage }: Props) {
+  const { height: windowHeight } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(windowHeight);
+  const [isTextSizeOpen, setIsTextSizeOpen] = useState(false);
+  const rows = buildJudgmentRows(paragraphs, passage);
+  const passageIndex = rows.findIndex((row) => row.type === 'paragraph' && row.isInPassage);
+  const { jumpId, topIndex, offsetRatio, mountedRows, jumpToRow, extendWindow, reportTopRow } =
+    useJudgmentWindow(rows, Math.max(0, passageIndex));
+
+  const find = useFind({
+    queryKey: ['library', 'cases', 'find', record.id],
+    findMatches: async (query) => findJudgmentMatches(rows, query),
+    isAhead: ({ rowIndex }) => rowIndex >= topIndex,
+    onShowMatch: (match) => jumpToRow(match.rowIndex, match.offsetRatio),
+  });
+  const matchPhrases = createFindMatcher(find.query);
+  const progressPercent = Math.round((100 * topIndex) / (rows.length - 1));
+
+  return (
+    <ScreenFrame>
+      {find.isOpen ? (
+        <FindBar find={find} label="Find in judgment" />
+      ) : (
+        <StackHeader title={record.title} subtitle={`Full judgment · ${progressPercent}%`}>
+          <IconButton icon="search-outline" label="Find" onPress={find.openFind} />
+          <IconButton
+            icon="text-outline"
+            label="Text size"
+            onPress={() => setIsTextSizeOpen(true)}
+          />
+        </StackHeader>
+      )}
+      <View style={styles.notices}>
+        <LaterHistoryNotice record={record} />
+      </View>
+      <View
+        style={styles.body}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      >
+        <AnchoredList
+          key={jumpId}
+          rows={mountedRows}
+          viewportHeight={viewportHeight}
+          openingOffsetRatio={offsetRatio}
+          onTopRowChange={reportTopRow}
+          onEdgeReached={extendWindow}
+          renderRow={(row) => (
+            <JudgmentRowView
+              record={record}
+              row={row}
+              matchPhrases={matchPhrases}
+              activeMatchStart={
+                find.activeMatch?.rowIndex === row.index ? find.activeMatch.start : undefined
+              }
+            />
+          )}
+        />
+      </View>
+      <Sheet title="Text size" isOpen={isTextSizeOpen} onClose={() => setIsTextSizeOpen(false)}>
+        <TextSizeControl />
+      </Sheet>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
+  body: { flex: 1 },
+});

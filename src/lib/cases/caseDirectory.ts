@@ -1,0 +1,67 @@
+import type { CaseCourt, LaterTreatment } from '@contracts/cases';
+import type { LibraryDocument } from '@contracts/library';
+
+import { DOCUMENT_COLUMNS } from '@/lib/library/documents';
+import { cacheByContentVersion } from '@/lib/library/cacheByContentVersion';
+
+import { type CaseIdentifier, findCaseIdentifiers } from './caseIdentifiers';
+import { type CaseName, parseCaseName, parsePartyName } from './caseNames';
+
+/** What a list shows of a case. */
+export type ListedCase = LibraryDocument & {
+  year: number;
+  court: CaseCourt;
+  appealNumber: string | null;
+  citations: string[];
+  subjectIds: string[];
+  laterTreatment: LaterTreatment | null;
+};
+export type CaseRow = Omit<ListedCase, 'citations' | 'subjectIds'> & {
+  citations: string;
+  subjectIds: string;
+};
+
+/** The forms that a case answers to. `name` is null for a title without two sides: "Re Adadevoh". */
+export type CaseKeys = { name: CaseName | null; words: string[]; identifiers: CaseIdentifier[] };
+
+/** Selects a `CaseRow` from `cases` joined with `documents`. */
+export const CASE_COLUMNS = `${DOCUMENT_COLUMNS}, cases.court, cases.appeal_number AS appealNumber,
+  cases.citations, cases.subject_ids AS subjectIds, cases.later_treatment AS laterTreatment`;
+
+export function parseCaseRow<Row extends CaseRow>(row: Row) {
+  const { citations, subjectIds, ...columns } = row;
+  return {
+    ...columns,
+    citations: JSON.parse(citations) as string[],
+    subjectIds: JSON.parse(subjectIds) as string[],
+  };
+}
+
+export function buildCaseKeys(
+  title: string,
+  { appealNumber, citations }: Pick<ListedCase, 'appealNumber' | 'citations'>,
+): CaseKeys {
+  const name = parseCaseName(title);
+  return {
+    name,
+    words: name ? [...name.firstParty, ...name.secondParty] : parsePartyName(title),
+    identifiers: findCaseIdentifiers([appealNumber, ...citations].join('; ')),
+  };
+}
+
+/** Lists every case, newest first. */
+export const listCases = cacheByContentVersion(async (library): Promise<ListedCase[]> => {
+  const rows = await library.getAll<CaseRow>(
+    `SELECT ${CASE_COLUMNS} FROM cases JOIN documents ON documents.id = cases.document_id
+     ORDER BY documents.year DESC, documents.sort_key`,
+  );
+  return rows.map(parseCaseRow);
+});
+
+export const getCaseDirectory = cacheByContentVersion(async (library) =>
+  (await listCases(library)).map((listedCase) => ({
+    listedCase,
+    ...buildCaseKeys(listedCase.title, listedCase),
+  })),
+);
+export type CaseDirectoryEntry = Awaited<ReturnType<typeof getCaseDirectory>>[number];

@@ -1,0 +1,84 @@
+import { joinDottedLetters } from '@/lib/references/instrumentName';
+import { foldText } from '@/lib/search/foldText';
+import { extractWords, singularizeWord } from '@/lib/search/words';
+
+/** The distinctive words of each side, in order. */
+export type CaseName = { firstParty: string[]; secondParty: string[] };
+
+/** The "v" of "Order V" and "Part V" is a numeral. */
+export const VERSUS_PATTERN =
+  /(?<!\b(?:o|or|ord|order|part|pt|ch|cap|chap|chapter|schedule|rule|art|article|section|form)\.?)\s(?:v|vs|vrs|versus)(?:\.\s*|\s+)/i;
+
+const FILLER_WORDS = new Set(
+  `the of and for or anor ano another other ltd limited plc co coy company inc nig nigeria nigerian
+   mr mrs miss madam dr chief alhaji alh hon prof sir`.split(/\s+/),
+);
+const EXPANSIONS = new Map([
+  ['ag', 'attorney general'],
+  ['agf', 'attorney general federation'],
+  ['att', 'attorney'],
+  ['atty', 'attorney'],
+  ['gen', 'general'],
+  ['fed', 'federation'],
+  ['frn', 'federal republic'],
+  ['cop', 'commissioner police'],
+  ['igp', 'inspector general police'],
+  ['dpp', 'director public prosecution'],
+  ['gov', 'governor'],
+  ['govt', 'government'],
+  ['intl', 'international'],
+  ['int', 'international'],
+  ['corp', 'corporation'],
+  ['bros', 'brother'],
+]);
+const CROWN_NAMES = new Set(['r', 'reg', 'regina', 'reginam', 'rex']);
+/** Prosecutors. "The State" is a whole name, never a part of "Oyo State". */
+const PROSECUTOR_NAMES = new Set(['state', 'queen', 'king', 'federal republic']);
+const MINIMUM_INITIALS_LENGTH = 3;
+
+export function parsePartyName(text: string): string[] {
+  const foldedText = joinDottedLetters(foldText(text).replace(/\b([a-z])\. (?=[a-z]\.)/g, '$1.'))
+    .replace(/\ba[.\s/-]{1,3}g\b/g, 'ag')
+    .replace(/\b\d* ?(?:ors|others)\b/g, ' ');
+  const words = extractWords(foldedText)
+    .filter((word) => !FILLER_WORDS.has(word))
+    .flatMap((word) => (EXPANSIONS.get(word) ?? singularizeWord(word)).split(' '));
+  return CROWN_NAMES.has(words.join(' ')) ? ['queen'] : words;
+}
+
+/** Returns null unless `text` has the form "A v B". */
+export function parseCaseName(text: string): CaseName | null {
+  const versus = VERSUS_PATTERN.exec(text);
+  if (versus === null) return null;
+  const firstParty = parsePartyName(text.slice(0, versus.index));
+  const secondParty = parsePartyName(text.slice(versus.index + versus[0].length));
+  return firstParty.length > 0 && secondParty.length > 0 ? { firstParty, secondParty } : null;
+}
+
+export function isProsecutor(party: string[]): boolean {
+  return PROSECUTOR_NAMES.has(party.join(' '));
+}
+
+/** Initials may hold an N for "Nigeria", which is a filler word: UBN, CBN, NNPC. */
+export function isInitialsOf(word: string, party: string[]): boolean {
+  if (word.length < MINIMUM_INITIALS_LENGTH || party.length < 2) return false;
+  const initials = party.map(([letter]) => letter).join('');
+  return [initials, `${initials}n`, `n${initials}`, `${initials}c`, `${initials}cn`].includes(word);
+}
+
+function isShortFormOf(shortForm: string[], party: string[]): boolean {
+  return shortForm.every((word) => party.includes(word) || isInitialsOf(word, party));
+}
+
+/** One form may omit words of the other, such as first names. No word may differ in spelling. */
+function isSameParty(first: string[], second: string[]): boolean {
+  if (isProsecutor(first) || isProsecutor(second)) return first.join(' ') === second.join(' ');
+  return isShortFormOf(first, second) || isShortFormOf(second, first);
+}
+
+export function isSameCaseName(first: CaseName, second: CaseName): boolean {
+  return (
+    isSameParty(first.firstParty, second.firstParty) &&
+    isSameParty(first.secondParty, second.secondParty)
+  );
+}

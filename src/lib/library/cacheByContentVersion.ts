@@ -1,0 +1,14 @@
+import type { SqlDatabase } from '@/services/types';
+
+/** Runs `readValue` once for each content version, because an update replaces the file behind `library`. */
+export function cacheByContentVersion<Value>(readValue: (library: SqlDatabase) => Promise<Value>) {
+  const cache = new WeakMap<SqlDatabase, { version: number | undefined; value: Value }>();
+  return async (library: SqlDatabase): Promise<Value> => {
+    const meta = await library.getFirst<{ version: number }>('SELECT version FROM content_meta');
+    const cached = cache.get(library);
+    if (cached && cached.version === meta?.version) return cached.value;
+    const value = await readValue(library);
+    cache.set(library, { version: meta?.version, value });
+    return value;
+  };
+}
