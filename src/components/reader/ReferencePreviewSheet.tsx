@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { StandingBadges } from '@/components/cases/StandingBadges';
 import { STATUS_TONES } from '@/components/library/StatusBadge';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -40,6 +41,7 @@ export function ReferencePreviewSheet({ isOpen, onClose, location }: Props) {
         {() =>
           document ? (
             <>
+              <StandingBadges caseId={document.id} sectionId={section?.id} />
               {document.status && (
                 <Notice
                   tone={STATUS_TONES[document.status]}
