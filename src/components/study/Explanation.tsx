@@ -2,6 +2,7 @@ import type { Question } from '@contracts/questions';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { StandingBadges } from '@/components/cases/StandingBadges';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -31,22 +32,30 @@ export function Explanation({ question: { correctIndex, explanation, authorities
         {explanation}
       </Typography>
       <View style={styles.authorities}>
-        {authorities.map(({ link, label }, index) => (
-          <Touchable
-            key={index}
-            role="link"
-            aria-label={label}
-            onPress={() => router.push(buildReaderHref(parseContentLink(link)))}
-            style={styles.authority}
-          >
-            <Icon name="book-outline" size={18} color="primary" />
-            <Typography variant="captionStrong" color="primary" style={styles.label}>
-              {label}
-            </Typography>
-          </Touchable>
+        {authorities.map((authority, index) => (
+          <AuthorityLink key={index} {...authority} />
         ))}
       </View>
     </Card>
+  );
+}
+
+function AuthorityLink({ link, label }: Question['authorities'][number]) {
+  const location = parseContentLink(link);
+  return (
+    <Touchable
+      role="link"
+      onPress={() => router.push(buildReaderHref(location))}
+      style={styles.authority}
+    >
+      <Icon name="book-outline" size={18} color="primary" />
+      <View style={styles.label}>
+        <Typography variant="captionStrong" color="primary">
+          {label}
+        </Typography>
+        <StandingBadges caseId={location.documentId} sectionId={location.sectionId} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -59,5 +68,5 @@ const styles = StyleSheet.create({
   },
   authorities: { marginBottom: -spacing.sm },
   authority: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm },
 });

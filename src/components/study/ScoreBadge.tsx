@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { Badge } from '@/components/ui/Badge';
 import { calculatePercentage, type Score } from '@/lib/study/attempt';
 
@@ -8,10 +6,5 @@ import { getScoreTone } from './scoreTone';
 type Props = { score: Score };
 
 export function ScoreBadge({ score }: Props) {
-  // A badge aligns itself to the start, so the wrapper lets a row centre it.
-  return (
-    <View>
-      <Badge label={`${calculatePercentage(score)}%`} tone={getScoreTone(score)} />
-    </View>
-  );
+  return <Badge label={`${calculatePercentage(score)}%`} tone={getScoreTone(score)} />;
 }

@@ -140,7 +140,7 @@ test('a note opens the next topic of its subject', async () => {
 
 test('Search finds a note', async () => {
   await renderApp({ initialUrl: '/search' });
-  fireEvent.changeText(await screen.findByDisplayValue(''), 'basket balloon');
+  fireEvent.changeText(await screen.findByLabelText('Search the library'), 'basket balloon');
   await advanceTime(500);
   expect(await screen.findByText(/Exam traps/)).toBeOnTheScreen();
 });
