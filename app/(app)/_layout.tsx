@@ -3,6 +3,7 @@ import { Redirect, Stack } from 'expo-router';
 import { LibrarySetupScreen } from '@/components/app/LibrarySetupScreen';
 import { useLibraryState } from '@/context/LibraryContext';
 import { useSettings } from '@/context/SettingsContext';
+import { useForegroundReminderSync } from '@/hooks/diary/useReminderSync';
 
 export { RouteErrorScreen as ErrorBoundary } from '@/components/app/RouteErrorScreen';
 
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function AppLayout() {
   const { settings } = useSettings();
   const libraryState = useLibraryState();
+  useForegroundReminderSync();
 
   if (!settings.disclaimerAccepted) return <Redirect href="/welcome" />;
   if (libraryState.status !== 'ready') return <LibrarySetupScreen state={libraryState} />;

@@ -1,5 +1,6 @@
 import type { LibraryManifest } from '@contracts/library';
 
+import type { CalendarService } from './calendar';
 import type { DatePickerService } from './datePicker';
 
 export type SqlValue = string | number | null | Uint8Array;
@@ -67,4 +68,5 @@ export type Services = {
   sharing: SharingService;
   device: DeviceService;
   datePicker: DatePickerService;
+  calendar: CalendarService;
 };

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types';
 
+import { createFakeCalendar } from './fakes/fakeCalendar';
 import { createFakeContentFiles } from './fakes/fakeContentFiles';
 import { createFakeDatabases } from './fakes/fakeDatabases';
 import { createFakeDatePicker } from './fakes/fakeDatePicker';
@@ -25,6 +26,7 @@ export function createTestServices({ libraryDirectory }: { libraryDirectory?: st
     secureStorage: createFakeSecureStorage(),
     sharing: createFakeSharing(),
     device: createFakeDevice(),
+    calendar: createFakeCalendar(),
     datePicker: createFakeDatePicker(),
   } satisfies Services;
   return { ...services, disk };

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types';
 
+import { calendar } from './calendar';
 import { contentFiles } from './contentFiles';
 import { databases } from './databases';
 import { datePicker } from './datePicker';
@@ -8,5 +9,5 @@ import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export function createPreviewServices(): Services {
-  return { databases, contentFiles, secureStorage, sharing, device, datePicker };
+  return { databases, contentFiles, secureStorage, sharing, device, calendar, datePicker };
 }

@@ -1,4 +1,5 @@
 import type { Services } from '../types';
+import { calendar } from './calendar';
 import { contentFiles } from './contentFiles';
 import { databases } from './databases';
 import { datePicker } from './datePicker';
@@ -8,5 +9,5 @@ import { deleteSharedFiles, sharing } from './sharing';
 
 export function createNativeServices(): Services {
   deleteSharedFiles();
-  return { databases, contentFiles, secureStorage, sharing, device, datePicker };
+  return { databases, contentFiles, secureStorage, sharing, device, calendar, datePicker };
 }
