@@ -1,9 +1,12 @@
+import { getStanding } from '@/lib/cases/caseRecords';
+import { listStandingLabels } from '@/lib/cases/labels';
 import { convertBodyToPlainText } from '@/lib/reader/sectionBody';
 import { describeGap } from '@/lib/references/describeGap';
 import type { ReferenceTarget } from '@/lib/references/resolveTypedReference';
 import { MAXIMUM_QUERY_LENGTH } from '@/lib/search/parseQuery';
 import { searchLibrary } from '@/lib/search/searchLibrary';
 import { NO_FILTERS, type SearchResult } from '@/lib/search/types';
+import type { SqlDatabase } from '@/services/types';
 
 import type { QueryMode, QueryResult } from './queryOutput';
 
@@ -32,6 +35,13 @@ function formatTarget(target: ReferenceTarget): QueryResult {
   );
 }
 
+/** Appends the badges that the screen shows on a case or a principle. */
+async function formatMatch(library: SqlDatabase, result: SearchResult): Promise<QueryResult> {
+  const standing = await getStanding(library, result.document.id, result.section?.id ?? null);
+  const labels = standing ? listStandingLabels(standing).map(({ label }) => `[${label}]`) : [];
+  return formatResult(result, result.type, [result.snippet.text, ...labels].join(' '));
+}
+
 /** Lists what the Search screen shows, in its order. */
 export const runSearchQuery: QueryMode = async (library, query, options) => {
   if (query.trim().length > MAXIMUM_QUERY_LENGTH) {
@@ -47,9 +57,9 @@ export const runSearchQuery: QueryMode = async (library, query, options) => {
   });
   const results = [
     ...(reference?.targets.map(formatTarget) ?? []),
-    ...groups.flatMap((group) =>
-      group.results.map((result) => formatResult(result, result.type, result.snippet.text)),
-    ),
+    ...(await Promise.all(
+      groups.flatMap((group) => group.results.map((result) => formatMatch(library, result))),
+    )),
   ];
   const notices = reference?.gaps
     .map(describeGap)
