@@ -1,10 +1,12 @@
 import { openApp } from './support/openApp';
 
-test('acceptance check 1: a fresh offline install opens Home and lists Acts A–Z', async () => {
+test('acceptance check 1: a fresh offline install opens Home with the digest and lists Acts A–Z', async () => {
   const { page, setOnline, externalUrls } = await openApp({ isFirstRun: true });
   await setOnline(false);
 
   await page.getByRole('button', { name: 'I understand' }).click();
+  await page.getByRole('heading', { name: 'Today’s digest' }).waitFor();
+  expect(await page.getByTestId('digest-item').textContent()).toMatch(/\w{3} .*\./);
   await page.getByRole('button', { name: 'Acts', exact: true }).click();
   await page.getByText('Talking Drums Act').waitFor();
 

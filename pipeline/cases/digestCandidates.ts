@@ -20,7 +20,7 @@ const MAXIMUM_LENGTH = 230;
 const DATED_PRINCIPLE_PATTERN =
   /\d|^(?:This|That|These|Such)\b|\b(?:Act|Law|Rules|Code|Decree|Edict|Ordinance|Region|Crown|Queen|Privy|Federal Supreme|[Nn]ative|[Mm]ilitary)\b/;
 const DEPENDENT_PROVISION_PATTERN =
-  /\b(?:(?:sub-?)?sections?|paragraphs?|schedule|part|chapter|such|said|aforesaid|foregoing|subject to|notwithstanding|this Act|these rules|thereof|provided|that (?:person|court)|the (?:commission|board|minister))\b|\[/i;
+  /\b(?:(?:sub-?)?sections?|paragraphs?|schedule|part|chapter|such|said|aforesaid|foregoing|subject to|notwithstanding|this Act|these rules|there shall be|thereof|provided|that (?:person|court)|the (?:commission|board|minister))\b|\[/i;
 
 const hasDigestLength = ({ length }: string) =>
   length >= MINIMUM_LENGTH && length <= MAXIMUM_LENGTH;
@@ -29,7 +29,7 @@ const hasDigestLength = ({ length }: string) =>
 function listPrincipleCandidates(database: Database): DigestCandidate[] {
   return database
     .prepare<[], SectionRow>(
-      `SELECT sections.id AS sectionId, documents.id AS documentId, body, title || ' · ' || year AS source,
+      `SELECT sections.id AS sectionId, documents.id AS documentId, body, 'Restated from ' || title || ' · ' || year AS source,
          min(4, (SELECT count(*) FROM case_citations WHERE cited_case_id = documents.id))
            + (year >= 1980) - length(body) / 60.0 AS score
        FROM principles
@@ -57,7 +57,7 @@ function listProvisionCandidates(database: Database): DigestCandidate[] {
        JOIN sections ON sections.id = section_citations.section_id
        JOIN documents ON documents.id = sections.document_id
        JOIN instruments ON instruments.document_id = documents.id
-       WHERE (status = 'unverified' OR instruments.kind = 'constitution')
+       WHERE type = 'act' AND (status = 'unverified' OR instruments.kind = 'constitution')
          AND NOT (details ->> '$.copy.isBill' OR details ->> '$.copy.isNoisy')
        GROUP BY sections.id`,
     )

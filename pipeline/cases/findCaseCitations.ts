@@ -5,6 +5,7 @@ import {
   type CaseIdentifier,
   findCaseIdentifiers,
   sharesIdentifier,
+  sharesNwlrPart,
   sharesSeries,
 } from '@/lib/cases/caseIdentifiers';
 import {
@@ -36,8 +37,6 @@ const PARTY_WORD =
   "(?:[A-Z(][\\w.'’()/-]*,?|of|for|the|and|&|\\d{1,2}|ors\\.?|anor\\.?|others|another)";
 const FIRST_PARTY_PATTERN = new RegExp(`(?:^|\\s)((?:${PARTY_WORD} ){0,11}${PARTY_WORD})$`);
 const LEAD_IN_PATTERN = /^.*(?:\d[.,]?|[a-z]{5}\.|\b(?:See|SEE|In)) /;
-/** "(No. 2)" marks one of several decisions between the same parties. */
-const SEQUEL_PATTERN = /\bNo\.? ?\d\b/i;
 const SUPREME_COURT_PATTERN = /\bF?\.?S\.? ?C(?:\b|N)|\bN\.?S\.?C/;
 const COURT_OF_APPEAL_PATTERN = /\bC\.? ?A\b/;
 
@@ -86,7 +85,7 @@ function matchesByYear(mention: Mention, { entry, name, identifiers }: HeldCase)
     // Governments sue each other several times in a year.
     ![name.firstParty, name.secondParty].every((party) => party.includes('attorney')) &&
     !sharesSeries(mention.identifiers, identifiers) &&
-    !SEQUEL_PATTERN.test(mention.text + entry.name) &&
+    mention.name.decisionNumber === name.decisionNumber &&
     !otherCourtPattern.test(
       mention.text.slice((mention.identifiers[0]?.start ?? 0) - mention.start),
     )
@@ -98,8 +97,10 @@ function resolveMention(mention: Mention, heldCasesByWord: Map<string, HeldCase[
   const named = [
     ...new Set([...firstParty, ...secondParty].flatMap((word) => heldCasesByWord.get(word) ?? [])),
   ].filter(({ name }) => name !== null && isSameCaseName(mention.name, name));
-  const identified = named.filter(({ identifiers }) =>
-    sharesIdentifier(identifiers, mention.identifiers),
+  const identified = named.filter(
+    ({ identifiers }) =>
+      sharesIdentifier(identifiers, mention.identifiers) ||
+      sharesNwlrPart(identifiers, mention.identifiers),
   );
   const [target, ...others] =
     identified.length > 0
@@ -132,11 +133,9 @@ export function findCaseCitations(judgments: Judgment[]): CitingPassage[] {
       findMentions(paragraph[2]).flatMap((mention) => {
         const resolution = resolveMention(mention, heldCasesByWord);
         if (resolution === null || !isEarlier(resolution.target, entry)) return [];
-        const nwlrKey = mention.identifiers.find(({ series }) => series === 'nwlr')?.key;
+        const nwlrPart = mention.identifiers.find(({ series }) => series === 'nwlr')?.nwlrPart;
         const passage = buildCitingPassage(entry, paragraph, mention, resolution.target.id);
-        return [
-          { passage, isIdentified: resolution.isIdentified, nwlrPart: nwlrKey?.split(':')[0] },
-        ];
+        return [{ passage, isIdentified: resolution.isIdentified, nwlrPart }];
       }),
     ),
   );

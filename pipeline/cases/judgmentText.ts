@@ -4,6 +4,7 @@ import { deflateRawSync } from 'node:zlib';
 
 import type { CaseEntry, JudgmentParagraph } from '@contracts/cases';
 
+import { VERSUS_PATTERN } from '@/lib/cases/caseNames';
 import { OPINION_HEADING_PATTERN } from '@/lib/cases/judgments';
 
 import { readCopyText } from '../catalogue/copies';
@@ -11,9 +12,9 @@ import { readCopyText } from '../catalogue/copies';
 const CAPTION_END = '===== JUDGMENT =====';
 /** Starts a publisher's closing list, which runs to the end of the file. */
 const CLOSING_LIST_PATTERN =
-  /^(?:(?:cases?|statutes?|books?|rules of court) (?:referred to|cited)(?: in (?:the |this )?judge?ment)?\W*$|appearances?(?::|$))/i;
+  /^\{?(?:(?:(?:nigerian|foreign) )?(?:cases?|statutes?|books?|rules? of court) (?:referred to|cited)(?:\W*$| in (?:the |this )?judge?ment(?:\W*$| \w+ v\.))|appearances?(?::|$))/i;
 /** A heading further from the end than this is part of an opinion. */
-const MAXIMUM_CLOSING_LIST_LENGTH = 6000;
+const MAXIMUM_CLOSING_LIST_LENGTH = 12_000;
 const EDITORIAL_LINE_PATTERN = /^\W*(?:editor['’]?s? note|practice area:|\dPLR\/|LEX ?\(\d{4}\))/i;
 const EDITORIAL_MARKER_PATTERN = /-end!/g;
 
@@ -40,7 +41,7 @@ function findClosingListIndex(lines: JudgmentParagraph[]): number {
     index--
   ) {
     const text = lines[index]?.[2] ?? '';
-    if (OPINION_HEADING_PATTERN.test(text)) break;
+    if (OPINION_HEADING_PATTERN.test(text) && !VERSUS_PATTERN.test(text)) break;
     if (CLOSING_LIST_PATTERN.test(text)) closingIndex = index;
     tailLength += text.length;
   }

@@ -50,7 +50,7 @@ export function PrincipleList({ principles }: Props) {
         )
       }
       ListHeaderComponent={
-        <Notice tone="neutral" message="Model-written restatements, not the court’s words." />
+        <Notice tone="neutral" message="Model-written, not the court’s words." />
       }
     />
   );

@@ -5,6 +5,8 @@ export type CaseIdentifier = {
   year: number | null;
   /** Equal for two citations of one report. Null when the citation is incomplete. */
   key: string | null;
+  /** Sources often give the NWLR Part without the page. */
+  nwlrPart?: string;
   start: number;
   end: number;
 };
@@ -49,7 +51,9 @@ const APPEAL_NUMBER_PATTERN =
 const listTokens = (text: string) => text.toLowerCase().match(/[a-z]+|[1-9]\d*/g) ?? [];
 const removePunctuation = (text = '') => text.toLowerCase().replace(/\W/g, '');
 
-type Reader = (groups: (string | undefined)[]) => Pick<CaseIdentifier, 'series' | 'year' | 'key'>;
+type Reader = (
+  groups: (string | undefined)[],
+) => Pick<CaseIdentifier, 'series' | 'year' | 'key' | 'nwlrPart'>;
 const parseYear = (year: string | undefined) => (year ? Number(year) : null);
 
 const READERS: [RegExp, Reader][] = [
@@ -60,6 +64,7 @@ const READERS: [RegExp, Reader][] = [
       series: 'nwlr',
       year: parseYear(year),
       key: part && page ? `${part}:${page}` : null,
+      nwlrPart: part,
     }),
   ],
   [
@@ -111,10 +116,16 @@ export function sharesIdentifier(first: CaseIdentifier[], second: CaseIdentifier
   return first.some((identifier) => second.some((other) => isSameIdentifier(identifier, other)));
 }
 
-/** True when both lists cite one series in full, and so would share an identifier if they meant one case. */
-export function sharesSeries(first: CaseIdentifier[], second: CaseIdentifier[]): boolean {
+/** A Part reports about ten cases, so it identifies one only together with the name. */
+export function sharesNwlrPart(first: CaseIdentifier[], second: CaseIdentifier[]): boolean {
   return first.some(
-    ({ series, key }) =>
-      key !== null && second.some((other) => other.series === series && other.key !== null),
+    ({ nwlrPart }) => nwlrPart && second.some((other) => other.nwlrPart === nwlrPart),
   );
+}
+
+/** True when both lists give a location in one series, and so would agree on it if they meant one case. */
+export function sharesSeries(first: CaseIdentifier[], second: CaseIdentifier[]): boolean {
+  const listSeries = (identifiers: CaseIdentifier[]) =>
+    identifiers.filter(({ key, nwlrPart }) => key ?? nwlrPart).map(({ series }) => series);
+  return listSeries(first).some((series) => listSeries(second).includes(series));
 }

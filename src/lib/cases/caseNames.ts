@@ -2,8 +2,15 @@ import { joinDottedLetters } from '@/lib/references/instrumentName';
 import { foldText } from '@/lib/search/foldText';
 import { extractWords, singularizeWord } from '@/lib/search/words';
 
-/** The distinctive words of each side, in order. */
-export type CaseName = { firstParty: string[]; secondParty: string[] };
+export type CaseName = {
+  /** The distinctive words of the side, in order. */
+  firstParty: string[];
+  secondParty: string[];
+  /** "(No. 2)" marks one of several decisions between the same parties. */
+  decisionNumber: string | null;
+};
+
+const DECISION_NUMBER_PATTERN = /\bno\.? ?(\d)\b/i;
 
 /** The "v" of "Order V" and "Part V" is a numeral. */
 export const VERSUS_PATTERN =
@@ -51,8 +58,13 @@ export function parseCaseName(text: string): CaseName | null {
   const versus = VERSUS_PATTERN.exec(text);
   if (versus === null) return null;
   const firstParty = parsePartyName(text.slice(0, versus.index));
-  const secondParty = parsePartyName(text.slice(versus.index + versus[0].length));
-  return firstParty.length > 0 && secondParty.length > 0 ? { firstParty, secondParty } : null;
+  const secondParty = parsePartyName(
+    text.slice(versus.index + versus[0].length).replace(DECISION_NUMBER_PATTERN, ''),
+  );
+  const decisionNumber = DECISION_NUMBER_PATTERN.exec(text)?.[1] ?? null;
+  return firstParty.length > 0 && secondParty.length > 0
+    ? { firstParty, secondParty, decisionNumber }
+    : null;
 }
 
 export function isProsecutor(party: string[]): boolean {
@@ -77,7 +89,12 @@ function isSameParty(first: string[], second: string[]): boolean {
 }
 
 export function isSameCaseName(first: CaseName, second: CaseName): boolean {
+  const isOtherDecision =
+    first.decisionNumber !== null &&
+    second.decisionNumber !== null &&
+    first.decisionNumber !== second.decisionNumber;
   return (
+    !isOtherDecision &&
     isSameParty(first.firstParty, second.firstParty) &&
     isSameParty(first.secondParty, second.secondParty)
   );

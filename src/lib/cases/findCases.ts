@@ -13,11 +13,13 @@ import {
   type CaseIdentifier,
   findCaseIdentifiers,
   sharesIdentifier,
+  sharesNwlrPart,
   sharesSeries,
 } from './caseIdentifiers';
 import {
   type CaseName,
   isInitialsOf,
+  isProsecutor,
   isSameCaseName,
   parseCaseName,
   parsePartyName,
@@ -43,7 +45,7 @@ function parseTypedCase(query: string): TypedCase | null {
   const identifiers = findCaseIdentifiers(text);
   const leadingText = text.slice(0, identifiers[0]?.start);
   const name = parseCaseName(leadingText.split(NAME_END_PATTERN)[0] ?? '');
-  if (name === null && identifiers.every(({ key }) => key === null)) return null;
+  if (name === null && identifiers.every(({ key, nwlrPart }) => !(key ?? nwlrPart))) return null;
   const year = identifiers[0]?.year ?? (Number(YEAR_PATTERN.exec(leadingText)?.[0]) || null);
   return { name, year, identifiers };
 }
@@ -53,15 +55,49 @@ export function isReportYear(year: number, decisionYear: number): boolean {
   return year === decisionYear || year === decisionYear + 1;
 }
 
-function matchTypedCase(directory: CaseDirectoryEntry[], { name, year, identifiers }: TypedCase) {
-  const identified = directory.filter((entry) => sharesIdentifier(entry.identifiers, identifiers));
-  if (name === null) return { entries: identified, hasOtherName: false };
-  const named = directory.filter(
-    (entry) => entry.name !== null && isSameCaseName(name, entry.name),
+const isPartyWord = (directory: CaseDirectoryEntry[], word: string) =>
+  directory.some(({ words }) => words.includes(word));
+
+/** Drops the "alibi" of "Bello v State alibi", and keeps "State Security Service" whole. */
+function removeTrailingWords(directory: CaseDirectoryEntry[], name: CaseName): CaseName {
+  const [firstWord = '', ...otherWords] = name.secondParty;
+  const hasTrailingWords =
+    isProsecutor([firstWord]) && !otherWords.some((word) => isPartyWord(directory, word));
+  return hasTrailingWords ? { ...name, secondParty: [firstWord] } : name;
+}
+
+type CaseMatch = { entries: CaseDirectoryEntry[]; gap?: ReferenceGap };
+
+function matchIdentifiers(
+  directory: CaseDirectoryEntry[],
+  identifiers: CaseIdentifier[],
+): CaseMatch {
+  const entries = directory.filter((entry) => sharesIdentifier(entry.identifiers, identifiers));
+  if (entries.length > 0) return { entries };
+  const lacksPage = ({ key, nwlrPart }: CaseIdentifier) => key === null && nwlrPart !== undefined;
+  const partEntries = directory.filter(
+    (entry) =>
+      sharesNwlrPart(entry.identifiers, identifiers) &&
+      [...entry.identifiers, ...identifiers].some(lacksPage),
   );
-  const confirmed = named.filter((entry) => identified.includes(entry));
-  if (confirmed.length > 0) return { entries: confirmed, hasOtherName: false };
-  if (identified.length > 0) return { entries: identified, hasOtherName: true };
+  return { entries: partEntries, gap: { kind: partEntries.length > 0 ? 'casePage' : 'case' } };
+}
+
+function matchTypedCase(
+  directory: CaseDirectoryEntry[],
+  { name, year, identifiers }: TypedCase,
+): CaseMatch {
+  const identified = matchIdentifiers(directory, identifiers);
+  if (name === null) return identified;
+  const typedName = removeTrailingWords(directory, name);
+  const named = directory.filter(
+    (entry) => entry.name !== null && isSameCaseName(typedName, entry.name),
+  );
+  const confirmed = named.filter(
+    (entry) => identified.entries.includes(entry) || sharesNwlrPart(entry.identifiers, identifiers),
+  );
+  if (confirmed.length > 0) return { entries: confirmed };
+  if (!identified.gap) return { entries: identified.entries, gap: { kind: 'caseName' } };
 
   const entries = named.filter(
     (entry) =>
@@ -70,7 +106,7 @@ function matchTypedCase(directory: CaseDirectoryEntry[], { name, year, identifie
         isReportYear(year, entry.listedCase.year) ||
         entry.identifiers.some((identifier) => identifier.year === year)),
   );
-  return { entries, hasOtherName: false };
+  return entries.length > 0 ? { entries } : { entries, gap: { kind: 'case' } };
 }
 
 /**
@@ -84,19 +120,11 @@ export async function resolveTypedCase(
   const typedCase = parseTypedCase(query);
   if (typedCase === null) return null;
   const directory = await getCaseDirectory(library);
-  const { entries, hasOtherName } = matchTypedCase(directory, typedCase);
-  const gaps: ReferenceGap[] = [];
-  if (entries.length === 0) gaps.push({ kind: 'case' });
-  if (hasOtherName) gaps.push({ kind: 'caseName' });
+  const { entries, gap } = matchTypedCase(directory, typedCase);
 
   // "Void v voidable" shares no word with a party, so its text matches are safe to show.
-  const typedWords = typedCase.name && [
-    ...typedCase.name.firstParty,
-    ...typedCase.name.secondParty,
-  ];
-  const namesParty = directory.some(({ words }) =>
-    words.some((word) => typedWords?.includes(word)),
-  );
+  const { firstParty = [], secondParty = [] } = typedCase.name ?? {};
+  const namesParty = [...firstParty, ...secondParty].some((word) => isPartyWord(directory, word));
   return {
     answer: {
       targets: entries.map(({ listedCase }) => ({
@@ -105,7 +133,7 @@ export async function resolveTypedCase(
         pinpoint: null,
       })),
       isAmbiguous: entries.length > 1,
-      gaps,
+      gaps: gap ? [gap] : [],
     },
     hidesCases: entries.length > 0 || typedCase.identifiers.length > 0 || namesParty,
   };
@@ -125,8 +153,8 @@ async function filterCasesByText(library: SqlDatabase, text: string): Promise<Li
   if (text.trim() === '') return listCases(library);
   const directory = await getCaseDirectory(library);
   const typedCase = parseTypedCase(text);
-  const exactEntries = typedCase ? matchTypedCase(directory, typedCase).entries : [];
-  if (exactEntries.length > 0) return exactEntries.map(({ listedCase }) => listedCase);
+  const match = typedCase && matchTypedCase(directory, typedCase);
+  if (match && !match.gap) return match.entries.map(({ listedCase }) => listedCase);
   const typedWords = `${text} `.split(VERSUS_PATTERN).flatMap(parsePartyName);
   return directory
     .filter((entry) => matchesWords(entry, typedWords))

@@ -36,10 +36,13 @@ type CaseIdentity = {
   citations: string[];
 };
 
-/** "Supreme Court · 1986 · (1986) 5 NWLR (Pt. 45) 828". */
+/** "Supreme Court · (1986) 5 NWLR (Pt. 45) 828". */
 export function formatCaseLine({ court, year, appealNumber, citations }: CaseIdentity): string {
   const report = citations.find((citation) => citation.includes('NWLR')) ?? citations[0];
-  return [COURT_TYPE_LABELS[court], year, report ?? appealNumber].filter(Boolean).join(' · ');
+  const isYearShown = report?.startsWith(`(${year})`);
+  return [COURT_TYPE_LABELS[court], !isYearShown && year, report ?? appealNumber]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** "5 December 1986", or the year alone when the source gives no date. */

@@ -60,6 +60,12 @@ export function describeGap(gap: ReferenceGap): GapDescription {
         message: 'In this library, that citation belongs to the case below.',
         documents: [],
       };
+    case 'casePage':
+      return {
+        title: 'We can match the Part, but not the page',
+        message: 'A Part reports several cases. Check the name of the case that we hold from it.',
+        documents: [],
+      };
     case 'instrument':
       return {
         title: 'That law isn’t in this library',

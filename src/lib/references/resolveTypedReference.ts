@@ -28,7 +28,9 @@ export type ReferenceGap =
   | { kind: 'instrument' }
   | { kind: 'case' }
   /** The typed citation is that of a case with a different name. */
-  | { kind: 'caseName' };
+  | { kind: 'caseName' }
+  /** Only the NWLR Part could be compared. */
+  | { kind: 'casePage' };
 
 export type ReferenceAnswer = {
   targets: ReferenceTarget[];

@@ -3,11 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../support/createTestServices';
 import { renderApp } from '../../support/renderApp';
 
-test('acceptance check 1: a fresh offline install opens Home and lists Acts A–Z', async () => {
+test('acceptance check 1: a fresh offline install opens Home with the digest and lists Acts A–Z', async () => {
   await renderApp({ isFirstRun: true });
 
   fireEvent.press(await screen.findByRole('button', { name: 'I understand' }));
-  fireEvent.press(await screen.findByText('Acts'));
+  expect(await screen.findByText('Today’s digest')).toBeOnTheScreen();
+  expect(screen.getByTestId('digest-item')).toHaveTextContent(/\w{3} .*\./);
+  fireEvent.press(screen.getByText('Acts'));
 
   await screen.findByText('Long Voyages Act');
   const titles = screen.getAllByText(/^(Airship Passengers|Kite Flying|Long Voyages) Act$/);

@@ -125,7 +125,6 @@ test.each([
   ['an instrument without text is found by title', 'moonlight markets', ['unheld']],
   ['the title of an instrument narrows a search', 'balloon act 1960 rope', ['old-balloon/1']],
   ['a case opens at the section that matches best', 'race touch', ['tortoise/held']],
-  ['a case is found as it is cited', 'Tortoise & Ors vs. Hare race', ['tortoise/facts']],
   ['a query of one character finds nothing', 'a', []],
   ['an over-long query finds nothing', 'anchor '.repeat(50), []],
 ])('%s', async (_name, query, expectedIds) => {
@@ -231,4 +230,9 @@ test('no input causes an error in either mode', async () => {
     ),
     { seed: 1, numRuns: 1500 },
   );
+});
+
+test('answers a case name as a reference', async () => {
+  const { reference } = await searchLibrary(library, buildRequest('Tortoise & Ors vs. Hare race'));
+  expect(reference.targets.map(({ document }) => document.id)).toEqual(['tortoise']);
 });
