@@ -4,6 +4,8 @@ import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useToast } from '@/context/ToastContext';
 import { useUserDatabase } from '@/context/UserDatabaseContext';
+import { useReminderSync } from '@/hooks/diary/useReminderSync';
+import { describeSyncFailure } from '@/lib/diary/describeReminder';
 import { formatCount } from '@/lib/format/numbers';
 import { deleteUserData } from '@/lib/userData/deleteUserData';
 import { MAXIMUM_EXPORT_BYTES } from '@/lib/userData/exportFile';
@@ -23,13 +25,23 @@ export function useImportUserDataMutation() {
   const userDatabase = useUserDatabase();
   const showToast = useToast();
   const refreshUserData = useRefreshUserData();
+  const runReminderSync = useReminderSync();
   return useMutation({
     async mutationFn() {
       const text = await sharing.pickTextFile(MAXIMUM_EXPORT_BYTES);
       if (text === null) return;
       const recordCount = await importUserData(userDatabase, text);
       await refreshUserData();
-      showToast({ message: `Imported ${formatCount(recordCount, 'record')}.` });
+      const { status } = await runReminderSync();
+      const confirmation = `Imported ${formatCount(recordCount, 'record')}.`;
+      showToast(
+        status === 'complete'
+          ? { message: confirmation }
+          : {
+              message: `${confirmation} Some court dates have no reminder, because ${describeSyncFailure(status)}.`,
+              isError: true,
+            },
+      );
     },
   });
 }
@@ -38,11 +50,21 @@ export function useDeleteUserDataMutation() {
   const userDatabase = useUserDatabase();
   const showToast = useToast();
   const refreshUserData = useRefreshUserData();
+  const runReminderSync = useReminderSync();
   return useMutation({
     async mutationFn() {
       await deleteUserData(userDatabase);
       await refreshUserData();
-      showToast({ message: 'Your data has been deleted.' });
+      const { status } = await runReminderSync();
+      const confirmation = 'Your data has been deleted.';
+      showToast(
+        status === 'complete'
+          ? { message: confirmation }
+          : {
+              message: `${confirmation} Some court dates are still in your calendar, because ${describeSyncFailure(status)}.`,
+              isError: true,
+            },
+      );
     },
   });
 }
