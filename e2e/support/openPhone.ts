@@ -3,8 +3,10 @@ import fs from 'node:fs/promises';
 
 import type { Browser, Page } from 'playwright-core';
 
+import { BACKEND_URL_STORAGE_KEY } from '../../dev/backend/previewBackendUrl';
 import { PROFILE_COOKIE_NAME } from '../../dev/preview/bridge/protocol';
 import { seedUserData, type UserDataSeed } from '../../test/support/seedUserData';
+import { type BackendProxy, startBackendProxy } from './startBackendProxy';
 import type { PreviewServer } from './startPreviewServer';
 
 const ACTION_TIMEOUT_MS = 20_000;
@@ -14,6 +16,8 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 export type PhoneOptions = UserDataSeed & {
   initialUrl?: string;
+  /** From `startBackend`. Without it the app has no backend address. */
+  backend?: { url: string };
   viewport?: { width: number; height: number };
   colorScheme?: 'light' | 'dark';
   deviceScaleFactor?: number;
@@ -65,6 +69,17 @@ export async function openPhone(browser: Browser, server: PreviewServer, options
     },
   );
 
+  let backendProxy: BackendProxy | undefined;
+  async function connectBackend({ url }: { url: string }) {
+    backendProxy?.stop();
+    backendProxy = await startBackendProxy(url);
+    await context.addInitScript(({ key, value }) => localStorage.setItem(key, value), {
+      key: BACKEND_URL_STORAGE_KEY,
+      value: backendProxy.url,
+    });
+  }
+  if (options.backend) await connectBackend(options.backend);
+
   const page = await context.newPage();
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
@@ -77,8 +92,11 @@ export async function openPhone(browser: Browser, server: PreviewServer, options
     /** Requests for anything but loopback. They are blocked. */
     externalUrls,
     restartApp: (url = '/') => loadApp(page, url),
-    /** Reports a change of connectivity to the app. The bridge stands for the disk, so it stays up. */
+    /** Takes effect at the next `restartApp`. */
+    connectBackend,
+    /** Cuts or restores the link to the backend, and tells the app. The bridge is the disk, so it stays up. */
     async setOnline(isOnline: boolean) {
+      backendProxy?.setConnected(isOnline);
       await page.evaluate((value) => {
         Object.defineProperty(navigator, 'onLine', { value, configurable: true });
         window.dispatchEvent(new Event(value ? 'online' : 'offline'));
@@ -94,6 +112,7 @@ export async function openPhone(browser: Browser, server: PreviewServer, options
     },
     async close() {
       await context.close();
+      backendProxy?.stop();
       await profile.deleteData();
     },
   };

@@ -1,0 +1,20 @@
+import { type ClientConfig, DatabaseError } from 'pg';
+
+const TIMEOUT_MS = 5_000;
+
+/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
+const OUTAGE_CLASS_PATTERN = /^(08|53|57)/;
+
+export function getClientConfig(databaseUrl: string): ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    application_name: 'coram',
+    connectionTimeoutMillis: TIMEOUT_MS,
+    query_timeout: TIMEOUT_MS,
+  };
+}
+
+/** A network failure or a timeout is not a DatabaseError. */
+export function isOutage(error: unknown): boolean {
+  return !(error instanceof DatabaseError) || OUTAGE_CLASS_PATTERN.test(error.code ?? '');
+}
