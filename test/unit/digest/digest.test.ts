@@ -1,8 +1,14 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import Database from 'better-sqlite3';
 import { addDays } from 'date-fns/addDays';
 
 import { getDigestItem, getLocalDate, listRecentDigestItems } from '@/lib/digest/digestItems';
 
+import { listDigestCandidates } from '../../../pipeline/cases/digestCandidates';
 import { assignSlots } from '../../../pipeline/stages/digest';
+import { getFixtureLibraryDirectory } from '../../support/fixtureLibrary';
 
 function createLibrary(candidateCount, firstIndex = 0) {
   const slots = assignSlots(
@@ -47,4 +53,33 @@ test.each(['1970-01-01', '2028-02-29', '2400-12-31'])(
 test('lists today and the seven days before it across a year end', async () => {
   const days = await listRecentDigestItems(createLibrary(400), '2027-01-02');
   expect([days.length, days[0].date, days[7].date]).toEqual([8, '2027-01-02', '2026-12-26']);
+});
+
+test('offers a short definition, and not a long one, as a candidate', () => {
+  const database = new Database(
+    readFileSync(path.join(getFixtureLibraryDirectory(), 'library.db')),
+  );
+  database.exec('CREATE TEMP TABLE flagged_principles (section_id TEXT)');
+  const definition = 'A sandbag that keeps a balloon from rising too early.';
+  for (const [id, body] of [
+    ['short', definition],
+    ['long', definition.repeat(9)],
+  ]) {
+    database
+      .prepare(
+        "INSERT INTO documents VALUES (?, 'term', 'Sandbag', '', '', '', NULL, NULL, NULL, 1)",
+      )
+      .run(id);
+    database
+      .prepare("INSERT INTO sections VALUES (NULL, ?, ?, 0, 'text', NULL, '', '', '', ?)")
+      .run(`${id}/definition`, id, body);
+  }
+
+  const candidates = listDigestCandidates(database).filter(({ text }) =>
+    text.startsWith('Sandbag'),
+  );
+
+  expect(candidates).toMatchObject([
+    { kind: 'term', documentId: 'short', text: `Sandbag: ${definition}` },
+  ]);
 });
