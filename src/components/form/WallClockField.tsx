@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -8,7 +8,7 @@ import { PickerField } from '@/components/ui/PickerField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/context/ServicesContext';
 import type { PickerMode } from '@/services/datePicker';
-import { COLORS_BY_SCHEME, useColors } from '@/theme';
+import { ColorSchemeContext, useColors } from '@/theme';
 
 export type WallClockFieldProps = FieldDescription & {
   /** Empty when nothing is chosen. */
@@ -29,6 +29,7 @@ export function WallClockField(props: Props) {
   const { mode, value, valueText, getInitialValue, onChange, ...fieldProps } = props;
   const { datePicker } = useServices();
   const colors = useColors();
+  const colorScheme = use(ColorSchemeContext);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [pendingValue, setPendingValue] = useState('');
 
@@ -63,7 +64,7 @@ export function WallClockField(props: Props) {
             <datePicker.InlinePicker
               mode={mode}
               value={pendingValue}
-              colorScheme={colors === COLORS_BY_SCHEME.dark ? 'dark' : 'light'}
+              colorScheme={colorScheme}
               accentColor={colors.primary}
               onChange={setPendingValue}
             />

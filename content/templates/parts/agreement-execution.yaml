@@ -1,0 +1,2 @@
+body: |
+  {{> execution key=${key} role=${role} companyWords=SIGNED individualWords=SIGNED}}

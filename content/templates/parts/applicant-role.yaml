@@ -1,0 +1,2 @@
+body: |
+  {{#if side=${side}}}{{#if clientRole}}{{else}}/Applicant{{/if}}{{else}}/Respondent{{/if}}

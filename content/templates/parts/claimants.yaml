@@ -1,0 +1,2 @@
+body: |
+  {{> claimant}}{{claimants|count:/s}}

@@ -1,0 +1,4 @@
+body: |
+  {{> dating}}
+  {{> signature capacity="Counsel to the ${party}"}}
+  {{> service}}

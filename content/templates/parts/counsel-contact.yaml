@@ -1,0 +1,11 @@
+body: |
+  {{#if counselFirm}}
+  + {{counselFirm}}
+  {{/if}}
+  + {{counselAddress}}
+  {{#if counselPhone}}
+  + {{counselPhone}}
+  {{/if}}
+  {{#if counselEmail}}
+  + {{counselEmail}}
+  {{/if}}

@@ -1,0 +1,2 @@
+body: |
+  Defendant{{defendants|count:/s}}

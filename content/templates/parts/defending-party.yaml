@@ -1,0 +1,2 @@
+body: |
+  {{#if defendingParty}}{{defendingParty}}{{else}}{{> defendants}}{{/if}}

@@ -1,0 +1,6 @@
+body: |
+  @ Franking
+  || Prepared by:
+  {{> counsel-name}}
+  {{> counsel-contact}}
+  + (NBA seal)

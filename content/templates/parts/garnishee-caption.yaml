@@ -1,0 +1,10 @@
+body: |
+  {{> court-heading}}
+  ## Between
+  = {{creditor}} :: Judgment Creditor/Applicant
+  ## And
+  = {{debtor}} :: Judgment Debtor
+  ## And
+  {{#each garnishees}}
+  = {{name}} :: {{@rank}}Garnishee
+  {{/each}}

@@ -1,0 +1,9 @@
+body: |
+  {{#if court=fct}}
+  **TAKE FURTHER NOTICE** that the parties shall maintain the status quo.
+  {{/if}}
+
+  @ Issue by the Registrar
+  Dated this ______ day of ______________, 20____.
+  >> ______________________________
+  + **REGISTRAR**

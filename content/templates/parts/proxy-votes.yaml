@@ -1,0 +1,5 @@
+body: |
+  {{#each ${key}}}
+  1. {{terms}}
+  + For [    ]   Against [    ]   Abstain [    ]
+  {{/each}}

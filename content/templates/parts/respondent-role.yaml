@@ -1,0 +1,2 @@
+body: |
+  {{#if side=${side}}}/Respondent{{/if}}

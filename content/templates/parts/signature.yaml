@@ -1,0 +1,7 @@
+body: |
+  @ Signature block
+  >> ______________________________
+  {{> counsel-name}}
+  + ${capacity}
+  {{> counsel-contact}}
+  + (NBA seal)

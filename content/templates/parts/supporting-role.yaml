@@ -1,0 +1,2 @@
+body: |
+  {{#if supportedProcess=summons}}{{else}}{{> applicant-role side=${side}}}{{/if}}

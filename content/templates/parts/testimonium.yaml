@@ -1,0 +1,3 @@
+body: |
+  @ Testimonium
+  **IN WITNESS OF WHICH** the parties have executed this ${document} on the date first written above.

@@ -1,0 +1,4 @@
+body: |
+  +
+  + In the presence of:
+  {{> witness-details}}

@@ -1,0 +1,9 @@
+import { foldText } from '@/lib/search/foldText';
+
+/** Ignores case and tone marks, and matches parts of words. */
+export function containsAllWords(texts: string[], searchText: string): boolean {
+  const foldedText = foldText(texts.join(' '));
+  return foldText(searchText)
+    .split(/[\s-]+/)
+    .every((word) => foldedText.includes(word));
+}

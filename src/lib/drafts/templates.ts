@@ -1,0 +1,17 @@
+import { type Template, templateSchema } from '@contracts/templates';
+
+import type { SqlDatabase } from '@/services/types';
+
+export type TemplateSummary = Pick<Template, 'id' | 'title' | 'category' | 'summary'>;
+
+export function listTemplates(library: SqlDatabase): Promise<TemplateSummary[]> {
+  return library.getAll('SELECT id, title, category, summary FROM templates ORDER BY position');
+}
+
+export async function getTemplate(library: SqlDatabase, id: string): Promise<Template | null> {
+  const row = await library.getFirst<{ definition: string }>(
+    'SELECT definition FROM templates WHERE id = ?',
+    [id],
+  );
+  return row && templateSchema.parse(JSON.parse(row.definition));
+}
