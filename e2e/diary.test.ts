@@ -59,10 +59,40 @@ test('shares the week’s cause list as a PDF', async () => {
     seed: (userDatabase) =>
       seedDiary(userDatabase, [{ caseTitle: CASE_TITLE, startEpochMs: Date.UTC(2027, 0, 12, 8) }]),
   });
-  await page.getByText(CASE_TITLE).waitFor();
+  await page.getByRole('button', { name: `Adjourn: ${CASE_TITLE}` }).waitFor();
 
   const { fileName, bytes } = await captureSharedFile(() => clickButton(page, 'Share as PDF'));
 
   expect(fileName).toBe('Cause list 11 to 17 January 2027.pdf');
   expect(bytes.subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test('adjourns a matter and moves its reminder', async () => {
+  const { page } = await openApp({
+    initialUrl: '/diary/matter?matterId=entry-0',
+    seed: (userDatabase) => seedDiary(userDatabase, [{}]),
+  });
+  await clickButton(page, 'Adjourn');
+  await clickButton(page, 'Save');
+  await page.getByText('Choose what happened.').waitFor();
+  await clickButton(page, /^What happened:/);
+  await page.getByRole('radio', { name: 'Part-heard' }).click();
+  await clickButton(page, /^Date:/);
+  await page.getByLabel('Date picker').fill(getRelativeDate(30));
+  await clickButton(page, 'Done');
+
+  await clickButton(page, 'Save');
+
+  await page.getByText(/^Next date saved/).waitFor();
+  expect(await listEvents(page)).toMatchObject([{ startEpochMs: getRelativeEpochMs(30) }]);
+});
+
+test('keeps typed text when the user cancels leaving the form', async () => {
+  const { page } = await openApp({ initialUrl: '/diary/entry' });
+  await page.getByLabel('Case title').fill(CASE_TITLE);
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Keep editing');
+
+  expect(await page.getByLabel('Case title').inputValue()).toBe(CASE_TITLE);
 });

@@ -36,7 +36,7 @@ export function HistoryItem({ entry, hasOwnNotes, nowEpochMs }: Props) {
     return (
       <Notice
         icon="notifications-off-outline"
-        message="No reminder is in your calendar."
+        message="This date’s reminder is not set."
         action={{ label: 'Set it', onPress: () => retryMutation.mutate(entry.id) }}
       />
     );

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
 import { useRecentCourts } from '@/hooks/diary/useDiaryQueries';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 const RECENT_COURT_COUNT = 3;
 
@@ -12,19 +12,23 @@ export function RecentCourts({ onSelect }: Props) {
   const { data: courts = [] } = useRecentCourts(RECENT_COURT_COUNT);
   if (courts.length === 0) return null;
   return (
-    <View role="group" aria-label="Recent courts" style={styles.row}>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Recent courts"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
       {courts.map((court) => (
         <Pill key={court} label={court} onPress={() => onSelect(court)} />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
-  },
+  scrollView: { flexGrow: 0, marginHorizontal: -sizes.screenMargin, marginVertical: -spacing.xs },
+  row: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
 });

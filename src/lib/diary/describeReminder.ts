@@ -2,8 +2,7 @@ import { type DiaryEntry, selectAlarmOffset } from './entry';
 import { REMINDER_LABELS } from './labels';
 import type { SyncResult } from './syncReminders';
 
-export const STALE_EVENT_MESSAGE =
-  'The old reminder is still in your calendar, and Coram will remove it when it can.';
+export const STALE_EVENT_MESSAGE = 'The old reminder is still in your calendar.';
 
 export function describeSyncFailure(status: SyncResult['status']): string {
   return status === 'permissionDenied'

@@ -63,8 +63,11 @@ async function prepareSearchedCalendars(): Promise<ExpoCalendar[]> {
 
   const appCalendars = calendars.filter(isAppCalendar);
   // Android neither lists a hidden calendar's events nor raises their alarms.
-  for (const appCalendar of appCalendars)
-    if (!appCalendar.isVisible) await appCalendar.update({ isVisible: true });
+  for (const appCalendar of appCalendars.filter(({ isVisible }) => !isVisible)) {
+    // The Android module accepts `isVisible`, which the cross-platform parameter type omits.
+    const changes = { title: appCalendar.title, isVisible: true };
+    await appCalendar.update(changes);
+  }
   return appCalendars;
 }
 

@@ -96,7 +96,7 @@ describe('on Android', () => {
 
     await calendar.listEvents(0, 1000);
 
-    expect(appCalendar.update).toHaveBeenCalledWith({ isVisible: true });
+    expect(appCalendar.update).toHaveBeenCalledWith({ title: 'Coram', isVisible: true });
   });
 });
 
