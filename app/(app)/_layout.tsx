@@ -4,6 +4,7 @@ import { LibrarySetupScreen } from '@/components/app/LibrarySetupScreen';
 import { useLibraryState } from '@/context/LibraryContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useForegroundReminderSync } from '@/hooks/diary/useReminderSync';
+import { usePremiumVerification } from '@/hooks/premium/usePremium';
 
 export { RouteErrorScreen as ErrorBoundary } from '@/components/app/RouteErrorScreen';
 
@@ -14,6 +15,7 @@ export default function AppLayout() {
   const { settings } = useSettings();
   const libraryState = useLibraryState();
   useForegroundReminderSync();
+  usePremiumVerification();
 
   if (!settings.disclaimerAccepted) return <Redirect href="/welcome" />;
   if (libraryState.status !== 'ready') return <LibrarySetupScreen state={libraryState} />;

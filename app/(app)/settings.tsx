@@ -1,5 +1,6 @@
 import { AboutSettings } from '@/components/settings/AboutSettings';
 import { ContentSettings } from '@/components/settings/ContentSettings';
+import { PremiumSettings } from '@/components/settings/PremiumSettings';
 import { ReadingSettings } from '@/components/settings/ReadingSettings';
 import { UserDataSettings } from '@/components/settings/UserDataSettings';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -12,6 +13,7 @@ export default function SettingsRoute() {
       <StackHeader title="Settings" />
       <ScrollContent>
         <ReadingSettings />
+        <PremiumSettings />
         <ContentSettings />
         <UserDataSettings />
         <AboutSettings />

@@ -31,6 +31,18 @@ export function createNodeContentFiles(
     async getFileSize(fileName) {
       return fs.statSync(getPath(fileName), { throwIfNoEntry: false })?.size ?? null;
     },
+    async readBytes(fileName, offset, length) {
+      const bytes = new Uint8Array(length);
+      const descriptor = fs.openSync(getPath(fileName), 'r');
+      try {
+        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
+      } finally {
+        fs.closeSync(descriptor);
+      }
+    },
+    async appendBytes(fileName, bytes) {
+      fs.appendFileSync(getPath(fileName), bytes);
+    },
     async calculateMd5(fileName) {
       return createHash('md5')
         .update(fs.readFileSync(getPath(fileName)))

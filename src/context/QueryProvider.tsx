@@ -1,9 +1,15 @@
-import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import {
+  MutationCache,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import type { Toast } from '@/components/ui/ToastView';
 import { describeError } from '@/lib/errors/describeError';
 
+import { useServices } from './ServicesContext';
 import { useToast } from './ToastContext';
 
 /**
@@ -32,5 +38,9 @@ type Props = { children: ReactNode };
 export function QueryProvider({ children }: Props) {
   const showToast = useToast();
   const [queryClient] = useState(() => createQueryClient(showToast));
+  const { network } = useServices();
+
+  useEffect(() => onlineManager.setEventListener(network.subscribe), [network]);
+
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

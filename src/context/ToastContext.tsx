@@ -5,6 +5,8 @@ import { type Toast, ToastView } from '@/components/ui/ToastView';
 
 import { useRequiredContext } from './useRequiredContext';
 
+export type { Toast };
+
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 

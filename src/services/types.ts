@@ -1,5 +1,8 @@
 import type { LibraryManifest } from '@contracts/library';
 
+import type { AdService } from './ads';
+import type { BackendService, NetworkService } from './backend';
+import type { BillingService } from './billing';
 import type { CalendarService } from './calendar';
 import type { DatePickerService } from './datePicker';
 
@@ -28,6 +31,9 @@ export type ContentFileService = {
   listFiles(): Promise<string[]>;
   /** Returns null when the file is absent. */
   getFileSize(fileName: string): Promise<number | null>;
+  readBytes(fileName: string, offset: number, length: number): Promise<Uint8Array>;
+  /** Creates the file when it is absent. */
+  appendBytes(fileName: string, bytes: Uint8Array): Promise<void>;
   calculateMd5(fileName: string): Promise<string>;
   /** `targetFileName` must not exist. */
   renameFile(fileName: string, targetFileName: string): Promise<void>;
@@ -69,4 +75,9 @@ export type Services = {
   device: DeviceService;
   datePicker: DatePickerService;
   calendar: CalendarService;
+  /** Null when the app was built without a backend address. */
+  backend: BackendService | null;
+  network: NetworkService;
+  billing: BillingService;
+  ads: AdService;
 };

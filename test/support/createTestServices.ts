@@ -1,5 +1,8 @@
+import { houseAds } from '@/services/houseAds';
 import type { Services } from '@/services/types';
 
+import { createFakeBackendService } from './fakes/fakeBackendService';
+import { createFakeBilling } from './fakes/fakeBilling';
 import { createFakeCalendar } from './fakes/fakeCalendar';
 import { createFakeContentFiles } from './fakes/fakeContentFiles';
 import { createFakeDatabases } from './fakes/fakeDatabases';
@@ -28,6 +31,11 @@ export function createTestServices({ libraryDirectory }: { libraryDirectory?: st
     device: createFakeDevice(),
     calendar: createFakeCalendar(),
     datePicker: createFakeDatePicker(),
+    backend: createFakeBackendService(),
+    // `renderApp` sets connectivity through React Query's onlineManager.
+    network: { subscribe: () => () => {} },
+    billing: createFakeBilling(),
+    ads: houseAds,
   } satisfies Services;
   return { ...services, disk };
 }

@@ -1,8 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 
+import { CaseList } from '@/components/cases/CaseList';
+import { PrincipleBrowser } from '@/components/cases/PrincipleBrowser';
+import { TermList } from '@/components/dictionary/TermList';
 import { ActList } from '@/components/library/ActList';
 import { CourtRuleList } from '@/components/library/CourtRuleList';
+import { NoteList } from '@/components/study/NoteList';
 import { IconButton } from '@/components/ui/IconButton';
 import { PillGroup } from '@/components/ui/PillGroup';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -12,6 +16,10 @@ import { LIBRARY_CATEGORIES, type LibraryCategory } from '@/constants/libraryCat
 const LISTS: Record<LibraryCategory, ComponentType> = {
   acts: ActList,
   rules: CourtRuleList,
+  cases: CaseList,
+  principles: PrincipleBrowser,
+  notes: NoteList,
+  dictionary: TermList,
 };
 
 export default function LibraryRoute() {

@@ -9,6 +9,7 @@ import { LibraryProvider } from '@/context/LibraryContext';
 import { QueryProvider } from '@/context/QueryProvider';
 import { useSettings } from '@/context/SettingsContext';
 import { ToastOutlet, ToastProvider } from '@/context/ToastContext';
+import { UpdateProvider } from '@/context/UpdateContext';
 
 import { UserDataProvider } from './UserDataProvider';
 
@@ -21,7 +22,9 @@ export function RootProviders({ children }: Props) {
         <QueryProvider>
           <UserDataProvider>
             <LibraryProvider>
-              <OverlayProviders>{children}</OverlayProviders>
+              <UpdateProvider>
+                <OverlayProviders>{children}</OverlayProviders>
+              </UpdateProvider>
             </LibraryProvider>
           </UserDataProvider>
         </QueryProvider>

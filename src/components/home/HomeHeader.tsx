@@ -9,6 +9,11 @@ export function HomeHeader() {
   const nowEpochMs = useCurrentTime();
   return (
     <TabHeader title="Coram" subtitle={format(nowEpochMs, 'EEEE, d MMMM')}>
+      <IconButton
+        icon="chatbubble-ellipses-outline"
+        label="Assistant"
+        onPress={() => router.push('/assistant')}
+      />
       <IconButton icon="bookmark-outline" label="Saved" onPress={() => router.push('/saved')} />
       <IconButton
         icon="settings-outline"

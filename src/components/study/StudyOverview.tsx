@@ -2,6 +2,7 @@ import { BAR_FINALS_COURSES, SUBJECT_IDS, SUBJECTS } from '@contracts/questions'
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { AdCard } from '@/components/premium/AdCard';
 import { getRowEdges, ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Typography } from '@/components/ui/Typography';
@@ -96,6 +97,7 @@ export function StudyOverview({ unfinishedAttempts, reviewQueue, topicProgress }
         The notes and questions are model-written. They are not past questions and have no
         connection with the Nigerian Law School. Check them against the law they cite.
       </Typography>
+      <AdCard placement="study" />
     </ScrollContent>
   );
 }

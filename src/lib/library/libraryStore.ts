@@ -1,3 +1,4 @@
+import { createStore } from '@/lib/createStore';
 import { isDamagedDatabaseError } from '@/lib/errors/describeError';
 import type { SqlDatabase } from '@/services/types';
 
@@ -27,19 +28,13 @@ export function createLibraryStore(
   services: LibraryServices,
   { onLibraryReplaced }: Options,
 ): LibraryStore {
-  const listeners = new Set<() => void>();
-  let state: LibraryState = { status: 'closed' };
+  const { getState, setState, subscribe } = createStore<LibraryState>({ status: 'closed' });
   let current: OpenedLibrary | null = null;
   let hasOpenedBefore = false;
   let hasReinstalled = false;
 
-  function setState(nextState: LibraryState) {
-    state = nextState;
-    listeners.forEach((listener) => listener());
-  }
-
   async function openLibrary() {
-    if (state.status === 'opening' || state.status === 'installing') return;
+    if (['opening', 'installing'].includes(getState().status)) return;
     const previous = current;
     if (previous === null) setState({ status: 'opening' });
     try {
@@ -68,7 +63,7 @@ export function createLibraryStore(
       setState({ status: 'failed', error });
       return;
     }
-    state = { status: 'closed' };
+    setState({ status: 'closed' });
     await openLibrary();
   }
 
@@ -76,7 +71,7 @@ export function createLibraryStore(
     operation: (database: SqlDatabase) => Promise<Result>,
   ): Promise<Result> {
     const opened = current;
-    if (opened === null) throw new Error(`Library is not open: status=${state.status}`);
+    if (opened === null) throw new Error(`Library is not open: status=${getState().status}`);
     try {
       return await operation(opened.database);
     } catch (error) {
@@ -95,11 +90,8 @@ export function createLibraryStore(
         runOnCurrent((database) => database.runTransaction(statements)),
       close: () => runOnCurrent((database) => database.close()),
     },
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     openLibrary,
   };
 }

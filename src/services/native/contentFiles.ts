@@ -1,6 +1,6 @@
 import { libraryManifestSchema } from '@contracts/library';
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
 import type { ContentFileService } from '../types';
 import { BUNDLED_LIBRARY_ASSET_ID, BUNDLED_LIBRARY_MANIFEST } from './bundledLibrary';
@@ -37,6 +37,25 @@ export const contentFiles: ContentFileService = {
   async getFileSize(fileName) {
     const file = getDataFile(fileName);
     return file.exists ? file.size : null;
+  },
+  async readBytes(fileName, offset, length) {
+    const handle = getDataFile(fileName).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  async appendBytes(fileName, bytes) {
+    const file = getDataFile(fileName);
+    if (!file.exists) file.create();
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
   async calculateMd5(fileName) {
     const { md5 } = getDataFile(fileName);

@@ -24,6 +24,8 @@ export class Directory {
   }
 }
 
+export const FileMode = { ReadOnly: 'r', Append: 'wa' };
+
 export class File {
   static pickFileAsync = jest.fn();
   uri: string;
@@ -47,6 +49,16 @@ export class File {
   }
   write(content) {
     files.set(this.uri, content);
+  }
+  open(mode) {
+    const content = Buffer.from(files.get(this.uri));
+    const handle = {
+      offset: mode === FileMode.Append ? content.length : 0,
+      readBytes: (length) => content.subarray(handle.offset, handle.offset + length),
+      writeBytes: (bytes) => this.write(Buffer.concat([content.subarray(0, handle.offset), bytes])),
+      close() {},
+    };
+    return handle;
   }
   async text() {
     return files.get(this.uri);

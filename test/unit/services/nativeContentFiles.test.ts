@@ -84,3 +84,10 @@ test('returns a null size for an absent file', async () => {
 test('deletes an absent file without an error', async () => {
   await expect(contentFiles.deleteFile('a.db')).resolves.toBeUndefined();
 });
+
+test('reads a range of the bytes that were appended', async () => {
+  await contentFiles.appendBytes('archive.gz', Uint8Array.of(1, 2));
+  await contentFiles.appendBytes('archive.gz', Uint8Array.of(3, 4));
+
+  expect([...(await contentFiles.readBytes('archive.gz', 1, 2))]).toEqual([2, 3]);
+});

@@ -1,0 +1,28 @@
+import type { BillingService } from '@/services/billing';
+import type { SecureStorageService } from '@/services/types';
+
+import { DEV_PURCHASE_TOKEN } from '../backend/devPurchaseToken';
+
+export const PURCHASE_OUTCOMES = ['Succeed', 'Cancel', 'Fail'] as const;
+export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+export const STORE_DIALOG_TITLE = 'Test store: choose the outcome';
+
+const RECEIPT_KEY = 'dev.storeReceipt';
+
+/** A store whose purchase has the outcome that the developer chooses. */
+export function createBillingStandIn(
+  storage: SecureStorageService,
+  chooseOutcome: () => Promise<PurchaseOutcome>,
+): BillingService {
+  return {
+    getPrice: async () => '₦5,000',
+    async purchase() {
+      const outcome = await chooseOutcome();
+      if (outcome === 'Cancel') return { status: 'cancelled' };
+      if (outcome === 'Fail') throw new Error('Test store declined the purchase');
+      await storage.setItem(RECEIPT_KEY, DEV_PURCHASE_TOKEN);
+      return { status: 'purchased', token: DEV_PURCHASE_TOKEN };
+    },
+    restore: () => storage.getItem(RECEIPT_KEY),
+  };
+}
