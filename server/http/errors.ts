@@ -3,13 +3,13 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../apiError';
 
 /** Omits other properties, because a PostgreSQL error's `detail` can quote a row. */
-export function serialiseError({ name, message, code, stack = '' }: FastifyError) {
-  return { type: name, message, code, stack };
+export function serialiseError({ name, message, code, stack = '', cause }: FastifyError) {
+  return { type: name, message, code, stack, cause: cause && String(cause) };
 }
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   if (error instanceof ApiError) {
-    if (error.cause) request.log.warn({ err: error.cause }, error.message);
+    if (error.code === 'unavailable') request.log.warn({ err: error }, 'Request failed');
     return reply.code(error.statusCode).send(error.toResponse());
   }
 

@@ -20,6 +20,8 @@ export function createPostgresStore(databaseUrl: string): Store & { close(): Pro
   const pool = new Pool(getClientConfig(databaseUrl));
   // The pool replaces an idle connection that fails, and an outage is reported by the next query.
   pool.on('error', () => {});
+  // Saves parsing only: every read still checks the revision in the database.
+  const cachedRooms = new Map<string, Room>();
 
   async function runStatement(name: keyof typeof STATEMENTS, values: unknown[] = []) {
     try {
@@ -48,20 +50,34 @@ export function createPostgresStore(databaseUrl: string): Store & { close(): Pro
     },
 
     async readRoom(code) {
-      const [row] = (await runStatement('readRoom', [code])).rows;
+      const cachedRoom = cachedRooms.get(code);
+      const values = [code, cachedRoom?.expiresAt, cachedRoom?.revision];
+      const [row] = (await runStatement('readRoom', values)).rows;
       if (!row) return null;
-      const { state, questions, nowMs, hostAbsentMs } = row;
-      return { room: roomSchema.parse({ ...state, questions }), nowMs, hostAbsentMs };
+      const { state, nowMs, hostAbsentMs } = row;
+      if (cachedRoom && !state) return { room: cachedRoom, nowMs, hostAbsentMs };
+
+      const room = roomSchema.parse({
+        ...state,
+        questions: row.questions ?? cachedRoom?.questions,
+      });
+      cachedRooms.set(code, room);
+      return { room, nowMs, hostAbsentMs };
     },
 
     async replaceRoom(room, { shouldNotify }) {
       const values = [...getRoomParameters(room), shouldNotify];
-      return (await runStatement('replaceRoom', values)).rowCount === 1;
+      const isReplaced = (await runStatement('replaceRoom', values)).rowCount === 1;
+      if (isReplaced) cachedRooms.set(room.code, room);
+      return isReplaced;
     },
 
     listDueRooms: async () => (await runStatement('listDueRooms')).rows.map(({ code }) => code),
 
     async deleteExpiredRooms(delayMs) {
+      for (const [code, { expiresAt }] of cachedRooms) {
+        if (expiresAt < Date.now()) cachedRooms.delete(code);
+      }
       await runStatement('deleteExpiredRooms', [delayMs]);
     },
 

@@ -23,8 +23,12 @@ export const STATEMENTS = {
     INSERT INTO host_presence (code, seen_uptime_ms)
     SELECT code, (SELECT uptime_ms FROM server_uptime) FROM inserted_rooms`,
 
+  // $2 and $3 are the expiry time and revision of the caller's copy, which is not sent again.
   readRoom: `
-    SELECT state, questions, get_time_ms()::float8 AS "nowMs",
+    SELECT
+      CASE WHEN (expires_at, revision) IS DISTINCT FROM ($2, $3) THEN state END AS state,
+      CASE WHEN expires_at IS DISTINCT FROM $2 THEN questions END AS questions,
+      get_time_ms()::float8 AS "nowMs",
       ((SELECT uptime_ms FROM server_uptime) - seen_uptime_ms)::float8 AS "hostAbsentMs"
     FROM rooms JOIN host_presence USING (code)
     WHERE code = $1`,

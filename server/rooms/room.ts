@@ -31,12 +31,7 @@ const playerSchema = z.object({
 });
 export type Player = z.infer<typeof playerSchema>;
 
-const answerSchema = z.object({
-  playerId: z.string(),
-  index: z.int(),
-  choice: z.int(),
-  msTaken: z.int(),
-});
+const answerSchema = z.object({ choice: z.int(), msTaken: z.int() });
 export type Answer = z.infer<typeof answerSchema>;
 
 export const roomSchema = z.object({
@@ -54,7 +49,8 @@ export const roomSchema = z.object({
   players: z.array(playerSchema),
   /** Counts those who left the lobby too, so that no player id is reused. */
   joinCount: z.int(),
-  answers: z.array(answerSchema),
+  /** By player id, then by question index. */
+  answers: z.record(z.string(), z.record(z.string(), answerSchema)),
   currentIndex: z.int(),
   closedRoundCount: z.int(),
   questionStartedAt: z.int(),
@@ -68,7 +64,7 @@ export function findPlayer(room: Room, deviceId: string | null): Player | undefi
 }
 
 export function findAnswer(room: Room, playerId: string, index: number): Answer | undefined {
-  return room.answers.find((answer) => answer.playerId === playerId && answer.index === index);
+  return room.answers[playerId]?.[index];
 }
 
 export function isRoundOpen(room: Room): boolean {

@@ -37,7 +37,7 @@ export function buildRoom(request: CreateRoomRequest, setup: RoomSetup): Room {
     finishReason: null,
     players: [],
     joinCount: 0,
-    answers: [],
+    answers: {},
     currentIndex: 0,
     closedRoundCount: 0,
     questionStartedAt: 0,
@@ -140,7 +140,8 @@ export function recordAnswer(room: Room, request: AnswerRequest, nowMs: number):
   }
   // The store's clock can be stepped backwards.
   const msTaken = Math.max(0, nowMs - room.questionStartedAt);
-  const answers = [...room.answers, { playerId: player.id, index, choice, msTaken }];
+  const playerAnswers = { ...room.answers[player.id], [index]: { choice, msTaken } };
+  const answers = { ...room.answers, [player.id]: playerAnswers };
   return closeRoundIfAnswered({ ...room, answers }, nowMs);
 }
 

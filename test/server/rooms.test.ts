@@ -263,6 +263,19 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
     });
   });
 
+  describe('host absence', () => {
+    test('grows by no more than one uptime step across a gap between heartbeats', async () => {
+      const { store } = testStore;
+      const server = await startServer();
+      const { code } = await server.createPlayer('Ada').createRoom();
+      await server.app.close();
+      await store.markHostsPresent([code]);
+      await sleep(200);
+      await store.advanceUptime(50);
+      expect((await store.readRoom(code)).hostAbsentMs).toBe(50);
+    });
+  });
+
   describe('expiry', () => {
     test('finishes the room, refuses its code and deletes it', async () => {
       const { code, host } = await openLobby(await startServer({ lifetimeMs: 3_000 }), 1);
