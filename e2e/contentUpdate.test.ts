@@ -27,7 +27,7 @@ async function updateWithBookmark(documentId) {
   await page.getByRole('button', { name: 'Check for content update' }).click();
   await page.getByRole('button', { name: /^Download \d+ MB/ }).click();
   await page.getByText('Your library has been updated.').waitFor();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Saved', exact: true }).click();
   await page.getByText('Bookmarks').click();
   return page;

@@ -19,6 +19,9 @@ type WriteOptions = {
   onProgress(message: string): void;
 };
 
+/** Sections are long, and SQLite's default 4 KB pages would be left about one-seventh empty. */
+const PAGE_BYTES = 16_384;
+
 function createDocumentInserter(database: Database.Database): BuildContext['insertDocument'] {
   const documentStatement = database.prepare(
     `INSERT INTO documents
@@ -50,6 +53,7 @@ export function writeDatabase(options: WriteOptions): void {
   const { databasePath, edition, contentDirectory, corpusDirectory, onProgress } = options;
   const database = new Database(':memory:');
   try {
+    database.pragma(`page_size = ${PAGE_BYTES}`);
     database.pragma(`user_version = ${LIBRARY_SCHEMA_VERSION}`);
     database.exec(readFileSync(path.join(__dirname, 'schema.sql'), 'utf8'));
     database.prepare('INSERT INTO content_meta VALUES (@version, @builtAt)').run(edition);

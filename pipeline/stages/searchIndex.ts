@@ -2,9 +2,11 @@ import type { Database } from 'better-sqlite3';
 
 import {
   buildEntryId,
+  buildIndexToken,
   getIndexTableName,
   RESULT_TYPES,
   type ResultType,
+  TOKEN_SEPARATOR,
 } from '@/lib/search/indexLayout';
 import { extractWords, singularizeWord } from '@/lib/search/words';
 
@@ -17,17 +19,20 @@ type NumberedEntry = SearchEntry & { id: number };
 /** A token that no query contains. It stops a phrase from matching across two passages. */
 const PASSAGE_SEPARATOR = '¦';
 
+const joinTokens = (words: string[]) => words.map(buildIndexToken).join(' ');
+
 /** The tables store no text, and their words are already normalised by `extractWords`. */
 function createIndexTable(database: Database, tableName: string) {
   database.exec(
-    `CREATE VIRTUAL TABLE ${tableName} USING fts5(words, context, content='', tokenize='ascii')`,
+    `CREATE VIRTUAL TABLE ${tableName} USING fts5(words, context, content='',
+       tokenize="ascii tokenchars '${TOKEN_SEPARATOR}'")`,
   );
   const insertRow = database.prepare(
     `INSERT INTO ${tableName} (rowid, words, context) VALUES (?, ?, ?)`,
   );
   return {
     addEntry(entryId: number, words: string[], contextWords: string[] = []) {
-      if (words.length > 0) insertRow.run(entryId, words.join(' '), contextWords.join(' '));
+      if (words.length > 0) insertRow.run(entryId, joinTokens(words), joinTokens(contextWords));
     },
     mergeSegments() {
       database.exec(`INSERT INTO ${tableName} (${tableName}) VALUES ('optimize')`);
@@ -42,22 +47,17 @@ function indexGroup(
   countsByWord: Map<string, number>,
 ) {
   const tables = {
-    exactTitle: createIndexTable(database, getIndexTableName(type, 'title', true)),
-    exactText: createIndexTable(database, getIndexTableName(type, 'text', true)),
-    singularTitle: createIndexTable(database, getIndexTableName(type, 'title', false)),
-    singularText: createIndexTable(database, getIndexTableName(type, 'text', false)),
+    title: createIndexTable(database, getIndexTableName(type, 'title')),
+    text: createIndexTable(database, getIndexTableName(type, 'text')),
   };
   for (const { id, title, passages, context } of entries) {
     const titleWords = extractWords(title);
     const words = titleWords.concat(
       ...passages.map((passage) => [PASSAGE_SEPARATOR].concat(extractWords(passage))),
     );
-    const singularWords = words.map(singularizeWord);
-    tables.exactTitle.addEntry(id, titleWords);
-    tables.exactText.addEntry(id, words);
-    tables.singularTitle.addEntry(id, titleWords.map(singularizeWord));
-    tables.singularText.addEntry(id, singularWords, extractWords(context).map(singularizeWord));
-    for (const word of new Set(singularWords)) {
+    tables.title.addEntry(id, titleWords);
+    tables.text.addEntry(id, words, extractWords(context));
+    for (const word of new Set(words.map(singularizeWord))) {
       countsByWord.set(word, (countsByWord.get(word) ?? 0) + 1);
     }
   }

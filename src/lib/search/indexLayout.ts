@@ -1,3 +1,5 @@
+import { singularizeWord } from './words';
+
 /** The result groups, in the order that the Search screen shows them. */
 export const RESULT_TYPES = ['act', 'rule', 'case', 'principle', 'note', 'term'] as const;
 export type ResultType = (typeof RESULT_TYPES)[number];
@@ -6,8 +8,19 @@ export type ResultType = (typeof RESULT_TYPES)[number];
 export type IndexField = 'title' | 'text';
 
 /** Each group has its own FTS5 tables, so that it is ranked and paged without reading the others. */
-export function getIndexTableName(type: ResultType, field: IndexField, isExact: boolean): string {
-  return `search_${type}_${field}_${isExact ? 'exact' : 'singular'}`;
+export function getIndexTableName(type: ResultType, field: IndexField): string {
+  return `search_${type}_${field}`;
+}
+
+export const TOKEN_SEPARATOR = '_';
+
+/**
+ * Returns "right_" for "right" and "right_rights" for "rights". One index then serves both modes:
+ * a whole token matches one form, and the prefix "right_" matches every form.
+ */
+export function buildIndexToken(word: string): string {
+  const singularWord = singularizeWord(word);
+  return singularWord + TOKEN_SEPARATOR + (word === singularWord ? '' : word);
 }
 
 const MAXIMUM_WEIGHT_PERCENT = 250;

@@ -1,4 +1,5 @@
-import { extractWords, singularizeWord } from './words';
+import { buildIndexToken, TOKEN_SEPARATOR } from './indexLayout';
+import { extractWords, hasPluralForm, singularizeWord } from './words';
 
 export const MINIMUM_QUERY_LENGTH = 2;
 export const MAXIMUM_QUERY_LENGTH = 300;
@@ -33,6 +34,17 @@ export function parseQuery(query: string, isExactPhrase: boolean): ParsedQuery {
 }
 
 /** Returns an FTS5 expression. Each word is quoted, so no input is read as FTS5 syntax. */
-export function buildMatchExpression({ phrases, isPrefix }: ParsedQuery): string {
-  return phrases.map((phrase) => `"${phrase.join(' ')}"`).join(' ') + (isPrefix ? '*' : '');
+export function buildMatchExpression({ phrases, isExact, isPrefix }: ParsedQuery): string {
+  const terms = phrases.map((phrase) =>
+    phrase.map((word) =>
+      isExact || !hasPluralForm(word)
+        ? `"${buildIndexToken(word)}"`
+        : `"${word}${TOKEN_SEPARATOR}"*`,
+    ),
+  );
+  const lastWord = phrases.at(-1)?.at(-1);
+  if (isPrefix && lastWord) terms.at(-1)?.splice(-1, 1, `"${singularizeWord(lastWord)}"*`);
+  const expression = terms.map((phraseTerms) => phraseTerms.join(' + ')).join(' ');
+  // An exact phrase must be in the entry's own words, not in its document's name.
+  return isExact ? `words : (${expression})` : expression;
 }

@@ -58,7 +58,7 @@ export async function countMatches(
   const expression = buildMatchExpression(parsedQuery);
   const { sql, parameters } = joinWithUnion(
     types.map((type) => {
-      const table = getIndexTableName(type, 'text', parsedQuery.isExact);
+      const table = getIndexTableName(type, 'text');
       const clause = buildMatchClause(table, expression, filters);
       return { ...clause, sql: `SELECT '${type}' AS type, count(*) AS totalCount ${clause.sql}` };
     }),
@@ -73,8 +73,8 @@ export function buildRankingQuery(
   { parsedQuery, filters }: IndexQuery,
   page: { offset: number; limit: number },
 ): SqlFragment {
-  const titleTable = getIndexTableName(type, 'title', parsedQuery.isExact);
-  const textTable = getIndexTableName(type, 'text', parsedQuery.isExact);
+  const titleTable = getIndexTableName(type, 'title');
+  const textTable = getIndexTableName(type, 'text');
   const allWords = buildMatchExpression(parsedQuery);
   const adjacentWords = buildMatchExpression({
     ...parsedQuery,
@@ -98,7 +98,7 @@ export function buildRankingQuery(
     selectScores(textTable, allWords, `-bm25(${textTable}, 1, ${CONTEXT_WEIGHT})`),
   ];
   if (parsedQuery.phrases.length > 1) {
-    scores.push(selectScores(textTable, `words : ${adjacentWords}`, `${ADJACENCY_SCORE}`));
+    scores.push(selectScores(textTable, `words : (${adjacentWords})`, `${ADJACENCY_SCORE}`));
   }
   if (page.offset + page.limit > SCORED_MATCH_LIMIT) {
     scores.push(selectScores(textTable, allWords, '0', -1));
