@@ -22,6 +22,7 @@ fields:
     label: Defendants’ addresses
     type: list
     itemLabel: Defendant’s name and address
+    itemType: text
     example:
       - Harbour Foods Limited, of 3 Depot Road, Idu, Abuja
       - Tunde Bello, of 9 Specimen Avenue, Jabi, Abuja

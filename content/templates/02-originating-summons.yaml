@@ -18,10 +18,14 @@ fields:
     label: In the matter of
     type: multiline
     example: The construction of clause 6 of the Supply Agreement dated 12/01/2026
-  defendantAddress:
-    label: Address of each defendant
-    type: text
-    example: 3 Depot Road, Idu, Abuja
+  defendantAddresses:
+    label: Defendants’ addresses
+    type: list
+    itemLabel: Defendant’s name and address
+    itemType: text
+    example:
+      - Harbour Foods Limited, of 3 Depot Road, Idu, Abuja
+      - Tunde Bello, of 9 Specimen Avenue, Jabi, Abuja
   claimantAddress:
     label: Claimant’s address
     type: text
@@ -52,7 +56,7 @@ body: |
   # Originating Summons
 
   @ Command to appear
-  **LET {{defendants}}**, of {{defendantAddress}}, within {{> appearance-days}} after service of this summons, inclusive of the day of service, cause an appearance to be entered to this summons, which is issued on the application of **{{claimants}}**, of {{claimantAddress}}, who {{claimants|count:claims/claim}} to be {{interest}}, for the determination of the following {{questions|count:question/questions}}:
+  **LET** {{defendantAddresses}}, within {{> appearance-days}} after service of this summons, inclusive of the day of service, cause an appearance to be entered to this summons, which is issued on the application of **{{claimants}}**, of {{claimantAddress}}, who {{claimants|count:claims/claim}} to be {{interest}}, for the determination of the following {{questions|count:question/questions}}:
 
   @ Questions for determination
   {{#each questions}}
@@ -72,4 +76,3 @@ body: |
   {{> outside-service process=summons}}
   This summons was taken out by **{{counselName}}**, whose address for service is {{counselAddress}}, legal practitioner for the {{> claimants}}.
   {{> signature capacity="Counsel to the {{> claimants}}"}}
-  {{> service}}

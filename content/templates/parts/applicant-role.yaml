@@ -1,2 +1,2 @@
 body: |
-  {{#if side=${side}}}{{#if clientRole}}{{else}}/Applicant{{/if}}{{else}}/Respondent{{/if}}
+  {{#if side=${side}}}{{#if clientRole}}{{else}}/Applicant{{/if}}{{else}}{{#if side}}/Respondent{{/if}}{{/if}}

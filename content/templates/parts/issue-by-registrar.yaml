@@ -1,6 +1,6 @@
 body: |
   {{#if court=fct}}
-  **TAKE FURTHER NOTICE** that the parties shall maintain the status quo.
+  **TAKE NOTICE** that the parties shall maintain the status quo.
   {{/if}}
 
   @ Issue by the Registrar

@@ -4,7 +4,7 @@ fields:
     type: date
     example: 2027-03-05
   reference:
-    label: Your reference
+    label: Our reference
     type: text
     isRequired: false
     example: ED/2027/031

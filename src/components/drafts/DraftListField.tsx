@@ -54,7 +54,14 @@ export function DraftListField({ field, example, getItems, ...binding }: Props) 
       {rows.map((row, index) => {
         const itemName = rows.length > 1 || isCompound ? `${itemLabel} ${index + 1}` : itemLabel;
         const actions = hasItemActions && (
-          <View style={styles.actions}>
+          <View style={isCompound && styles.row}>
+            <IconButton
+              icon="trash-outline"
+              size={18}
+              color="textSecondary"
+              label={`Remove ${itemName}`}
+              onPress={() => removeItem(index)}
+            />
             {index > 0 && (
               <IconButton
                 icon="arrow-up"
@@ -64,45 +71,39 @@ export function DraftListField({ field, example, getItems, ...binding }: Props) 
                 onPress={() => swap(index, index - 1)}
               />
             )}
-            <IconButton
-              icon="trash-outline"
-              size={18}
-              color="textSecondary"
-              label={`Remove ${itemName}`}
-              onPress={() => removeItem(index)}
-            />
           </View>
         );
-        return (
-          <View
-            key={row.id}
-            style={[styles.item, index > 0 && styles.laterItem, isCompound && styles.compoundItem]}
-          >
-            {isCompound && (
-              <Typography variant="overline" color="textSecondary" style={styles.itemName}>
+        const inputs = itemFields.map((itemField) => (
+          <DraftField
+            {...binding}
+            key={itemField.key}
+            field={
+              isCompound
+                ? itemField
+                : { ...itemField, label: itemName, isRequired: isRequired && index === 0 }
+            }
+            path={`${key}.${index}.${itemField.key}`}
+            example={index === 0 ? exampleItem?.[itemField.key] : undefined}
+          />
+        ));
+        return isCompound ? (
+          <View key={row.id} style={styles.compoundItem}>
+            <View style={styles.row}>
+              <Typography variant="overline" color="textSecondary" style={styles.fill}>
                 {itemName}
               </Typography>
-            )}
-            {itemFields.map((itemField) => (
-              <DraftField
-                {...binding}
-                key={itemField.key}
-                field={
-                  isCompound
-                    ? itemField
-                    : { ...itemField, label: itemName, isRequired: isRequired && index === 0 }
-                }
-                path={`${key}.${index}.${itemField.key}`}
-                example={index === 0 ? exampleItem?.[itemField.key] : undefined}
-              />
-            ))}
-            <View style={isCompound ? styles.compoundActions : styles.simpleActions}>
               {actions}
             </View>
+            {inputs}
+          </View>
+        ) : (
+          <View key={row.id} style={styles.simpleItem}>
+            <View style={styles.fill}>{inputs}</View>
+            {actions}
           </View>
         );
       })}
-      <View>
+      <View style={styles.footer}>
         {hint && rows.length > 0 ? (
           <Typography variant="caption" color="textSecondary">
             {hint}
@@ -127,18 +128,17 @@ export function DraftListField({ field, example, getItems, ...binding }: Props) 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  list: { gap: spacing.xs },
-  item: { gap: spacing.md },
-  laterItem: { marginTop: spacing.md },
+  list: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  simpleItem: { flexDirection: 'row', alignItems: 'flex-end' },
   compoundItem: {
+    gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.border,
   },
-  itemName: { marginRight: 88 },
-  actions: { flexDirection: 'row' },
-  compoundActions: { position: 'absolute', top: 0, right: 0 },
-  simpleActions: { position: 'absolute', top: -spacing.lg, right: -spacing.sm },
+  footer: { marginTop: -spacing.xs },
   addButton: { alignSelf: 'flex-start', paddingLeft: 0 },
 }));

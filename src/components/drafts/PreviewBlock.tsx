@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
+import { useSettings } from '@/context/SettingsContext';
 import { type Block, BLOCK_STYLES, type BlockStyle, type Run } from '@/lib/drafts/documentModel';
 import { createThemedStyles, fonts, spacing } from '@/theme';
 
@@ -9,15 +10,20 @@ import { createThemedStyles, fonts, spacing } from '@/theme';
 const TEXT_SCALE = 0.87;
 const LABEL_WIDTH = 28;
 
+function useTextScale(): number {
+  return TEXT_SCALE * useSettings().settings.fontScale;
+}
+
 type TextProps = { runs: Run[]; blockStyle: BlockStyle };
 
 function RunsText({ runs, blockStyle }: TextProps) {
   const styles = useStyles();
+  const scale = useTextScale();
   const { alignment, isBold, isCapitalised, isUnderlined } = blockStyle;
   return (
     <Typography
       variant="excerpt"
-      scale={TEXT_SCALE}
+      scale={scale}
       style={[
         // Justified lines are too gappy at a phone's width.
         { textAlign: alignment === 'justify' ? 'left' : alignment },
@@ -42,6 +48,7 @@ type Props = { block: Block };
 
 function BlockView({ block: { style, runs, trailingRuns, numbering } }: Props) {
   const styles = useStyles();
+  const scale = useTextScale();
   const blockStyle = BLOCK_STYLES[style];
   const { spaceBeforePoints = 0, indentRatio } = blockStyle;
   const paddingLeft = indentRatio ? '20%' : (numbering?.level ?? 0) * LABEL_WIDTH;
@@ -54,7 +61,7 @@ function BlockView({ block: { style, runs, trailingRuns, numbering } }: Props) {
       ]}
     >
       {numbering && (
-        <Typography variant="excerpt" scale={TEXT_SCALE} style={styles.label}>
+        <Typography variant="excerpt" scale={scale} style={styles.label}>
           {numbering.label}
         </Typography>
       )}
@@ -81,9 +88,9 @@ export const PreviewBlock = memo(
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
-  columns: { alignItems: 'flex-end' },
+  columns: { flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'flex-end' },
   body: { flex: 1 },
-  column: { flexShrink: 1 },
+  column: { maxWidth: '100%' },
   leader: {
     flexGrow: 1,
     minWidth: spacing.md,

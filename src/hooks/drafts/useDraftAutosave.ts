@@ -23,7 +23,7 @@ export function useDraftAutosave(
       await saveDraft(userDatabase, { ...draft, ...formValues }, nowEpochMs);
       const counselEntries = unsavedCounselKeys.flatMap((key) => {
         const value = formValues.values[key];
-        return typeof value === 'string' && value !== '' ? [[key, value]] : [];
+        return typeof value === 'string' ? [[key, value]] : [];
       });
       if (counselEntries.length > 0)
         await saveCounselDetails(userDatabase, Object.fromEntries(counselEntries), nowEpochMs);

@@ -17,13 +17,17 @@ const MAXIMUM_TEXT_LENGTH = 20_000;
 const dateSchema = z.iso.date();
 
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
-/** Control characters and lone surrogates make a DOCX unopenable; the rest are invisible. */
-const UNPRINTABLE_PATTERN = /(?![\n\t])[\p{Cc}\p{Cs}\u00AD\u200B\u2060\uFEFF\uFFFE\uFFFF]/gu;
+/**
+ * Control characters and lone surrogates make a DOCX unopenable, and the rest are invisible. The
+ * group captures a whole surrogate pair, which is kept.
+ */
+const UNPRINTABLE_PATTERN =
+  /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0-\x08\x0E-\x1F\x7F-\x9F\xAD\u200B\u2060\uD800-\uDFFF\uFEFF\uFFFE\uFFFF]/g;
 
 export function cleanMultilineText(text: string): string {
   return text
     .replace(LINE_BREAK_PATTERN, '\n')
-    .replace(UNPRINTABLE_PATTERN, '')
+    .replace(UNPRINTABLE_PATTERN, '$1')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
     .trim()

@@ -21,7 +21,7 @@ export function buildDraftHref(params: DraftLocation) {
 export type OpenedDraft = {
   draft: Draft;
   isNew: boolean;
-  /** Counsel's details that were never saved. What the user types for them is remembered. */
+  /** Counsel's details that have no saved value. What the user types for them is remembered. */
   unsavedCounselKeys: string[];
 };
 
@@ -42,8 +42,6 @@ export async function openDraft(
       values: completeValues(template.fields, savedDraft?.values ?? counselDetails),
     },
     isNew: savedDraft === null,
-    unsavedCounselKeys: COUNSEL_FIELDS.map(({ key }) => key).filter(
-      (key) => !(key in counselDetails),
-    ),
+    unsavedCounselKeys: COUNSEL_FIELDS.map(({ key }) => key).filter((key) => !counselDetails[key]),
   };
 }

@@ -9,15 +9,20 @@ import { parseBody } from './parseBody';
 /** `path` is `tenant`, or `prayers.0.item` within a list. */
 export type FieldError = { path: string; message: string };
 
+function evaluateTemplate({ body, fields }: Template, values: DraftValues) {
+  const { segments, activeKeys } = evaluateBody(parseBody(body), fields, values);
+  return { segments, activeFields: fields.filter(({ key }) => activeKeys.has(key)) };
+}
+
 /** Returns the document, and the fields that its selected clauses use. */
 export function renderDraft(template: Template, values: DraftValues) {
-  const { segments, activeKeys } = evaluateBody(parseBody(template.body), template.fields, values);
+  const { segments, activeFields } = evaluateTemplate(template, values);
   const document: DraftDocument = {
     fontSizePoints: template.isLargePrint ? 14 : 12,
     lineSpacing: template.isLargePrint ? 1.5 : 1.15,
     blocks: buildBlocks(segments),
   };
-  return { document, activeFields: template.fields.filter(({ key }) => activeKeys.has(key)) };
+  return { document, activeFields };
 }
 
 function validateSimpleField(field: SimpleField, values: DraftValues, path: string): FieldError[] {
@@ -47,7 +52,7 @@ function validateField(field: TemplateField, values: DraftValues): FieldError[] 
 
 /** Lists what blocks an export, in the order of the form. */
 export function validateDraft(template: Template, values: DraftValues): FieldError[] {
-  return renderDraft(template, values).activeFields.flatMap((field) =>
+  return evaluateTemplate(template, values).activeFields.flatMap((field) =>
     validateField(field, values),
   );
 }
