@@ -1,3 +1,4 @@
+import { WRITTEN_DEFINITION_SLUG } from '@contracts/terms';
 import type { Database } from 'better-sqlite3';
 
 import type { DigestItem } from '@/lib/digest/digestItems';
@@ -79,13 +80,13 @@ function listProvisionCandidates(database: Database): DigestCandidate[] {
   });
 }
 
-/** The opening paragraph of each definition, preferring short ones. */
+/** The opening paragraph of each written definition, preferring short ones. */
 function listTermCandidates(database: Database): DigestCandidate[] {
   return database
     .prepare<[], { documentId: string; title: string; body: string }>(
       `SELECT documents.id AS documentId, title, body
        FROM documents JOIN sections ON sections.document_id = documents.id AND position = 0
-       WHERE type = 'term'`,
+       WHERE type = 'term' AND sections.id = documents.id || '/${WRITTEN_DEFINITION_SLUG}'`,
     )
     .all()
     .flatMap(({ documentId, title, body }) => {

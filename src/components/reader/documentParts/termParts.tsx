@@ -1,27 +1,25 @@
+import { DefinitionOrigin } from '@/components/dictionary/DefinitionOrigin';
 import { Notice } from '@/components/ui/Notice';
-import { buildEditorialCitation } from '@/lib/reader/citation';
+import { buildTermCitation } from '@/lib/dictionary/termCitation';
 
 import { DocumentTitle } from '../DocumentTitle';
 import { VerifyFooter } from '../VerifyFooter';
 import type { DocumentParts } from './types';
 
 function TermNotice() {
-  return <Notice tone="neutral" message="A model-written definition, not an authority." />;
+  return <Notice tone="neutral" message="A statute’s definition applies only where it says." />;
 }
 
 function TermEnd() {
   return (
-    <VerifyFooter message="A statute may define this term differently for its own purposes." />
+    <VerifyFooter message="Read the statute that governs your matter: it may define this term differently." />
   );
 }
 
 export const TERM_PARTS: DocumentParts = {
   TitleBlock: DocumentTitle,
   DocumentNotice: TermNotice,
+  SectionFooter: DefinitionOrigin,
   DocumentEnd: TermEnd,
-  buildCitation: async (_library, target) =>
-    buildEditorialCitation(target, {
-      reference: `Coram law dictionary, ${target.document.title}`,
-      passageLabel: 'Model-written definition, not an authority:',
-    }),
+  buildCitation: buildTermCitation,
 };

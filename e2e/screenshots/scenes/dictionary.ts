@@ -1,0 +1,31 @@
+import type { Scene } from '../scene';
+
+const LIST_URL = '/library?category=dictionary';
+
+export const scenes: Scene[] = [
+  {
+    name: 'terms',
+    url: LIST_URL,
+    async prepare(page) {
+      await page.getByLabel('Find a term').fill('co');
+      await page.getByRole('button', { name: /^Co/ }).nth(2).waitFor();
+    },
+  },
+  {
+    name: 'no-term',
+    url: LIST_URL,
+    async prepare(page) {
+      await page.getByLabel('Find a term').fill('zzz');
+      await page.getByText('No term starts that way').waitFor();
+    },
+  },
+  {
+    name: 'definition',
+    url: '/reader/term-child',
+    prepare: (page) =>
+      page
+        .getByText(/^Section \d+, /)
+        .first()
+        .waitFor(),
+  },
+];
