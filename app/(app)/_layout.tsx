@@ -5,6 +5,7 @@ import { useLibraryState } from '@/context/LibraryContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useForegroundReminderSync } from '@/hooks/diary/useReminderSync';
 import { usePremiumVerification } from '@/hooks/premium/usePremium';
+import { useSafetyCopy } from '@/hooks/settings/useSafetyCopy';
 
 export { RouteErrorScreen as ErrorBoundary } from '@/components/app/RouteErrorScreen';
 
@@ -16,6 +17,7 @@ export default function AppLayout() {
   const libraryState = useLibraryState();
   useForegroundReminderSync();
   usePremiumVerification();
+  useSafetyCopy();
 
   if (!settings.disclaimerAccepted) return <Redirect href="/welcome" />;
   if (libraryState.status !== 'ready') return <LibrarySetupScreen state={libraryState} />;

@@ -8,11 +8,13 @@ import { AppearanceProvider } from '@/context/AppearanceProvider';
 import { useServices } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
 import { UserDatabaseContext } from '@/context/UserDatabaseContext';
+import { isDamagedDatabaseError } from '@/lib/errors/describeError';
 import { loadSettings } from '@/lib/settings/settings';
 import { openUserDatabase } from '@/lib/userData/openUserDatabase';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
 import { CentredScreen } from './CentredScreen';
+import { DamagedDataState } from './DamagedDataState';
 
 type Props = { children: ReactNode };
 
@@ -39,11 +41,15 @@ export function UserDataProvider({ children }: Props) {
     return (
       <AppearanceProvider theme="system">
         <CentredScreen>
-          <ErrorState
-            title="Your saved data didn’t open"
-            error={startup.error}
-            onRetry={() => void startup.refetch()}
-          />
+          {isDamagedDatabaseError(startup.error) ? (
+            <DamagedDataState onRecovered={startup.refetch} />
+          ) : (
+            <ErrorState
+              title="Your saved data didn’t open"
+              error={startup.error}
+              onRetry={() => void startup.refetch()}
+            />
+          )}
         </CentredScreen>
       </AppearanceProvider>
     );

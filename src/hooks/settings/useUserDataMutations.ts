@@ -11,6 +11,7 @@ import { deleteUserData } from '@/lib/userData/deleteUserData';
 import { MAXIMUM_EXPORT_BYTES } from '@/lib/userData/exportFile';
 import { exportUserData } from '@/lib/userData/exportUserData';
 import { importUserData } from '@/lib/userData/importUserData';
+import { deleteUserDatabaseCopies } from '@/lib/userData/safetyCopy';
 
 export function useExportUserDataMutation() {
   const { sharing } = useServices();
@@ -47,6 +48,7 @@ export function useImportUserDataMutation() {
 }
 
 export function useDeleteUserDataMutation() {
+  const { contentFiles } = useServices();
   const userDatabase = useUserDatabase();
   const showToast = useToast();
   const refreshUserData = useRefreshUserData();
@@ -54,6 +56,7 @@ export function useDeleteUserDataMutation() {
   return useMutation({
     async mutationFn() {
       await deleteUserData(userDatabase);
+      await deleteUserDatabaseCopies(contentFiles);
       await refreshUserData();
       const { status } = await runReminderSync();
       const confirmation = 'Your data has been deleted.';

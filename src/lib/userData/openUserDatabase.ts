@@ -12,12 +12,19 @@ export async function openUserDatabase({
   try {
     // Deleted client details are overwritten instead of lingering in free pages.
     await database.getFirst('PRAGMA secure_delete = ON');
+    await assertIntegrity(database);
     await applyMigrations(database);
     return database;
   } catch (error) {
     await database.close();
     throw error;
   }
+}
+
+async function assertIntegrity(database: SqlDatabase) {
+  const row = await database.getFirst<{ quick_check: string }>('PRAGMA quick_check(1)');
+  if (row?.quick_check !== 'ok')
+    throw new Error(`user.db is malformed: quickCheck=${row?.quick_check}`);
 }
 
 async function applyMigrations(database: SqlDatabase) {

@@ -1,0 +1,43 @@
+import type { ContentFileService, SqlDatabase } from '@/services/types';
+
+import { USER_DATABASE_FILE_NAME } from './openUserDatabase';
+
+/** The safety copy, and any damaged database that was set aside, start with this prefix. */
+const COPY_PREFIX = `${USER_DATABASE_FILE_NAME}.`;
+const SAFETY_COPY_FILE_NAME = `${COPY_PREFIX}copy`;
+const PARTIAL_SUFFIX = 'partial';
+
+/** Copies user.db beside itself. A damaged database fails to copy, so the previous copy stays. */
+export async function writeSafetyCopy(userDatabase: SqlDatabase, contentFiles: ContentFileService) {
+  const partialFileName = COPY_PREFIX + PARTIAL_SUFFIX;
+  await contentFiles.deleteFile(partialFileName);
+  try {
+    const main = await userDatabase.getFirst<{ file: string }>(
+      "SELECT file FROM pragma_database_list WHERE name = 'main'",
+    );
+    await userDatabase.run('VACUUM INTO ?', [`${main?.file}.${PARTIAL_SUFFIX}`]);
+    await contentFiles.deleteFile(SAFETY_COPY_FILE_NAME);
+    await contentFiles.renameFile(partialFileName, SAFETY_COPY_FILE_NAME);
+  } finally {
+    await contentFiles.deleteFile(partialFileName);
+  }
+}
+
+export async function hasSafetyCopy(contentFiles: ContentFileService): Promise<boolean> {
+  return (await contentFiles.getFileSize(SAFETY_COPY_FILE_NAME)) !== null;
+}
+
+/** Sets the damaged user.db aside, undeleted, and puts the safety copy in its place if there is one. */
+export async function recoverUserDatabase(contentFiles: ContentFileService) {
+  if ((await contentFiles.getFileSize(USER_DATABASE_FILE_NAME)) !== null) {
+    await contentFiles.renameFile(USER_DATABASE_FILE_NAME, `${COPY_PREFIX}damaged-${Date.now()}`);
+  }
+  if (await hasSafetyCopy(contentFiles))
+    await contentFiles.renameFile(SAFETY_COPY_FILE_NAME, USER_DATABASE_FILE_NAME);
+}
+
+export async function deleteUserDatabaseCopies(contentFiles: ContentFileService) {
+  for (const fileName of await contentFiles.listFiles()) {
+    if (fileName.startsWith(COPY_PREFIX)) await contentFiles.deleteFile(fileName);
+  }
+}
