@@ -5,13 +5,17 @@ import { parseArgs } from 'node:util';
 
 import { JURISDICTIONS } from '@contracts/jurisdictions';
 
+import { runAssistantQuery } from '../assistant/runAssistantQuery';
 import { DATABASE_FILE_NAME, OUTPUT_DIRECTORY } from '../build/directories';
 import { runCommand } from '../build/runCommand';
 import type { QueryMode } from '../search/queryOutput';
 import { runSearchQuery } from '../search/runSearchQuery';
 import { openNodeDatabase } from '../sqlite/openNodeDatabase';
 
-const MODES = new Map<string, QueryMode>([['search', runSearchQuery]]);
+const MODES = new Map<string, QueryMode>([
+  ['search', runSearchQuery],
+  ['assistant', runAssistantQuery],
+]);
 
 const USAGE = `Usage: npm run content:query -- <${[...MODES.keys()].join('|')}> [--phrase] [--home-state <State>] [--output <directory>]
 Reads one query a line from standard input, and writes one JSON line for each.`;

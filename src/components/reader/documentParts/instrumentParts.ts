@@ -1,3 +1,4 @@
+import { InBrief } from '@/components/assistant/InBrief';
 import { CitingCasesLink } from '@/components/cases/CitingCasesLink';
 import { buildInstrumentCitation } from '@/lib/reader/citation';
 
@@ -9,6 +10,7 @@ import type { DocumentParts } from './types';
 export const INSTRUMENT_PARTS: DocumentParts = {
   TitleBlock: DocumentTitle,
   DocumentNotice: InstrumentNotice,
+  SectionIntro: InBrief,
   SectionFooter: CitingCasesLink,
   DocumentEnd: OfficialSource,
   buildCitation: buildInstrumentCitation,

@@ -1,0 +1,70 @@
+import { MAXIMUM_PRIOR } from '@/lib/assistant/indexFormat';
+
+import type { IndexedPassage } from './listPassages';
+
+/** Each factor is between 0 and 1, and a passage's prior is the product of those that apply. */
+export const PRIOR_FACTORS = {
+  uncitedPassage: 0.88,
+  unconsultedInstrument: 0.8,
+  unguidedProvision: 0.9,
+  courtRule: 0.92,
+  backMatter: 0.85,
+  principle: 0.8,
+  holding: 0.7,
+  qualifiedPrinciple: 0.85,
+  repealed: 0.85,
+  replaced: 0.65,
+};
+
+/** The counts at which citations stop raising a prior. */
+const SATURATING_PASSAGE_CITATION_COUNT = 12;
+const SATURATING_INSTRUMENT_USE_COUNT = 200;
+
+/** Rises logarithmically from `minimum` at a count of 0 to 1 at `saturatingCount`. */
+function scaleByCount(minimum: number, count: number, saturatingCount: number): number {
+  return minimum + (1 - minimum) * Math.min(1, Math.log1p(count) / Math.log1p(saturatingCount));
+}
+
+function calculateTypeFactor(passage: IndexedPassage, instrumentUseCount: number): number {
+  const factors = PRIOR_FACTORS;
+  if (passage.documentType === 'case') {
+    if (passage.kind !== 'principle') return factors.holding;
+    return factors.principle * (passage.isQualified ? factors.qualifiedPrinciple : 1);
+  }
+  return (
+    scaleByCount(
+      factors.unconsultedInstrument,
+      instrumentUseCount,
+      SATURATING_INSTRUMENT_USE_COUNT,
+    ) *
+    (passage.summary === null ? factors.unguidedProvision : 1) *
+    (passage.documentType === 'rule' ? factors.courtRule : 1) *
+    (passage.kind === 'provision' ? 1 : factors.backMatter) *
+    (passage.status === 'repealed' ? factors.repealed : 1) *
+    (passage.isReplaced ? factors.replaced : 1)
+  );
+}
+
+/** Returns one byte for each row id: how likely the passage is to govern a question that it matches. */
+export function calculatePriors(passages: IndexedPassage[], citingTexts: Map<string, string[]>) {
+  const countCitations = ({ id, citingCaseCount }: IndexedPassage) =>
+    citingCaseCount + (citingTexts.get(id)?.length ?? 0);
+  const useCounts = new Map<string, number>();
+  for (const passage of passages) {
+    const useCount = countCitations(passage) + (passage.summary === null ? 0 : 1);
+    useCounts.set(passage.documentId, (useCounts.get(passage.documentId) ?? 0) + useCount);
+  }
+
+  const priors = new Uint8Array((passages.at(-1)?.rowId ?? 0) + 1);
+  for (const passage of passages) {
+    const prior =
+      calculateTypeFactor(passage, useCounts.get(passage.documentId) ?? 0) *
+      scaleByCount(
+        PRIOR_FACTORS.uncitedPassage,
+        countCitations(passage),
+        SATURATING_PASSAGE_CITATION_COUNT,
+      );
+    priors[passage.rowId] = Math.round(prior * MAXIMUM_PRIOR);
+  }
+  return priors;
+}

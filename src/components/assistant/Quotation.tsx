@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BodyBlockView } from '@/components/reader/BodyBlockView';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { useSettings } from '@/context/SettingsContext';
+import type { Passage } from '@/lib/assistant/answerQuestion';
+import { describePassage, getPassageLocation } from '@/lib/assistant/describePassage';
+import { buildReaderHref } from '@/lib/library/readerLocation';
+import { spacing } from '@/theme';
+
+import { CitationNumber } from './CitationNumber';
+import { PassageBadges } from './PassageBadges';
+
+/** The card is narrower than the Reader's page. */
+const TEXT_SCALE = 0.92;
+
+/** All of `passages` have the same words. */
+type Props = { passages: [Passage, ...Passage[]] };
+
+export function Quotation({ passages }: Props) {
+  const scale = useSettings().settings.fontScale * TEXT_SCALE;
+  const [{ document, extract }] = passages;
+  return (
+    <View>
+      <View style={styles.text}>
+        {document.status === 'repealed' && (
+          <Typography variant="captionStrong" color="error">
+            This law has been repealed. It read:
+          </Typography>
+        )}
+        {extract.runs.map((blocks, runIndex) => (
+          <Fragment key={runIndex}>
+            {runIndex > 0 && <Typography color="textSecondary">…</Typography>}
+            {blocks.map((block, blockIndex) => (
+              <BodyBlockView key={blockIndex} block={block} scale={scale} />
+            ))}
+          </Fragment>
+        ))}
+      </View>
+      {passages.map((passage) => {
+        const { label } = describePassage(passage);
+        return (
+          <View key={passage.number} style={styles.attribution}>
+            <Touchable
+              role="link"
+              aria-label={`Citation ${passage.number}: ${label}`}
+              onPress={() => router.push(buildReaderHref(getPassageLocation(passage)))}
+              style={styles.citation}
+            >
+              <CitationNumber number={passage.number} />
+              <Typography variant="captionStrong" color="primary" style={styles.label}>
+                {label}
+              </Typography>
+            </Touchable>
+            <PassageBadges passage={passage} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: spacing.xs },
+  attribution: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  citation: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flexShrink: 1 },
+});

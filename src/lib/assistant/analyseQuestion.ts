@@ -1,0 +1,140 @@
+import type { Jurisdiction } from '@contracts/jurisdictions';
+
+import type { SqlDatabase } from '@/services/types';
+
+import { findAnswerPattern } from './answerKinds';
+import { findCorrections } from './correctSpelling';
+import { findPhrases, type PhraseMatch } from './findPhrases';
+import type { RowRange } from './indexFormat';
+import { getPriors, type IndexedTerm, readTerms } from './readIndex';
+import { extractTerms, listTokens, type Token } from './terms';
+import { WEIGHTS } from './weights';
+
+/** One content word of the question, with the indexed terms that can stand for it. */
+export type Concept = {
+  word: string;
+  /** The weights of a question's concepts add up to 1. */
+  weight: number;
+  alternatives: (IndexedTerm & { strength: number })[];
+};
+
+export type Question = {
+  concepts: Concept[];
+  /** The share of the question's weight on words that the guides or the thesaurus use. */
+  topicality: number;
+  answerPattern: RegExp | null;
+  instrumentRanges: RowRange[];
+  absentTitles: string[];
+  state: Jurisdiction | null;
+  stateRanges: RowRange[];
+  isAboutForeignLaw: boolean;
+};
+
+type QuestionWord = Token & { synonyms: string[]; isFraming: boolean };
+
+const FRAMING_TERMS = new Set(
+  extractTerms(`able according allowed act apply ask available bad based become called come
+  consequence counts covers deal different entitled find friend get give good governs help keep
+  kind know last law lawful legal legally illegal let like long lot make many meaning much need
+  neighbour new next nigerian ok one option own permitted person possible provide provision put
+  question recently regarding required rule section see set simply situation take thing think today
+  try type use want way week without wrong yesterday`),
+);
+
+/** "US" is a country only in capitals, and "us" is dropped before phrases are matched. */
+const UNITED_STATES_PATTERN = /\bU\.?S\b|\b[Tt]he us\b/;
+const NIGERIA_PATTERN = /\b(nigeria|naija|nigerian (court|law|citizenship)|here)\b/i;
+
+function listQuestionWords(tokens: Token[], phrases: PhraseMatch[]): QuestionWord[] {
+  const words = new Map<string, QuestionWord>();
+  tokens.forEach((token, index) => {
+    const matches = phrases.filter(({ start, end }) => start <= index && index < end);
+    const synonyms = matches.flatMap((match) => match.synonyms ?? []);
+    // A phrase such as "C of O" has no content word, so its first token stands for it.
+    const isPhraseHead = matches.some(
+      (match) =>
+        match.synonyms &&
+        match.start === index &&
+        tokens.slice(match.start, match.end).every(({ isStopWord }) => isStopWord),
+    );
+    if ((token.isStopWord && !isPhraseHead) || words.has(token.term)) return;
+    const isName = matches.some((match) => match.instrumentRanges ?? match.state);
+    const isInSynonymPhrase = matches.some(
+      (match) => match.synonyms && match.end > match.start + 1,
+    );
+    const isFraming = isName || (FRAMING_TERMS.has(token.term) && !isInSynonymPhrase);
+    words.set(token.term, { ...token, synonyms, isFraming });
+  });
+  return [...words.values()];
+}
+
+function buildConcept(word: QuestionWord, terms: Map<string, IndexedTerm>, rowCount: number) {
+  const literal = word.isStopWord ? undefined : terms.get(word.term);
+  const synonyms = word.synonyms.flatMap((synonym) => terms.get(synonym) ?? []);
+  const passageCount =
+    (literal?.passageCount ?? 0) +
+    WEIGHTS.synonymFrequency * Math.max(0, ...synonyms.map((term) => term.passageCount));
+  const idf = Math.min(WEIGHTS.maximumIdf, Math.log(1 + rowCount / (passageCount + 1)));
+  const isTopical = synonyms.length > 0 || (literal?.guideCount ?? 0) > 0;
+  return {
+    word: word.word,
+    isTopical,
+    weight:
+      idf * (word.isFraming ? WEIGHTS.framingWord : 1) * (isTopical ? 1 : WEIGHTS.unguidedWord),
+    alternatives: [
+      ...(literal ? [{ ...literal, strength: 1 }] : []),
+      ...synonyms.map((term) => ({ ...term, strength: WEIGHTS.synonym })),
+    ],
+  };
+}
+
+async function readCorrectedTokens(library: SqlDatabase, text: string) {
+  const tokens = listTokens(text);
+  const phrases = await findPhrases(library, tokens);
+  const terms = await readTerms(
+    library,
+    tokens.map((token) => token.term),
+  );
+  const corrections = await findCorrections(
+    library,
+    tokens.filter(
+      (token, index) =>
+        !token.isStopWord &&
+        !terms.has(token.term) &&
+        !phrases.some(({ start, end }) => start <= index && index < end),
+    ),
+  );
+  if (corrections.size === 0) return { tokens, phrases };
+  const correctedTokens = tokens.map((token) => ({
+    ...token,
+    term: corrections.get(token.term) ?? token.term,
+  }));
+  return { tokens: correctedTokens, phrases: await findPhrases(library, correctedTokens) };
+}
+
+export async function analyseQuestion(library: SqlDatabase, text: string): Promise<Question> {
+  const { tokens, phrases } = await readCorrectedTokens(library, text);
+  const words = listQuestionWords(tokens, phrases);
+  const terms = await readTerms(
+    library,
+    words.flatMap((word) => [word.term, ...word.synonyms]),
+  );
+  const rowCount = (await getPriors(library)).length;
+  const concepts = words.map((word) => buildConcept(word, terms, rowCount));
+  const totalWeight = concepts.reduce((sum, concept) => sum + concept.weight, 0);
+  for (const concept of concepts) concept.weight /= totalWeight;
+
+  const statePhrase = phrases.find((phrase) => phrase.state);
+  const namesForeignPlace =
+    phrases.some((phrase) => phrase.isForeign) || UNITED_STATES_PATTERN.test(text);
+  return {
+    concepts,
+    topicality: concepts.reduce((sum, { isTopical, weight }) => sum + (isTopical ? weight : 0), 0),
+    answerPattern: findAnswerPattern(text),
+    instrumentRanges: phrases.flatMap((phrase) => phrase.instrumentRanges ?? []),
+    absentTitles: phrases.flatMap((phrase) => phrase.absentTitle ?? []),
+    state: statePhrase?.state ?? null,
+    stateRanges: statePhrase?.stateRanges ?? [],
+    isAboutForeignLaw: namesForeignPlace && !statePhrase && !NIGERIA_PATTERN.test(text),
+  };
+}

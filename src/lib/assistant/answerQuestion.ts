@@ -1,0 +1,105 @@
+import type { Jurisdiction } from '@contracts/jurisdictions';
+import type { LibraryDocument, Section } from '@contracts/library';
+
+import { describeGap } from '@/lib/references/describeGap';
+import type { ReferenceAnswer } from '@/lib/references/resolveTypedReference';
+import type { SqlDatabase } from '@/services/types';
+
+import { analyseQuestion, type Question } from './analyseQuestion';
+import { findTypedReference } from './findTypedReference';
+import { calculateCoverage, createTextMatcher } from './matchText';
+import { rankCandidates } from './rankCandidates';
+import { retrieveCandidates } from './retrieveCandidates';
+import { type Extract, selectExtract, selectWholeExtract } from './selectExtract';
+import type { Clause } from './splitClauses';
+
+export const MAXIMUM_QUESTION_LENGTH = 500;
+export const MAXIMUM_PASSAGE_COUNT = 5;
+export const MINIMUM_SCORE = 0.3;
+
+export type Passage = {
+  /** The citation's number, from 1. */
+  number: number;
+  document: LibraryDocument;
+  section: Section;
+  /** From 0 to 1. */
+  score: number;
+  extract: Extract;
+};
+
+/** `passages` is empty when there is no supported answer. `notices` name gaps in the library. */
+export type Answer = { passages: Passage[]; notices: string[] };
+
+const ANSWER_KIND_BONUS = 0.15;
+const PRECISION_BONUS = 0.15;
+/** A provision usually states its rule first. */
+const FIRST_CLAUSE_BONUS = 0.12;
+
+function createClauseScorer({ concepts, answerPattern }: Question) {
+  const matchText = createTextMatcher(concepts);
+  return (clause: Clause, index: number) => {
+    const { strengths, precision } = matchText(clause.text);
+    return (
+      calculateCoverage(concepts, strengths) +
+      PRECISION_BONUS * precision +
+      (answerPattern?.test(clause.text) ? ANSWER_KIND_BONUS : 0) +
+      (index === 0 ? FIRST_CLAUSE_BONUS : 0)
+    );
+  };
+}
+
+function answerReference({ targets, gaps }: ReferenceAnswer): Answer {
+  const passages = targets
+    .flatMap(({ section, ...target }) => (section?.body ? [{ ...target, section }] : []))
+    .slice(0, MAXIMUM_PASSAGE_COUNT)
+    .map(({ document, section, pinpoint }, index) => {
+      const isTarget = ({ blocks }: Clause) =>
+        blocks.some((block) => block.type === 'paragraph' && block.pinpoint === pinpoint);
+      const extract = pinpoint
+        ? { ...selectExtract(section.body, (clause) => Number(isTarget(clause))), pinpoint }
+        : selectWholeExtract(section.body);
+      return { number: index + 1, document, section, score: 1, extract };
+    });
+  const notices = gaps
+    .map(describeGap)
+    .map(({ title, message, documents }, index) =>
+      gaps[index]?.kind === 'provision' || documents.length === 0
+        ? `${title}. ${message}`
+        : `${title}.`,
+    );
+  return { passages, notices };
+}
+
+export async function answerQuestion(
+  library: SqlDatabase,
+  questionText: string,
+  homeState: Jurisdiction | null,
+): Promise<Answer> {
+  const text = questionText.trim().replace(/\s+/g, ' ');
+  if (text.length > MAXIMUM_QUESTION_LENGTH) {
+    return {
+      passages: [],
+      notices: [`A question can have at most ${MAXIMUM_QUESTION_LENGTH} characters.`],
+    };
+  }
+  const question = await analyseQuestion(library, text);
+  if (question.isAboutForeignLaw) {
+    return { passages: [], notices: ['This library holds Nigerian law only.'] };
+  }
+  const reference = await findTypedReference(library, text, homeState);
+  if (reference) return answerReference(reference);
+
+  const scoreClause = createClauseScorer(question);
+  const passages = rankCandidates(question, await retrieveCandidates(library, question), homeState)
+    .filter(({ score }) => score >= MINIMUM_SCORE)
+    .slice(0, MAXIMUM_PASSAGE_COUNT)
+    .map(({ document, section, score }, index) => ({
+      number: index + 1,
+      document,
+      section,
+      score,
+      extract: selectExtract(section.body, scoreClause),
+    }));
+  const notices = question.absentTitles.map((title) => `We don’t hold the text of the ${title}.`);
+  return { passages, notices };
+}

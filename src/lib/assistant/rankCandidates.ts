@@ -1,0 +1,95 @@
+import type { Jurisdiction } from '@contracts/jurisdictions';
+
+import type { Question } from './analyseQuestion';
+import { calculateCoverage, createTextMatcher, type TextMatcher } from './matchText';
+import type { Candidate } from './retrieveCandidates';
+import { WEIGHTS } from './weights';
+
+export type RankedCandidate = Candidate & { score: number };
+type Features = typeof WEIGHTS.features;
+
+/** Bounds the time spent on a long schedule. */
+const MAXIMUM_COMPARED_LENGTH = 5_000;
+/** Splits a body before each line that has no indentation. */
+const CLAUSE_BOUNDARY = /\n(?!\t)/;
+
+/** Every feature is between 0 and 1. */
+export function calculateFeatures(
+  { concepts, answerPattern }: Question,
+  matchText: TextMatcher,
+  { section, summary, keywords, frequency, coverage }: Candidate,
+): Features {
+  const body = section.body.slice(0, MAXIMUM_COMPARED_LENGTH);
+  // A principle's heading is only its topic.
+  const phrases = [...(section.kind === 'principle' ? [] : [section.heading]), ...keywords];
+  const phraseMatches = phrases.map(matchText);
+  const clauseMatches = [summary, ...body.split(CLAUSE_BOUNDARY)].map(matchText);
+  const adjacentIndexes = new Set(
+    [...phraseMatches, ...clauseMatches].flatMap((match) => match.adjacentIndexes),
+  );
+  const phraseStrengths = concepts.map((_, index) =>
+    Math.max(0, ...phraseMatches.map((match) => (match.strengths[index] ?? 0) * match.precision)),
+  );
+  return {
+    frequency,
+    coverage,
+    phraseCoverage: calculateCoverage(concepts, phraseStrengths),
+    bestPhrase: Math.max(
+      0,
+      ...phraseMatches.map(
+        (match) => calculateCoverage(concepts, match.strengths) * Math.sqrt(match.precision),
+      ),
+    ),
+    proximity: Math.max(
+      ...clauseMatches.map((match) => calculateCoverage(concepts, match.strengths)),
+    ),
+    adjacency: adjacentIndexes.size / Math.max(1, concepts.length - 1),
+    answerKind: (answerPattern?.test(body) ?? true) ? coverage : 0,
+  };
+}
+
+function calculateRelevance(features: Features): number {
+  const names = Object.keys(features) as (keyof Features)[];
+  return names.reduce((sum, name) => sum + WEIGHTS.features[name] * features[name], 0);
+}
+
+/** Maps a relevance from 0 to 1 onto the score, keeping 0 and 1 and sending the midpoint to 0.5. */
+function calibrateScore(relevance: number): number {
+  const weightedRelevance = relevance * (1 - WEIGHTS.midpoint);
+  return weightedRelevance / (weightedRelevance + (1 - relevance) * WEIGHTS.midpoint);
+}
+
+const getRepetitionKey = ({ document, section }: Candidate) =>
+  document.type === 'case' ? 'case' : section.heading.toLowerCase() || section.id;
+
+const compareScores = (first: RankedCandidate, second: RankedCandidate) =>
+  second.score - first.score;
+
+/** Returns `candidates` with their scores from 0 to 1, best first. */
+export function rankCandidates(
+  question: Question,
+  candidates: Candidate[],
+  homeState: Jurisdiction | null,
+): RankedCandidate[] {
+  const matchText = createTextMatcher(question.concepts);
+  const state = question.state ?? homeState;
+  const topicFactor = 1 - WEIGHTS.offTopic * (1 - question.topicality);
+  const countsByKey = new Map<string, number>();
+  return candidates
+    .map((candidate) => {
+      const { jurisdiction } = candidate.document;
+      const isOtherState = state !== null && jurisdiction !== 'Federal' && jurisdiction !== state;
+      const relevance = calculateRelevance(calculateFeatures(question, matchText, candidate));
+      const factor = candidate.prior * topicFactor * (isOtherState ? WEIGHTS.otherState : 1);
+      return { ...candidate, score: relevance * factor };
+    })
+    .sort(compareScores)
+    .map((candidate) => {
+      const key = getRepetitionKey(candidate);
+      const repetitionCount = countsByKey.get(key) ?? 0;
+      countsByKey.set(key, repetitionCount + 1);
+      const score = calibrateScore(candidate.score * WEIGHTS.repetition ** repetitionCount);
+      return { ...candidate, score };
+    })
+    .sort(compareScores);
+}
