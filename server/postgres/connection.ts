@@ -2,8 +2,8 @@ import { type ClientConfig, DatabaseError } from 'pg';
 
 const TIMEOUT_MS = 5_000;
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const OUTAGE_CLASS_PATTERN = /^(08|53|57)/;
+/** SQLSTATE classes: connection exception, rollback, insufficient resources, operator intervention. */
+const OUTAGE_CLASS_PATTERN = /^(08|40|53|57)/;
 
 export function getClientConfig(databaseUrl: string): ClientConfig {
   return {

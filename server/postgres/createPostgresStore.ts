@@ -1,4 +1,4 @@
-import { Pool } from 'pg';
+import { Pool, type QueryResultRow } from 'pg';
 
 import { questionSchema } from '@contracts/questions';
 
@@ -6,13 +6,22 @@ import { ApiError } from '../apiError';
 import { getDueAt, getHostTimeoutMs, type Room, roomSchema } from '../rooms/room';
 import type { Store } from '../store';
 import { getClientConfig, isOutage } from './connection';
+import { createBatcher } from './createBatcher';
 import { listenForRoomChanges } from './listenForRoomChanges';
 import { STATEMENTS } from './statements';
 
-/** Returns parameters $1 to $5 of `insertRoom` and `replaceRoom`. */
-function getRoomParameters(room: Room) {
-  const stateJson = JSON.stringify({ ...room, questions: undefined });
-  return [room.code, room.revision, getDueAt(room), getHostTimeoutMs(room), stateJson];
+type RoomColumns = { code: string; [column: string]: unknown };
+type RoomRow = QueryResultRow & { index: number };
+
+/** Returns the columns of `rooms` that a change rewrites. */
+function getRoomColumns(room: Room) {
+  return {
+    code: room.code,
+    revision: room.revision,
+    due_at: getDueAt(room),
+    host_timeout_ms: getHostTimeoutMs(room),
+    state: { ...room, questions: undefined },
+  };
 }
 
 /** The database at `databaseUrl` must have been migrated. */
@@ -32,6 +41,15 @@ export function createPostgresStore(databaseUrl: string): Store & { close(): Pro
     }
   }
 
+  function createRoomBatcher(name: 'readRooms' | 'replaceRooms') {
+    return createBatcher<RoomColumns, RoomRow>(async (inputs) => {
+      const codes = inputs.map(({ code }) => code);
+      return (await runStatement(name, [JSON.stringify(inputs), codes])).rows;
+    });
+  }
+  const readRoomRow = createRoomBatcher('readRooms');
+  const replaceRoomRow = createRoomBatcher('replaceRooms');
+
   return {
     getTime: async () => (await runStatement('getTime')).rows[0].nowMs,
 
@@ -45,14 +63,21 @@ export function createPostgresStore(databaseUrl: string): Store & { close(): Pro
     },
 
     async insertRoom(room) {
-      const values = [...getRoomParameters(room), room.expiresAt, JSON.stringify(room.questions)];
-      return (await runStatement('insertRoom', values)).rowCount === 1;
+      const row = {
+        ...getRoomColumns(room),
+        expires_at: room.expiresAt,
+        questions: room.questions,
+      };
+      return (await runStatement('insertRoom', [JSON.stringify(row)])).rowCount === 1;
     },
 
     async readRoom(code) {
       const cachedRoom = cachedRooms.get(code);
-      const values = [code, cachedRoom?.expiresAt, cachedRoom?.revision];
-      const [row] = (await runStatement('readRoom', values)).rows;
+      const row = await readRoomRow({
+        code,
+        expires_at: cachedRoom?.expiresAt,
+        revision: cachedRoom?.revision,
+      });
       if (!row) return null;
       const { state, nowMs, hostAbsentMs } = row;
       if (cachedRoom && !state) return { room: cachedRoom, nowMs, hostAbsentMs };
@@ -66,10 +91,9 @@ export function createPostgresStore(databaseUrl: string): Store & { close(): Pro
     },
 
     async replaceRoom(room, { shouldNotify }) {
-      const values = [...getRoomParameters(room), shouldNotify];
-      const isReplaced = (await runStatement('replaceRoom', values)).rowCount === 1;
-      if (isReplaced) cachedRooms.set(room.code, room);
-      return isReplaced;
+      const row = await replaceRoomRow({ ...getRoomColumns(room), should_notify: shouldNotify });
+      if (row) cachedRooms.set(room.code, room);
+      return row !== undefined;
     },
 
     listDueRooms: async () => (await runStatement('listDueRooms')).rows.map(({ code }) => code),

@@ -15,28 +15,37 @@ export const STATEMENTS = {
 
   insertRoom: `
     WITH inserted_rooms AS (
-      INSERT INTO rooms (code, revision, due_at, host_timeout_ms, state, expires_at, questions)
-      VALUES ($1, $2, $3, $4, $5, $6, $7)
+      INSERT INTO rooms SELECT * FROM json_populate_record(NULL::rooms, $1)
       ON CONFLICT DO NOTHING
       RETURNING code
     )
     INSERT INTO host_presence (code, seen_uptime_ms)
     SELECT code, (SELECT uptime_ms FROM server_uptime) FROM inserted_rooms`,
 
-  // $2 and $3 are the expiry time and revision of the caller's copy, which is not sent again.
-  readRoom: `
-    SELECT
-      CASE WHEN (expires_at, revision) IS DISTINCT FROM ($2, $3) THEN state END AS state,
-      CASE WHEN expires_at IS DISTINCT FROM $2 THEN questions END AS questions,
-      get_time_ms()::float8 AS "nowMs",
-      ((SELECT uptime_ms FROM server_uptime) - seen_uptime_ms)::float8 AS "hostAbsentMs"
-    FROM rooms JOIN host_presence USING (code)
-    WHERE code = $1`,
+  // `expires_at` and `revision` identify the caller's copy of a room, which is not sent again.
+  readRooms: `
+    SELECT index, get_time_ms()::float8 AS "nowMs",
+      ((SELECT uptime_ms FROM server_uptime) - seen_uptime_ms)::float8 AS "hostAbsentMs",
+      CASE WHEN (rooms.expires_at, rooms.revision)
+        IS DISTINCT FROM (copies.expires_at, copies.revision) THEN state END AS state,
+      CASE WHEN rooms.expires_at IS DISTINCT FROM copies.expires_at THEN questions END AS questions
+    FROM json_to_recordset($1) AS copies (index int, code text, expires_at bigint, revision int)
+    JOIN rooms USING (code) JOIN host_presence USING (code)
+    WHERE rooms.code = ANY($2) AND host_presence.code = ANY($2)`,
 
-  replaceRoom: `
-    UPDATE rooms SET revision = $2, due_at = $3, host_timeout_ms = $4, state = $5
-    WHERE code = $1 AND revision = $2 - 1
-    RETURNING CASE WHEN $6 THEN pg_notify('${ROOM_CHANNEL}', code) END`,
+  // Locks in code order, so that two instances cannot deadlock. Of several changes to one room,
+  // UPDATE applies and returns only one.
+  replaceRooms: `
+    WITH locked_rooms AS (SELECT code FROM rooms WHERE code = ANY($2) ORDER BY code FOR NO KEY UPDATE)
+    UPDATE rooms
+    SET revision = changes.revision, due_at = changes.due_at,
+      host_timeout_ms = changes.host_timeout_ms, state = changes.state
+    FROM json_to_recordset($1) AS changes (
+      index int, code text, revision int, due_at bigint, host_timeout_ms int, state json,
+      should_notify boolean
+    ) JOIN locked_rooms USING (code)
+    WHERE rooms.code = changes.code AND rooms.revision = changes.revision - 1
+    RETURNING index, CASE WHEN should_notify THEN pg_notify('${ROOM_CHANNEL}', rooms.code) END`,
 
   listDueRooms: `
     SELECT code FROM rooms JOIN host_presence USING (code)

@@ -1,6 +1,6 @@
 import type { RoomPlayer, RoundResult } from '@contracts/rooms';
 
-import { findAnswer, type Player, type Room } from './room';
+import type { Player, Room } from './room';
 
 const MAXIMUM_POINTS = 1000;
 const MINIMUM_POINTS = 500;
@@ -15,8 +15,9 @@ export function calculateAnswerScore(msTaken: number): number {
 
 /** Returns one result for each closed round. Without `player`, each is unanswered. */
 export function listRoundResults(room: Room, player: Player | undefined): RoundResult[] {
+  const answersByIndex = player && room.answers[player.id];
   return room.questions.slice(0, room.closedRoundCount).map((question, index) => {
-    const answer = player && findAnswer(room, player.id, index);
+    const answer = answersByIndex?.[index];
     if (!answer) return { index, question, choice: null, msTaken: null, points: 0 };
     const { choice, msTaken } = answer;
     const points = choice === question.correctIndex ? calculateAnswerScore(msTaken) : 0;

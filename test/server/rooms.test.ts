@@ -263,6 +263,23 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
     });
   });
 
+  test('the store accepts one of several writes against the same revision', async () => {
+    const { store } = testStore;
+    const { code } = await (await startServer()).createPlayer('Ada').createRoom();
+    const { room } = await store.readRoom(code);
+    const revisions = [5, 1, 1, 1];
+    const results = await Promise.all(
+      revisions.map((revision, index) =>
+        store.replaceRoom({ ...room, revision, joinCount: index }, { shouldNotify: false }),
+      ),
+    );
+    expect(results.filter(Boolean)).toHaveLength(1);
+    expect((await store.readRoom(code)).room).toMatchObject({
+      revision: 1,
+      joinCount: results.indexOf(true),
+    });
+  });
+
   describe('host absence', () => {
     test('grows by no more than one uptime step across a gap between heartbeats', async () => {
       const { store } = testStore;
