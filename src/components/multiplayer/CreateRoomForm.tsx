@@ -30,7 +30,7 @@ export function CreateRoomForm({ displayName }: Props) {
       <ScrollContent>
         <SelectField
           label="Subject"
-          hint={`${ROOM_QUESTION_COUNT} questions, drawn at random. Ones you haven’t practised come first.`}
+          hint={`${ROOM_QUESTION_COUNT} of its shorter questions, drawn at random.`}
           options={SUBJECT_OPTIONS}
           value={subject}
           onChange={setSubject}

@@ -16,10 +16,12 @@ const RULES = [
 export function GameIntroduction() {
   return (
     <FeaturePanel>
-      <Icon name="trophy" size={28} color="digestAccent" />
-      <Typography variant="screenTitle" color="onDigest" maxFontSizeMultiplier={1.3}>
-        Challenge your class
-      </Typography>
+      <View style={styles.heading}>
+        <Icon name="trophy" size={24} color="digestAccent" />
+        <Typography variant="groupTitle" scale={1.15} color="onDigest" style={styles.title}>
+          Challenge your class
+        </Typography>
+      </View>
       <Typography color="onDigestSecondary">
         Everyone gets the same question at once. A right answer earns 500 to 1,000 points: the
         faster, the more.
@@ -39,6 +41,8 @@ export function GameIntroduction() {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   rules: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,5 +1,7 @@
 import { SUBJECTS } from '@contracts/questions';
-import type { RoomSnapshot } from '@contracts/rooms';
+import type { RoomSnapshot, RoundResult } from '@contracts/rooms';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ReviewedQuestion } from '@/components/study/ReviewedQuestion';
@@ -26,6 +28,7 @@ const FINISH_MESSAGES = {
 type Props = { room: RoomSnapshot };
 
 export function GameResult({ room }: Props) {
+  const listRef = useRef<FlashListRef<RoundResult>>(null);
   const finishMessage = FINISH_MESSAGES[room.finishReason ?? 'completed'];
   if (finishMessage && room.review.length === 0) {
     return <ClosedRoomState title="This game has ended" message={finishMessage} />;
@@ -34,6 +37,7 @@ export function GameResult({ room }: Props) {
     <>
       <StackHeader title="Final result" subtitle={SUBJECTS[room.subject].title} />
       <VirtualList
+        ref={listRef}
         data={room.review}
         keyExtractor={({ index }) => String(index)}
         renderItem={({ item: { index, question, choice } }) => (
@@ -52,6 +56,11 @@ export function GameResult({ room }: Props) {
         }
       />
       <ActionBar>
+        <Button
+          label="See answers"
+          variant="secondary"
+          onPress={() => void listRef.current?.scrollToIndex({ index: 0 })}
+        />
         <Button label="Done" onPress={navigateBack} />
       </ActionBar>
     </>

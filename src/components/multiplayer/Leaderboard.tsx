@@ -5,6 +5,7 @@ import { GroupTitle } from '@/components/ui/GroupTitle';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useRemainingMs } from '@/hooks/multiplayer/useRemainingMs';
 import type { RoomConnection } from '@/lib/multiplayer/roomConnection';
+import { findViewer, formatRank } from '@/lib/multiplayer/standings';
 
 import { RoundHeader } from './RoundHeader';
 import { RoundVerdict } from './RoundVerdict';
@@ -22,6 +23,8 @@ type Props = {
 export function Leaderboard({ room, result, nextAt, localChoice, connection }: Props) {
   const secondCount = Math.ceil(useRemainingMs(nextAt, connection.getServerTime) / 1000);
   const nextLabel = result.index === ROOM_QUESTION_COUNT - 1 ? 'Final result' : 'Next question';
+  const countdown = secondCount > 0 ? `${nextLabel} in ${secondCount}` : `${nextLabel}…`;
+  const viewer = findViewer(room);
   return (
     <>
       <RoundHeader roundIndex={result.index} />
@@ -34,7 +37,7 @@ export function Leaderboard({ room, result, nextAt, localChoice, connection }: P
       </ScrollContent>
       <StatusLine
         icon="play-forward-outline"
-        message={secondCount > 0 ? `${nextLabel} in ${secondCount}` : `${nextLabel}…`}
+        message={viewer ? `You’re ${formatRank(viewer.rank)} · ${countdown}` : countdown}
       />
     </>
   );

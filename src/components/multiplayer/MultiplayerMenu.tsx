@@ -53,7 +53,7 @@ export function MultiplayerMenu() {
         name="displayName"
         label="Display name"
         isRequired
-        hint={`${MINIMUM_NAME_LENGTH} to ${MAXIMUM_NAME_LENGTH} characters. Other players see your name and score.`}
+        hint={`${MINIMUM_NAME_LENGTH} to ${MAXIMUM_NAME_LENGTH} characters. Other players see it.`}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"

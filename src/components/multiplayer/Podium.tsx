@@ -38,7 +38,9 @@ export function Podium({ room }: Props) {
           return (
             <View key={player.id} style={styles.column}>
               {isWinner && <Icon name="trophy" size={26} color="digestAccent" />}
-              <PlayerAvatar player={player} diameter={isWinner ? 56 : 46} />
+              <View style={[styles.avatarRing, isWinner && styles.winnerRing]}>
+                <PlayerAvatar player={player} diameter={isWinner ? 52 : 42} />
+              </View>
               <Typography
                 variant="captionStrong"
                 color="onDigest"
@@ -73,6 +75,13 @@ const useStyles = createThemedStyles((colors) => ({
   text: { maxWidth: '100%', textAlign: 'center' },
   columns: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 6 },
   column: { flex: 1, maxWidth: 112, alignItems: 'center', gap: 6 },
+  avatarRing: {
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    borderColor: colors.onDigestSecondary,
+  },
+  winnerRing: { borderColor: colors.digestAccent },
   step: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -2,12 +2,11 @@ import type { RoomSnapshot } from '@contracts/rooms';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
-import type { Confirmation } from '@/components/ui/ConfirmDialog';
 import { useConfirm } from '@/context/ConfirmContext';
 import type { RoomConnection, RoomState } from '@/lib/multiplayer/roomConnection';
 import { findViewer } from '@/lib/multiplayer/standings';
 
-function describeLeaving(room: RoomSnapshot): Confirmation {
+function describeLeaving(room: RoomSnapshot) {
   if (findViewer(room)?.isHost) {
     return {
       title: 'End the game?',

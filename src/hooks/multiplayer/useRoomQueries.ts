@@ -1,14 +1,13 @@
 import type { SubjectId } from '@contracts/questions';
-import { ROOM_QUESTION_COUNT, type RoomSnapshot } from '@contracts/rooms';
+import type { RoomSnapshot } from '@contracts/rooms';
 import { onlineManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { useStudyDatabases } from '@/hooks/study/useStudyQueries';
 import { checkBackendHealth, createRoom, joinRoom } from '@/lib/api/roomsApi';
-import { UserFacingError } from '@/lib/errors/UserFacingError';
 import { clearActiveRoom, loadActiveRoom, saveActiveRoom } from '@/lib/multiplayer/activeRoom';
 import { getDeviceId } from '@/lib/multiplayer/deviceId';
-import { drawQuestions } from '@/lib/study/drawQuestions';
+import { drawRoomQuestions } from '@/lib/multiplayer/drawRoomQuestions';
 
 const ACTIVE_ROOM_KEY = ['multiplayer', 'activeRoom'] as const;
 
@@ -58,16 +57,7 @@ export function useCreateRoomMutation(name: string) {
   const { backend } = useServices();
   const databases = useStudyDatabases();
   return useRoomEntryMutation(async (subject: SubjectId, deviceId) => {
-    const questions = await drawQuestions(databases, {
-      subject,
-      questionCount: ROOM_QUESTION_COUNT,
-    });
-    if (questions.length < ROOM_QUESTION_COUNT) {
-      throw new UserFacingError(
-        `Too few questions: subject=${subject}, questionCount=${questions.length}`,
-        `This subject has fewer than ${ROOM_QUESTION_COUNT} questions. Choose another.`,
-      );
-    }
+    const questions = await drawRoomQuestions(databases, subject);
     return createRoom(backend, {
       deviceId,
       name,
