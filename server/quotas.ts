@@ -8,7 +8,8 @@ export const QUOTA_LIMITS = {
   roomLookup: 1_000,
   roomCreation: 400,
   purchaseCheck: 600,
-  archiveDownload: 600,
+  /** The app fetches an archive in about 90 ranges. */
+  archiveDownload: 6_000,
 };
 
 export type Quota = keyof typeof QUOTA_LIMITS;
