@@ -9,11 +9,11 @@ import { clearActiveRoom, loadActiveRoom, saveActiveRoom } from '@/lib/multiplay
 import { getDeviceId } from '@/lib/multiplayer/deviceId';
 import { drawRoomQuestions } from '@/lib/multiplayer/drawRoomQuestions';
 
-const ACTIVE_ROOM_KEY = ['multiplayer', 'activeRoom'] as const;
+const ACTIVE_ROOM_KEY = ['user', 'activeRoom'] as const;
 
 export function useDeviceId() {
   const services = useServices();
-  return useQuery({ queryKey: ['multiplayer', 'deviceId'], queryFn: () => getDeviceId(services) });
+  return useQuery({ queryKey: ['user', 'deviceId'], queryFn: () => getDeviceId(services) });
 }
 
 export function useActiveRoom() {

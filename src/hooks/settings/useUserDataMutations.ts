@@ -7,6 +7,7 @@ import { useUserDatabase } from '@/context/UserDatabaseContext';
 import { useReminderSync } from '@/hooks/diary/useReminderSync';
 import { describeSyncFailure } from '@/lib/diary/describeReminder';
 import { formatCount } from '@/lib/format/numbers';
+import { deleteMultiplayerData } from '@/lib/multiplayer/deleteMultiplayerData';
 import { deleteUserData } from '@/lib/userData/deleteUserData';
 import { MAXIMUM_EXPORT_BYTES } from '@/lib/userData/exportFile';
 import { exportUserData } from '@/lib/userData/exportUserData';
@@ -48,7 +49,7 @@ export function useImportUserDataMutation() {
 }
 
 export function useDeleteUserDataMutation() {
-  const { contentFiles } = useServices();
+  const { contentFiles, secureStorage } = useServices();
   const userDatabase = useUserDatabase();
   const showToast = useToast();
   const refreshUserData = useRefreshUserData();
@@ -57,6 +58,7 @@ export function useDeleteUserDataMutation() {
     async mutationFn() {
       await deleteUserData(userDatabase);
       await deleteUserDatabaseCopies(contentFiles);
+      await deleteMultiplayerData(secureStorage);
       await refreshUserData();
       const { status } = await runReminderSync();
       const confirmation = 'Your data has been deleted.';

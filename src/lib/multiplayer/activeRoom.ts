@@ -6,7 +6,7 @@ import type { SecureStorageService } from '@/services/types';
 
 import { parseJsonText } from './parseJsonText';
 
-const STORAGE_KEY = 'activeRoom';
+export const ACTIVE_ROOM_KEY = 'activeRoom';
 
 /** The room to return to after the app is killed. `expiresAt` is on the phone's clock. */
 const activeRoomSchema = z.object({
@@ -17,7 +17,7 @@ const activeRoomSchema = z.object({
 export type ActiveRoom = z.infer<typeof activeRoomSchema>;
 
 export async function loadActiveRoom(storage: SecureStorageService): Promise<ActiveRoom | null> {
-  const room = parseJsonText((await storage.getItem(STORAGE_KEY)) ?? '', activeRoomSchema);
+  const room = parseJsonText((await storage.getItem(ACTIVE_ROOM_KEY)) ?? '', activeRoomSchema);
   return room && room.expiresAt > Date.now() ? room : null;
 }
 
@@ -26,10 +26,10 @@ export function saveActiveRoom(
   { code, subject, expiresAt, serverTime }: RoomSnapshot,
 ) {
   const room: ActiveRoom = { code, subject, expiresAt: Date.now() + expiresAt - serverTime };
-  return storage.setItem(STORAGE_KEY, JSON.stringify(room));
+  return storage.setItem(ACTIVE_ROOM_KEY, JSON.stringify(room));
 }
 
 /** Does nothing when the stored room has a different `code`. */
 export async function clearActiveRoom(storage: SecureStorageService, code: string) {
-  if ((await loadActiveRoom(storage))?.code === code) await storage.deleteItem(STORAGE_KEY);
+  if ((await loadActiveRoom(storage))?.code === code) await storage.deleteItem(ACTIVE_ROOM_KEY);
 }
