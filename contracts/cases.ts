@@ -34,7 +34,8 @@ const outcomeSchema = z.enum([
 export type CaseOutcome = z.infer<typeof outcomeSchema>;
 
 const laterHistorySchema = z.strictObject({
-  treatment: z.enum(['reversed', 'overruled']),
+  /** `doubted`: a reversal or conflict is suspected, but no held judgment confirms an overruling. */
+  treatment: z.enum(['reversed', 'overruled', 'doubted']),
   /** The later decision, or null when the library does not hold it. */
   caseId: idSchema.nullable(),
   note: textSchema,

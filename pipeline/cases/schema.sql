@@ -15,7 +15,7 @@ CREATE TABLE cases (
   -- JSON arrays of report citations and of subject ids.
   citations TEXT NOT NULL,
   subject_ids TEXT NOT NULL,
-  -- 'reversed' or 'overruled'. Null means that none is recorded, not that the case is good law.
+  -- A LaterTreatment. Null means that none is recorded, not that the case is good law.
   later_treatment TEXT,
   later_case_id TEXT,
   later_note TEXT,

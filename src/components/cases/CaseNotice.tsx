@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { Notice } from '@/components/ui/Notice';
 import { useCaseQuery } from '@/hooks/cases/useCaseQueries';
 import type { CaseRecord } from '@/lib/cases/caseRecords';
-import { TREATMENT_LABELS } from '@/lib/cases/labels';
+import { describeTreatment, getTreatmentTone } from '@/lib/cases/labels';
 import { buildReaderHref } from '@/lib/library/readerLocation';
 
 export function LaterHistoryNotice({
@@ -15,9 +15,9 @@ export function LaterHistoryNotice({
   if (laterTreatment === null) return null;
   return (
     <Notice
-      tone="error"
+      tone={getTreatmentTone(laterTreatment)}
       icon="alert-circle-outline"
-      message={`${TREATMENT_LABELS[laterTreatment]}. Check before you rely on it.`}
+      message={describeTreatment(laterTreatment)}
       action={
         laterCaseId === null
           ? undefined

@@ -27,7 +27,18 @@ export const OUTCOME_LABELS: Record<CaseOutcome, string> = {
 export const TREATMENT_LABELS: Record<LaterTreatment, string> = {
   reversed: 'Reversed on appeal',
   overruled: 'Overruled',
+  doubted: 'Check later history',
 };
+
+export function getTreatmentTone(treatment: LaterTreatment): 'error' | 'warning' {
+  return treatment === 'doubted' ? 'warning' : 'error';
+}
+
+export function describeTreatment(treatment: LaterTreatment): string {
+  return treatment === 'doubted'
+    ? 'Check later history before you rely on this case.'
+    : `${TREATMENT_LABELS[treatment]}. Check before you rely on it.`;
+}
 
 type CaseIdentity = {
   court: CaseCourt;
@@ -53,7 +64,11 @@ export function formatDecisionDate({ date, year }: { date: string | null; year: 
 /** Lists the limits on an authority, the gravest first. */
 export function listStandingLabels({ laterTreatment, formerLaw, isObiter }: Standing) {
   const labels: { label: string; tone: 'error' | 'warning' | 'neutral' }[] = [];
-  if (laterTreatment) labels.push({ label: TREATMENT_LABELS[laterTreatment], tone: 'error' });
+  if (laterTreatment)
+    labels.push({
+      label: TREATMENT_LABELS[laterTreatment],
+      tone: getTreatmentTone(laterTreatment),
+    });
   if (formerLaw) labels.push({ label: `Rests on former law: ${formerLaw}`, tone: 'warning' });
   if (isObiter) labels.push({ label: 'Obiter', tone: 'neutral' });
   return labels;

@@ -87,3 +87,25 @@ test('keeps reversed, obiter and former-law principles out of the digest', () =>
     'tortoise-v-united-zeppelin-carriers-ltd-2012/p-2',
   ]);
 });
+
+describe('a doubted case', () => {
+  let database;
+  beforeAll(() => {
+    const options = createBuildOptions();
+    updateCase(options, { laterHistory: { treatment: 'doubted', caseId: null, note: 'Unsure.' } });
+    buildLibrary(options);
+    database = new Database(readOutputFile(options, 'library.db'));
+  });
+
+  test('carries the warning in its subtitle', () => {
+    expect(listValues(database, `SELECT subtitle FROM documents WHERE id = '${CASE_ID}'`)).toEqual([
+      expect.stringMatching(/^Check later history · /),
+    ]);
+  });
+
+  test('has no principle in the digest', () => {
+    expect(listValues(database, 'SELECT section_id FROM digest_items')).not.toContain(
+      `${CASE_ID}/p-1`,
+    );
+  });
+});
