@@ -19,8 +19,8 @@ type WriteOptions = {
   onProgress(message: string): void;
 };
 
-/** Sections are long, and SQLite's default 4 KB pages would be left about one-seventh empty. */
-const PAGE_BYTES = 16_384;
+/** Sections are long, and this size leaves less of each page empty than 4 KB or 16 KB does. */
+const PAGE_BYTES = 8192;
 
 function createDocumentInserter(database: Database.Database): BuildContext['insertDocument'] {
   const documentStatement = database.prepare(

@@ -73,7 +73,7 @@ export function writeSearchIndex(database: Database): void {
       section_row_id INTEGER
     );
     CREATE TABLE search_complete_words (word TEXT PRIMARY KEY) WITHOUT ROWID;
-    CREATE INDEX sections_by_number ON sections (number, document_id);
+    CREATE INDEX sections_by_number ON sections (number, document_id) WHERE number IS NOT NULL;
   `);
   const entries = listSearchEntries(database)
     .map((entry, index) => ({ ...entry, id: buildEntryId(entry.weightPercent, index) }))
