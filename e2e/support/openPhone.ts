@@ -21,6 +21,8 @@ export type PhoneOptions = UserDataSeed & {
   viewport?: { width: number; height: number };
   colorScheme?: 'light' | 'dark';
   deviceScaleFactor?: number;
+  /** Turns on Chromium's mobile emulation. */
+  isMobile?: boolean;
 };
 
 /** Navigates, and fails with Metro's message when the bundle does not build. */
@@ -52,6 +54,7 @@ export async function openPhone(browser: Browser, server: PreviewServer, options
     viewport,
     colorScheme: options.colorScheme,
     deviceScaleFactor: options.deviceScaleFactor,
+    isMobile: options.isMobile,
     locale: 'en-NG',
     timezoneId: 'Africa/Lagos',
     reducedMotion: 'reduce',
