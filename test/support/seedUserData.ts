@@ -11,7 +11,7 @@ export type UserDataSeed = {
 };
 
 export async function seedUserData(
-  services: Pick<Services, 'databases'>,
+  services: Pick<Services, 'databases' | 'contentFiles'>,
   { isFirstRun = false, settings, seed }: UserDataSeed,
 ): Promise<void> {
   if (isFirstRun) return;

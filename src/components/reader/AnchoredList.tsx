@@ -30,6 +30,8 @@ export function AnchoredList<Row extends { key: string; type: string }>({
       // Both would refer to the loaded rows, not to the document.
       showsVerticalScrollIndicator={false}
       scrollsToTop={false}
+      // On Android selectable text takes focus, which would scroll the list to that paragraph.
+      scrollsChildToFocus={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     >

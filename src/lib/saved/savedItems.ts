@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { LibraryDocument, LegalStatus, Section } from '@contracts/library';
 
+import { parseReadableRows } from '@/lib/study/storedRows';
 import type { SqlDatabase, SqlValue } from '@/services/types';
 
 /** Each kind is also the name of its table in user.db. */
@@ -59,7 +60,7 @@ export async function listSavedItems(
      ORDER BY savedAtEpochMs DESC, rowid DESC LIMIT ?`,
     [documentId ?? null, limit],
   );
-  return z.array(savedItemSchema).parse(rows);
+  return parseReadableRows(savedItemSchema, rows);
 }
 
 export async function resolveSavedItems(

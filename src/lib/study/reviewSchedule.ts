@@ -1,9 +1,8 @@
-import { TZDate } from '@date-fns/tz/date';
-import { endOfDay } from 'date-fns/endOfDay';
 import { type Card, createEmptyCard, fsrs, Rating, State } from 'ts-fsrs';
 import { z } from 'zod';
 
-import { NIGERIA_TIME_ZONE } from '@/lib/format/wallClock';
+import { shiftDays } from '@/lib/diary/dates';
+import { getNigerianDate, parseNigerianDateTime } from '@/lib/format/wallClock';
 import type { SqlDatabase, SqlStatement } from '@/services/types';
 
 import { isAnswered, isCorrect, type QuizItem, type StudyDatabases } from './attempt';
@@ -28,7 +27,7 @@ const cardRowSchema = z.object({ questionId: z.string(), card: jsonColumnSchema.
 
 /** A card is due for the whole of its day in Nigeria. */
 function getDueLimit(nowEpochMs: number): number {
-  return endOfDay(new TZDate(nowEpochMs, NIGERIA_TIME_ZONE)).getTime();
+  return parseNigerianDateTime(shiftDays(getNigerianDate(nowEpochMs), 1), '00:00') - 1;
 }
 
 /**
