@@ -6,9 +6,8 @@ import { Pill } from '@/components/ui/Pill';
 import { type Option, PillGroup } from '@/components/ui/PillGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
-import { useAllEntries } from '@/hooks/diary/useDiaryQueries';
-import { getWorkingWeekStart } from '@/lib/diary/dates';
-import type { DiaryEntry } from '@/lib/diary/entry';
+import { useEntriesFrom, useHasEntries } from '@/hooks/diary/useDiaryQueries';
+import { getDayRange, getWorkingWeekStart } from '@/lib/diary/dates';
 import { buildListRows, type ListFilter } from '@/lib/diary/listRows';
 import { getNigerianDate } from '@/lib/format/wallClock';
 import { sizes, spacing } from '@/theme';
@@ -49,29 +48,31 @@ type Props = { nowEpochMs: number };
 
 export function ListView({ nowEpochMs }: Props) {
   return (
-    <QueryView query={useAllEntries()}>
-      {(entries) =>
-        entries.length === 0 ? (
+    <QueryView query={useHasEntries()}>
+      {(hasEntries) =>
+        !hasEntries ? (
           <EntryRows
             rows={[]}
             nowEpochMs={nowEpochMs}
             emptyState={<EmptyState icon="calendar-outline" {...EMPTY_STATES.diary} />}
           />
         ) : (
-          <SearchableList entries={entries} nowEpochMs={nowEpochMs} />
+          <SearchableList nowEpochMs={nowEpochMs} />
         )
       }
     </QueryView>
   );
 }
 
-function SearchableList({ entries, nowEpochMs }: Props & { entries: DiaryEntry[] }) {
+function SearchableList({ nowEpochMs }: Props) {
   const [filter, setFilter] = useState<ListFilter>('upcoming');
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText).trim();
   const currentDate = getNigerianDate(nowEpochMs);
-  const rows = buildListRows(entries, { filter, searchText, currentDate });
   const selection = searchText === '' ? filter : 'search';
+  const entriesQuery = useEntriesFrom(
+    selection === 'upcoming' ? getDayRange(currentDate).startEpochMs : null,
+  );
 
   return (
     <>
@@ -100,17 +101,21 @@ function SearchableList({ entries, nowEpochMs }: Props & { entries: DiaryEntry[]
         />
       )}
       {/* The key returns the list to its top when the selection changes. */}
-      <EntryRows
-        key={selection}
-        rows={rows}
-        nowEpochMs={nowEpochMs}
-        emptyState={
-          <EmptyState
-            icon={selection === 'search' ? 'search' : 'calendar-outline'}
-            {...EMPTY_STATES[selection]}
+      <QueryView query={entriesQuery}>
+        {(entries) => (
+          <EntryRows
+            key={selection}
+            rows={buildListRows(entries, { filter, searchText, currentDate })}
+            nowEpochMs={nowEpochMs}
+            emptyState={
+              <EmptyState
+                icon={selection === 'search' ? 'search' : 'calendar-outline'}
+                {...EMPTY_STATES[selection]}
+              />
+            }
           />
-        }
-      />
+        )}
+      </QueryView>
     </>
   );
 }

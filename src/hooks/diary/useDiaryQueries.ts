@@ -5,7 +5,9 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { TimeRange } from '@/lib/diary/dates';
 import {
   findEntry,
+  hasEntries,
   listAllEntries,
+  listEntriesFrom,
   listEntriesInRange,
   listMatterEntries,
   listRecentCourts,
@@ -14,11 +16,23 @@ import {
 
 export const DIARY_QUERY_KEY = ['user', 'diary'] as const;
 
-export function useAllEntries() {
+export function useHasEntries() {
   const userDatabase = useUserDatabase();
   return useQuery({
-    queryKey: [...DIARY_QUERY_KEY, 'all'],
-    queryFn: () => listAllEntries(userDatabase),
+    queryKey: [...DIARY_QUERY_KEY, 'hasEntries'],
+    queryFn: () => hasEntries(userDatabase),
+  });
+}
+
+/** Lists every entry when `startEpochMs` is null. */
+export function useEntriesFrom(startEpochMs: number | null) {
+  const userDatabase = useUserDatabase();
+  return useQuery({
+    queryKey: [...DIARY_QUERY_KEY, 'from', startEpochMs],
+    queryFn: () =>
+      startEpochMs === null
+        ? listAllEntries(userDatabase)
+        : listEntriesFrom(userDatabase, startEpochMs),
   });
 }
 

@@ -35,6 +35,16 @@ export function listAllEntries(userDatabase: SqlDatabase): Promise<DiaryEntry[]>
   return selectEntries(userDatabase, CHRONOLOGICAL_ORDER);
 }
 
+export function listEntriesFrom(userDatabase: SqlDatabase, startEpochMs: number) {
+  return selectEntries(userDatabase, `WHERE entry.starts_at >= ? ${CHRONOLOGICAL_ORDER}`, [
+    startEpochMs,
+  ]);
+}
+
+export async function hasEntries(userDatabase: SqlDatabase): Promise<boolean> {
+  return (await userDatabase.getFirst('SELECT 1 FROM diary_entries LIMIT 1')) !== null;
+}
+
 export function listEntriesInRange(userDatabase: SqlDatabase, range: TimeRange) {
   return selectEntries(
     userDatabase,
