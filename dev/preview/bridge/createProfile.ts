@@ -26,8 +26,9 @@ export function createProfile(dataDirectory: string, libraryDirectory: string) {
     return connection;
   }
 
+  const contentFiles = createNodeContentFiles(dataDirectory, () => libraryDirectory);
   const methods = {
-    ...createNodeContentFiles(dataDirectory, () => libraryDirectory),
+    ...contentFiles,
     printPdf,
     async openDatabase(fileName: string) {
       const connectionId = randomUUID();
@@ -50,6 +51,7 @@ export function createProfile(dataDirectory: string, libraryDirectory: string) {
 
   return {
     methods,
+    contentFiles,
     databases: { open: openConnection },
     async deleteData() {
       await Promise.all([...connections.keys()].map(methods.closeDatabase));
