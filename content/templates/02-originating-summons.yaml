@@ -9,10 +9,11 @@ sources:
   - federal-high-court-2019/o-3-r-6
   - federal-high-court-2019/o-3-r-9
   - sheriffs-and-civil-process-act-1945/s-97
+  - sheriffs-and-civil-process-act-1945/s-99
 guidance:
   - Use a writ instead where the facts are seriously disputed.
   - File it with an affidavit, the exhibits and a written address, and with the pre-action or non-multiplicity document that your court requires.
-  - The wording follows FCT Form 3.
+  - The wording follows FCT Form 3. The library does not hold the Lagos forms, so compare it with Form 3 there.
 fields:
   subject:
     label: In the matter of

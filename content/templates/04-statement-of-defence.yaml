@@ -10,10 +10,12 @@ sources:
   - lagos-high-court-2019/o-17-r-1
   - lagos-high-court-2019/o-19-r-1
   - lagos-high-court-2019/o-19-r-6
+  - federal-high-court-2019/o-7-r-1
+  - federal-high-court-2019/o-13-r-2
 guidance:
-  - It is due within 21 days of service in the FCT, and within 42 days in Lagos.
+  - It is due within 21 days of service in the FCT, and within 42 days in Lagos. In the Federal High Court it is filed with the memorandum of appearance, within 30 days.
   - Answer the substance of each allegation. A bare denial of a debt is not a sufficient defence.
-  - File it with the list of witnesses, their statements and copies of the documents.
+  - File it with the list of witnesses, their statements and copies of the documents. The Federal High Court also requires a list of non-documentary exhibits.
 fields:
   defendingParty:
     label: If you act for only some defendants, which

@@ -52,4 +52,4 @@ body: |
   a. {{item}}.
   {{/each}}
   {{/if}}
-  {{> court-jurat document=statement}}
+  {{> court-jurat}}

@@ -10,6 +10,7 @@ sources:
 guidance:
   - Attach a copy of every document, and the written statement of every witness who is not on subpoena.
   - Each list starts on its own page, so that they can be filed separately.
+  - The Federal High Court also requires a list of non-documentary exhibits.
 fields:
   witnesses:
     label: Witnesses

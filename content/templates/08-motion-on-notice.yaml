@@ -13,10 +13,14 @@ sources:
   - federal-high-court-2019/o-48-r-4
   - federal-high-court-2019/o-17-r-1
   - federal-high-court-2019/o-28-r-1
+  - fct-high-court-2025/o-24-r-1
+  - lagos-high-court-2019/o-26-r-1
 guidance:
   - File it with an affidavit and a written address. “Reuse a caption” carries the parties across.
   - A late filing attracts a daily default fee. In the FCT, proof of payment goes with the application.
   - An application to amend exhibits the proposed amendment, with any new witness statement and document.
+  - The rules limit how often a party may amend.
+  - In Lagos, serve the motion within 5 days of filing it, or it may be struck out.
 fields:
   side:
     example: second

@@ -7,11 +7,14 @@ sources:
   - lagos-high-court-2019/o-9-r-5
   - lagos-high-court-2019/o-43-r-3
   - federal-high-court-2019/o-6-r-5
+  - federal-high-court-2019/o-26-r-5
   - federal-high-court-2019/o-26-r-6
   - federal-high-court-2019/o-26-r-10
+  - federal-high-court-2019/o-28-r-1
 guidance:
   - File it with an affidavit and a written address, and disclose every material fact, including those against you.
-  - In the FCT and Lagos, a motion on notice must be filed with an ex parte application for an injunction, and the order abates after 7 days unless it is extended.
+  - In the FCT, Lagos and the Federal High Court, a motion on notice must be filed with an ex parte application for an injunction. The affidavit should show why the matter cannot wait for notice.
+  - In the FCT and Lagos, an ex parte injunction abates after 7 days unless it is extended.
 fields:
   purpose:
     label: The motion is for

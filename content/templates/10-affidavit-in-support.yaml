@@ -44,4 +44,4 @@ body: |
   1. This affidavit is filed on behalf of the {{> client}}, in support of the {{supportedProcess}}.
   {{> facts}}
   {{> exhibits}}
-  {{> court-jurat document=affidavit}}
+  {{> court-jurat}}

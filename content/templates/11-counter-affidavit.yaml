@@ -68,4 +68,4 @@ body: |
   1. The following paragraphs of that affidavit are not true, and I deny them: {{denied}}. The true facts are set out below.
   {{> facts}}
   {{> exhibits}}
-  {{> court-jurat document=affidavit}}
+  {{> court-jurat}}

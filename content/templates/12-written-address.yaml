@@ -11,7 +11,7 @@ sources:
   - federal-high-court-2019/o-22-r-6
 guidance:
   - It is exported on A4 in Times New Roman, 14 points, with 1.5 spacing, as the FCT rules require.
-  - The limit is 30 pages in the FCT and 20 in Lagos.
+  - In the FCT the limit is 30 pages, or 35 for a final address where there is a counterclaim. In Lagos it is 20, unless the court gives leave.
   - Give every authority its full citation, and attach a certified true copy of any unreported judgment.
 fields:
   side:

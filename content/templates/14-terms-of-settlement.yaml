@@ -11,6 +11,7 @@ sources:
 guidance:
   - Where a defendant has counsel, judgment by consent needs that counsel’s consent. Have every party sign as well.
   - "Write each term so that it can be enforced as a judgment: who does what, and by when."
+  - In Lagos and the Federal High Court, a defendant without counsel must consent in person in open court.
 fields:
   dispute:
     label: What the suit claims

@@ -10,10 +10,13 @@ sources:
   - court-of-appeal-act-1976/s-24
   - constitution-1999/s-241
   - constitution-1999/s-242
+  - constitution-1999/s-285
 guidance:
   - File it in the registry of the lower court. In a civil matter the time is 14 days for an interlocutory decision and three months for a final one. In a criminal matter it is 90 days.
   - Check whether you need leave. State each ground without argument, and give particulars of any error in law or misdirection.
   - The library does not hold the Court of Appeal’s forms. Compare this with Form 5, or with the criminal form in the Second Schedule that fits your appeal.
+  - Election and pre-election appeals have their own time limits. For a pre-election decision it is 14 days.
+  - In a criminal appeal, file a separate notice for each appellant.
 fields:
   kind:
     label: Kind of appeal
@@ -126,6 +129,11 @@ fields:
     type: toggle
     isRequired: false
     example: yes
+  reservesGrounds:
+    label: Say that further grounds may follow
+    type: toggle
+    isRequired: false
+    example: yes
   reliefs:
     label: Reliefs
     type: list
@@ -195,6 +203,9 @@ body: |
   {{/each}}
   {{#if hasGeneralGround}}
   1. {{#if kind=criminal}}The judgment is unreasonable, unwarranted and cannot be supported having regard to the evidence.{{else}}The judgment is against the weight of the evidence.{{/if}}
+  {{/if}}
+  {{#if reservesGrounds}}
+  Leave may be sought to file further grounds of appeal on receipt of the record of appeal.
   {{/if}}
 
   @ Relief sought

@@ -13,7 +13,7 @@ sources:
 guidance:
   - An appeal does not itself operate as a stay. This motion is for the court that gave the judgment.
   - In the FCT, apply for the record to be compiled within 14 days of filing the notice of appeal. In Lagos and the Federal High Court, it must be compiled within 90 days.
-  - File a written address with it.
+  - The affidavit must show special circumstances. File a written address with it.
 fields:
   side:
     example: second
@@ -78,4 +78,4 @@ body: |
   {{/if}}
   1. The appeal will be prosecuted diligently by the {{> client}}.
   {{> exhibits}}
-  {{> court-jurat document=affidavit}}
+  {{> court-jurat}}

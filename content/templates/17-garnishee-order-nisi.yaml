@@ -8,9 +8,11 @@ sources:
   - federal-high-court-2019/o-37-r-1
   - federal-high-court-2019/o-37-r-2
 guidance:
-  - The affidavit is sworn by the judgment creditor or the creditor’s legal practitioner. Compare it with Form 25 under the Judgments (Enforcement) Rules.
+  - The affidavit is sworn by the judgment creditor or the creditor’s legal practitioner. Compare it with Form 25 in the First Schedule to the Sheriffs and Civil Process Act.
   - The Act requires prior consent where a public officer or a court holds the money. Read section 84 with the latest decisions on it.
   - File a written address with it, and a certified copy of the judgment if another court gave it.
+  - Serve the order nisi on the garnishee and the judgment debtor at least 14 days before the hearing.
+  - In the Federal High Court, Order 37 applies to a judgment for at least ₦100,000. For a bank, the affidavit must give the branch and account number, or say that they are not known.
 fields:
   creditor:
     label: Judgment creditor
@@ -57,8 +59,8 @@ fields:
   beliefGrounds:
     label: Why the garnishee is believed to owe the debtor
     type: multiline
-    hint: Give the source, and any account details.
-    example: The Judgment Debtor paid me ₦650,000.00 on 26/02/2027 from its current account with the Garnishee.
+    hint: Give the source and, if known, the sum owed. For a bank, give the branch and account number, or say that they are not known.
+    example: The Judgment Debtor paid me ₦650,000.00 on 26/02/2027 from its current account No. 0000000000 at the Garnishee’s branch at 1 Bank Row, Central Area, Abuja.
   deponentCapacity:
     label: The deponent is
     type: choice
@@ -101,4 +103,4 @@ body: |
   a. {{name}}, of {{address}}.
   {{/each}}
   1. The grounds of my belief are these. {{beliefGrounds}}
-  {{> court-jurat document=affidavit}}
+  {{> court-jurat}}

@@ -11,9 +11,9 @@ sources:
   - constitution-1999/s-36(5)
   - evidence-act-2011/s-115
 guidance:
-  - The Administration of Criminal Justice Act applies in the FCT and federal courts. In a State court, cite that State’s own law.
+  - The Administration of Criminal Justice Act applies in the FCT and federal courts. In a State court, cite that State’s own law, which the library does not hold.
   - For a capital offence, only a High Court Judge may grant bail, and only in exceptional circumstances.
-  - The affidavit contains the usual undertakings. Confirm each one with the defendant before it is sworn.
+  - The affidavit is worded for someone other than the defendant, and contains the usual undertakings. Confirm each one with the defendant before it is sworn.
 fields:
   procedureLaw:
     label: Governing law
@@ -117,7 +117,7 @@ fields:
         The Complainant,
         Legal Section, FCT Police Command, Abuja
 body: |
-  {{> criminal-caption}}
+  {{> bail-caption}}
   # Motion on Notice for Bail
 
   @ Enabling provisions
@@ -129,7 +129,7 @@ body: |
   {{> omnibus-prayer}}
   {{> closing party=Applicant}}
   ---
-  {{> criminal-caption}}
+  {{> bail-caption}}
   # Affidavit in Support of Motion for Bail
   {{> deponent}}
   {{> source-of-knowledge}}
@@ -150,9 +150,9 @@ body: |
   a. will not influence or intimidate any witness, interfere with the investigation, or conceal or destroy evidence; and
   a. will produce reliable sureties and keep every condition of bail.
   {{> exhibits}}
-  {{> jurat document=affidavit registry="the Registry of the {{criminalCourt}}, {{criminalPlace}}"}}
+  {{> jurat registry="the Registry of the {{criminalCourt}}, {{criminalPlace}}"}}
   ---
-  {{> criminal-caption}}
+  {{> bail-caption}}
 
   @ Written address
   # Written Address in Support of Motion for Bail

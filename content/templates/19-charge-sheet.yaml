@@ -11,7 +11,8 @@ sources:
 guidance:
   - Charge one offence in each count, and name the law, the section that creates the offence and the section that punishes it.
   - In a Magistrate’s court, the charge sheet gives the defendant’s name, address, age, sex and occupation.
-  - An information in the High Court has its own form, and is filed with the proof of evidence. In a State court, follow that State’s law.
+  - An information in the High Court has its own form, and is filed with the proof of evidence. In a State court, follow that State’s law, which the library does not hold.
+  - Under the Act, file the defendant’s photograph and fingerprint impression with the charge sheet, if they are available.
 fields:
   counts:
     label: Counts
@@ -58,7 +59,7 @@ fields:
         The Defendant,
         Kuje Custodial Centre, Abuja
 body: |
-  {{> criminal-caption}}
+  {{> criminal-caption complainantRole="" defendantRole=""}}
   # Charge
 
   @ Counts

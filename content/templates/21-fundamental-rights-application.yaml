@@ -138,7 +138,7 @@ body: |
   {{/if}}
   {{> facts}}
   {{> exhibits}}
-  {{> court-jurat document=affidavit}}
+  {{> court-jurat}}
   ---
   {{> rights-caption}}
 

@@ -11,8 +11,8 @@ sources:
   - lagos-tenancy-law-2011/s-12
   - lagos-tenancy-law-2011/s-13
 guidance:
-  - The covenants follow the Lagos State Tenancy Law, which does not apply in Apapa, Ikeja GRA, Ikoyi or Victoria Island. Elsewhere, check the local law.
-  - Where that Law applies, it is an offence to demand or pay more than one year’s rent in advance, or more than six months’ from a sitting monthly tenant.
+  - The covenants follow the Lagos State Tenancy Law, which does not apply in Apapa, Ikeja GRA, Ikoyi or Victoria Island. Elsewhere, check the local law, which the library does not hold.
+  - Where that Law applies, it is unlawful to demand or offer, and an offence to receive or pay, more than one year’s rent in advance, or more than six months’ for a sitting monthly tenant.
   - For a longer term, use the Deed of Lease.
 fields:
   premises:

@@ -9,8 +9,8 @@ sources:
   - lagos-tenancy-law-2011/s-1
 guidance:
   - Give the notice that the tenancy agreement requires. If it is silent, the Lagos Law requires a week for a tenant at will, a month for a monthly tenant, three months for a quarterly or half-yearly tenant, and six months for a yearly tenant.
-  - Coram does not check the length of your notice. Count it from the day of service.
-  - The library’s copy of the Lagos Law lacks its forms, so compare this with Forms TL2 and TL3. Other States, the FCT and the exempt parts of Lagos have their own rules.
+  - Coram does not check the length of your notice. Count it from the day of service. Under the Lagos Law, a notice to a quarterly, half-yearly or yearly tenant may end on or after the day the tenancy expires. Elsewhere it may have to end with a period of the tenancy.
+  - The library’s copy of the Lagos Law lacks its forms, so compare this with Forms TL2 and TL3. Other States, the FCT and the exempt parts of Lagos have their own laws, which the library does not hold.
   - Obtain the landlord’s written authority before you sign.
 fields:
   tenancyKind:

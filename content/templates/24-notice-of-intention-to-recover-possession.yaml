@@ -10,7 +10,7 @@ sources:
   - lagos-tenancy-law-2011/s-1
 guidance:
   - Serve it only after the tenancy has ended. The date you name must be at least seven days after the notice, and Coram does not check this. Allow seven clear days from service.
-  - The library’s copy of the Lagos Law lacks its forms, so compare this with Form TL4, or Form TL5 for a fixed term. Other States and the FCT have their own forms.
+  - The library’s copy of the Lagos Law lacks its forms, so compare this with Form TL4, or Form TL5 for a fixed term. Other States and the FCT have their own laws and forms, which the library does not hold.
 fields:
   landlord:
     label: Owner

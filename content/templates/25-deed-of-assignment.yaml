@@ -6,9 +6,11 @@ sources:
   - land-use-act-1978/s-26
   - cama-2020/s-102
   - rpc-2023/r-10
+  - land-use-act-1978/s-21
 guidance:
-  - A statutory right of occupancy cannot be assigned without the Governor’s consent. This deed takes effect only when consent is given.
+  - A statutory right of occupancy cannot be assigned without the Governor’s consent. A customary one generally needs the local government’s approval. This deed takes effect only when consent is given.
   - Search the title first. Afterwards, have the deed stamped and registered under the law of the State where the land lies.
+  - The library does not hold the States’ conveyancing and land registration laws. The wording follows common practice.
 fields:
   price:
     label: Price

@@ -8,6 +8,7 @@ sources:
 guidance:
   - The contract passes no legal interest. Completion is by a deed of assignment, with the Governor’s consent.
   - The periods for deducing title and raising requisitions are suggestions. Change them in Word if the parties agree on others.
+  - The library does not hold the States’ conveyancing and land registration laws. The wording follows common practice.
 fields:
   price:
     label: Price

@@ -10,6 +10,7 @@ sources:
 guidance:
   - A sublease of a statutory right of occupancy needs the Governor’s consent. Its term must end before the lessor’s own does.
   - Have the deed stamped and registered under the law of the State, and check any limit there on rent in advance.
+  - The library does not hold the States’ conveyancing and land registration laws. The wording follows common practice.
 fields:
   termYears:
     label: Term, in years

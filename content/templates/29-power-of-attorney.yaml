@@ -9,7 +9,26 @@ guidance:
   - A power of attorney delegates authority. It does not itself transfer land.
   - Powers are read strictly, so list each one. A power that concerns land may need to be registered.
   - If it is executed before a notary public, judge, magistrate or Nigerian consul and authenticated, a court presumes its due execution.
+  - The library does not hold the States’ conveyancing laws, which govern when a power is irrevocable.
 fields:
+  donor:
+    label: Donor
+    type: text
+    example: Folake Ọ̀ṣunlana
+  donorKind:
+    label: The Donor is
+    type: choice
+    choices:
+      - value: individual
+        label: An individual
+      - value: company
+        label: A company
+    defaultValue: individual
+    example: individual
+  donorAddress:
+    label: Donor’s address
+    type: text
+    example: 2 Specimen Close, Surulere, Lagos
   donee:
     label: Attorney
     type: text
@@ -23,8 +42,8 @@ fields:
     type: list
     itemLabel: Power
     example:
-      - To manage and let my property at 18 Sample Road, Yaba, Lagos, and to collect and give receipts for the rents.
-      - To serve notices on tenants, and to bring or defend proceedings about that property in my name.
+      - To manage and let the Donor’s property at 18 Sample Road, Yaba, Lagos, and to collect and give receipts for the rents.
+      - To serve notices on tenants, and to bring or defend proceedings about that property in the Donor’s name.
   duration:
     label: The power lasts
     type: choice
@@ -57,7 +76,7 @@ body: |
   # Power of Attorney
 
   @ Commencement and appointment
-  **BY THIS POWER OF ATTORNEY**, made as a deed this {{date|long}}, {{> party key=donor role=Donor kind=individual name="Folake Ọ̀ṣunlana" address="2 Specimen Close, Surulere, Lagos"}} **APPOINTS {{donee}}** of {{doneeAddress}} (the “**Attorney**”) to be the Donor’s true and lawful attorney, in the Donor’s name and on the Donor’s behalf to do all or any of the following:
+  **BY THIS POWER OF ATTORNEY**, made as a deed this {{date|long}}, **{{donor}}**{{#if donorKind=company}}, a company incorporated in Nigeria with its registered office at{{else}} of{{/if}} {{donorAddress}} (the “**Donor**”) **APPOINTS {{donee}}** of {{doneeAddress}} (the “**Attorney**”) to be the Donor’s true and lawful attorney, in the Donor’s name and on the Donor’s behalf to do all or any of the following:
 
   @ Powers
   {{#each powers}}

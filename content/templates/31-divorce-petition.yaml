@@ -14,11 +14,13 @@ sources:
   - matrimonial-causes-rules-1983/o-5-r-27
   - matrimonial-causes-rules-1983/o-2-r-2
   - matrimonial-causes-rules-1983/o-14-r-4
+  - matrimonial-causes-act-1970/s-32
+  - matrimonial-causes-rules-1983/o-5-r-28
 guidance:
   - It is for a statutory marriage. Within two years of the marriage, a petition generally needs leave.
   - The library does not hold the forms. Compare this with Form 6 and Form 3, and file it with the marriage certificate and the notice of petition.
   - The petition bears the date of filing and is signed by counsel personally. A petitioner who has committed adultery also needs a discretion statement.
-  - Where adultery is alleged, the other person must be identified and may have to be joined.
+  - Where adultery is alleged, a person named in the allegation must be made a party, unless the Rules provide otherwise.
 fields:
   petitioner:
     label: Petitioner
@@ -28,6 +30,18 @@ fields:
     label: Respondent
     type: text
     example: Obinna Sample
+  coRespondent:
+    label: Co-respondent
+    type: text
+    isRequired: false
+    hint: The person with whom adultery is alleged, if known.
+  coRespondentAddress:
+    label: Co-respondent’s address
+    type: text
+    hint: If it is unknown, say so and give the last known one.
+  coRespondentOccupation:
+    label: Co-respondent’s occupation
+    type: text
   petitionerAddress:
     label: Petitioner’s address
     type: text
@@ -198,6 +212,7 @@ fields:
     label: Facts behind any claim for maintenance or property
     type: multiline
     isRequired: false
+    hint: For maintenance, state each party’s property, income, commitments and ability to earn.
   orders:
     label: Further orders
     type: list
@@ -239,11 +254,17 @@ body: |
   = {{petitioner}} :: Petitioner
   ## And
   = {{respondent}} :: Respondent
+  {{#if coRespondent}}
+  = {{coRespondent}} :: Co-Respondent
+  {{/if}}
   # Petition for Decree of Dissolution of Marriage
 
   @ Parties
   | To: The above-named High Court
   1. The Petitioner, whose address is {{petitionerAddress}} and whose occupation is {{petitionerOccupation}}, petitions the Court for a decree of dissolution of marriage against the Respondent, whose address is {{respondentAddress}} and whose occupation is {{respondentOccupation}}.
+  {{#if coRespondent}}
+  1. The address of the Co-Respondent is {{coRespondentAddress}}, and the Co-Respondent’s occupation is {{coRespondentOccupation}}.
+  {{/if}}
 
   @ Marriage
   ## Marriage
@@ -313,7 +334,7 @@ body: |
   # Affidavit Verifying the Petition
   I, **{{petitioner}}**, {{petitionerOccupation}}, {{petitionerNationality}} citizen, residing at {{petitionerAddress}}, {{#if isAffirmed}}solemnly, sincerely and truthfully affirm{{else}}make oath{{/if}} and state as follows:
   1. I am the Petitioner. I verify the facts stated in this petition of which I have personal knowledge, and I believe every other fact stated in it to be true.
-  {{> court-jurat document=affidavit}}
+  {{> court-jurat}}
   {{#if fact=h}}
   {{else}}
 

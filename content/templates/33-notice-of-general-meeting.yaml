@@ -8,10 +8,12 @@ sources:
   - cama-2020/s-243
   - cama-2020/s-254
   - cama-2020/s-258
+  - cama-2020/s-246
 guidance:
   - Give 21 days’ notice, unless the members agree to less as the Act allows.
   - Set out the full terms of any special resolution. Business of which no notice is given cannot be transacted.
   - Send it to every member, director and auditor and to the secretary, and for a public company to the Commission.
+  - A public company must also advertise the notice in at least two daily newspapers, at least 21 days before the meeting.
 fields:
   kind:
     label: Kind of meeting
@@ -118,7 +120,7 @@ body: |
 
   @ Proxy statement
   ## Proxies
-  A member entitled to attend and vote is entitled to appoint a proxy to attend, speak and vote instead of that member. **A proxy need not be a member of the Company.** A proxy form is attached. It should reach the registered office at least 48 hours before the meeting.
+  A member entitled to attend and vote is entitled to appoint a proxy to attend, speak and vote instead of that member. **A proxy need not be a member of the Company.** A proxy form is attached. To be valid, it must be deposited at the registered office at least 48 hours before the meeting.
   {{> dating}}
 
   @ Signature

@@ -8,7 +8,7 @@ sources:
 guidance:
   - A partnership may not have more than 20 members, with exceptions that include legal practitioners and accountants.
   - Unless the firm uses only the partners’ own names, register the business name within 28 days of starting business.
-  - List at least two partners, and check that their shares add up to 100%. The library does not hold the States’ partnership laws.
+  - List at least two partners, and check that their shares add up to 100%. The library does not hold the States’ partnership laws, or the text of the Arbitration and Mediation Act 2023.
 fields:
   date:
     label: Date of the document

@@ -9,8 +9,9 @@ sources:
   - labour-act-1971/s-54
   - pension-reform-act-2014
   - national-minimum-wage-act-2019
+  - labour-act-1971/s-91
 guidance:
-  - A worker under the Labour Act must be given written terms within three months of starting.
+  - A worker under the Labour Act must be given written terms within three months of starting. Administrative, executive, technical and professional staff are not workers under that Act.
   - For such a worker, the Act sets minimum notice, at least six working days’ paid holiday after a year, and up to 12 working days’ paid sick leave.
   - Check the current national minimum wage.
 fields:

@@ -5,8 +5,8 @@ sources:
   - rpc-2023/r-10
   - lagos-high-court-2019/o-5-r-1
 guidance:
-  - Keep proof of delivery, and check that the claim is still within the limitation period.
-  - In Lagos, a writ must be filed with Pre-Action Protocol Form 01 and its documents. This letter alone may not satisfy the protocol.
+  - Keep proof of delivery, and check that the claim is still within the limitation period. The library does not hold the limitation laws.
+  - In Lagos, a writ must be filed with Pre-Action Protocol Form 01 and its documents. This letter alone may not satisfy the protocol, which the library does not hold.
 fields:
   recipient:
     example: |-

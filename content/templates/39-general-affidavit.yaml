@@ -34,7 +34,7 @@ fields:
       - value: age
         label: Declaration of age
         terms:
-          title: Statutory Declaration of Age
+          title: Affidavit of Declaration of Age
       - value: other
         label: Other facts
         terms:
@@ -145,4 +145,4 @@ body: |
   {{#if intendedUse}}
   1. This affidavit is made for the record, and for the information of {{intendedUse}}.
   {{/if}}
-  {{> jurat document="solemn declaration" registry="the Registry of the {{registry}}, {{place}}"}}
+  {{> jurat registry="the Registry of the {{registry}}, {{place}}"}}

@@ -1,2 +1,2 @@
 body: |
-  {{> jurat document="${document}" registry="the Registry of the {{> court-name}}, {{place}}"}}
+  {{> jurat registry="the Registry of the {{> court-name}}, {{place}}"}}

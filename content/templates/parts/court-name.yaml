@@ -41,7 +41,7 @@ fields:
           extensionRule: Order 48 Rule 4
           amendmentRule: Order 17 Rule 1
           injunctionRule: Order 28 Rule 1
-          interimRule: Order 26 Rule 6 and Order 28 Rule 1
+          interimRule: Order 26 Rules 5 and 6 and Order 28 Rule 1
           serviceRule: Order 6 Rule 5
           objectionRule: Order 29 Rule 1
           stayRule: Order 32 Rule 1

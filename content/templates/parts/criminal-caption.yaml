@@ -40,8 +40,8 @@ body: |
   + Holden at {{criminalPlace}}
   > **CHARGE NO: {{chargeNumber}}**
   ## Between
-  = {{complainant}} :: Complainant
+  = {{complainant}} :: Complainant${complainantRole}
   ## And
   {{#each criminalDefendants}}
-  = {{item}} :: {{@rank}}Defendant
+  = {{item}} :: {{@rank}}Defendant${defendantRole}
   {{/each}}

@@ -11,7 +11,7 @@ fields:
     type: text
 body: |
   @ Oath clause
-  1. I make this ${document} in good faith, conscientiously believing its contents to be true, and in accordance with the Oaths Act.
+  1. I make this solemn declaration in good faith, conscientiously believing the same to be true, and by virtue of the provisions of the Oaths Act.
   >> ______________________________
   + **DEPONENT**
 

@@ -1,0 +1,2 @@
+body: |
+  {{> criminal-caption complainantRole="/Respondent" defendantRole="{{#if @rank}}{{else}}/Applicant{{/if}}"}}
