@@ -1,5 +1,6 @@
-import { MAXIMUM_IMPACT } from '@/lib/assistant/indexFormat';
-import { extractTerms, listBigrams } from '@/lib/assistant/terms';
+import { listDefinedTerms } from '@/lib/assistant/definedTerms';
+import { buildNumberTerm, MAXIMUM_IMPACT } from '@/lib/assistant/indexFormat';
+import { extractTerms } from '@/lib/assistant/terms';
 import { extractWords } from '@/lib/search/words';
 
 import type { IndexedPassage } from './listPassages';
@@ -10,6 +11,7 @@ export const FIELDS = {
   heading: { weight: 2.2, lengthNormalisation: 0.4, typicalLength: 4 },
   summary: { weight: 1.2, lengthNormalisation: 0.3, typicalLength: 22 },
   body: { weight: 0.7, lengthNormalisation: 0.75, typicalLength: 70 },
+  definitions: { weight: 0.8, lengthNormalisation: 0, typicalLength: 1 },
   citations: { weight: 0.5, lengthNormalisation: 0.7, typicalLength: 50 },
   division: { weight: 0.4, lengthNormalisation: 0.3, typicalLength: 5 },
   title: { weight: 0.9, lengthNormalisation: 0, typicalLength: 1 },
@@ -17,25 +19,43 @@ export const FIELDS = {
 export const SATURATION = { k1: 1.4 };
 
 type FieldName = keyof typeof FIELDS;
-export type TermEntry = { postings: number[]; guideCount: number };
+export type TermEntry = { postings: number[]; topicCount: number };
 
-const GUIDE_FIELDS: FieldName[] = ['keywords', 'summary', 'heading'];
+/** A provision's own number counts as a strong match. One-digit words are never searched. */
+const NUMBER_FREQUENCY = 10;
+
+const GUIDE_FIELDS: FieldName[] = ['keywords', 'summary'];
 /** Long numbers and run-together words are misprints or table data that nobody asks about. */
 const UNSEARCHABLE_TERM_PATTERN = /\d{5}|\d[a-z]+\d|\S{22}/;
 
+const listUniqueWords = (texts: string[]) => [...new Set(extractWords(texts.join(' ')))].join(' ');
+
 function listFieldTexts(passage: IndexedPassage, citingTexts: string[]): Record<FieldName, string> {
-  const isCase = passage.documentType === 'case';
+  const isPrinciple = passage.kind === 'principle';
+  const isHolding = passage.documentType === 'case' && !isPrinciple;
   const aliases = JSON.parse(passage.aliases ?? '[]') as string[];
   return {
     keywords: passage.keywords ?? '',
-    // A holding is found by its case's name, and a principle's heading is only its topic.
-    heading: isCase ? (passage.kind === 'principle' ? '' : passage.title) : passage.heading,
-    summary: passage.summary ?? '',
+    // A holding is found by its case's name.
+    heading: isHolding ? passage.title : isPrinciple ? '' : passage.heading,
+    // A principle is already a plain summary, and its heading is only its topic.
+    summary: isPrinciple ? `${passage.heading}\n${passage.body}` : (passage.summary ?? ''),
     body: passage.body,
+    definitions: listUniqueWords(listDefinedTerms(passage.body)),
     citations: citingTexts.join('\n'),
-    division: isCase ? passage.heading : passage.division,
-    title: [...new Set(extractWords([passage.title, ...aliases].join(' ')))].join(' '),
+    division: isPrinciple ? passage.heading : passage.division,
+    title: listUniqueWords([passage.title, ...aliases]),
   };
+}
+
+/** Returns a function that lists the adjacent pairs of its terms that are in `indexedBigrams`. */
+function createBigramLister(indexedBigrams: Set<string>) {
+  const firstTerms = new Set([...indexedBigrams].map((bigram) => bigram.split(' ')[0]));
+  return (terms: string[]) =>
+    terms.flatMap((term, index) => {
+      const bigram = firstTerms.has(term) ? `${term} ${terms[index + 1]}` : '';
+      return indexedBigrams.has(bigram) ? [bigram] : [];
+    });
 }
 
 /** Inverts `passages`. Of the two-word terms, only those in `indexedBigrams` are kept. */
@@ -45,29 +65,31 @@ export function buildPostings(
   indexedBigrams: Set<string>,
 ): Map<string, TermEntry> {
   const entries = new Map<string, TermEntry>();
+  const listBigrams = createBigramLister(indexedBigrams);
   for (const passage of passages) {
     const frequencies = new Map<string, number>();
-    const guideTerms = new Set<string>();
+    if (/^\d\d/.test(passage.number ?? '')) {
+      frequencies.set(buildNumberTerm(passage.number ?? ''), NUMBER_FREQUENCY);
+    }
+    const topicTerms = new Set<string>();
     const texts = listFieldTexts(passage, citingTexts.get(passage.id) ?? []);
     for (const name of Object.keys(FIELDS) as FieldName[]) {
       const { weight, lengthNormalisation, typicalLength } = FIELDS[name];
       const terms = extractTerms(texts[name]);
       const increment = weight / (1 + lengthNormalisation * (terms.length / typicalLength - 1));
-      const isGuideField = passage.summary !== null && GUIDE_FIELDS.includes(name);
-      for (const term of [
-        ...terms,
-        ...listBigrams(terms).filter((bigram) => indexedBigrams.has(bigram)),
-      ]) {
+      const isTopicField =
+        name === 'heading' || (passage.summary !== null && GUIDE_FIELDS.includes(name));
+      for (const term of [...terms, ...listBigrams(terms)]) {
         frequencies.set(term, (frequencies.get(term) ?? 0) + increment);
-        if (isGuideField) guideTerms.add(term);
+        if (isTopicField) topicTerms.add(term);
       }
     }
     for (const [term, frequency] of frequencies) {
       const impact = Math.round((MAXIMUM_IMPACT * frequency) / (SATURATION.k1 + frequency));
       if (impact === 0 || UNSEARCHABLE_TERM_PATTERN.test(term)) continue;
-      const entry = entries.get(term) ?? { postings: [], guideCount: 0 };
+      const entry = entries.get(term) ?? { postings: [], topicCount: 0 };
       entry.postings.push(passage.rowId, impact);
-      if (guideTerms.has(term)) entry.guideCount++;
+      if (topicTerms.has(term)) entry.topicCount++;
       entries.set(term, entry);
     }
   }

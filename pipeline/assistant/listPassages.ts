@@ -8,6 +8,7 @@ export type IndexedPassage = {
   documentType: DocumentType;
   status: LegalStatus | null;
   kind: SectionKind;
+  number: string | null;
   title: string;
   /** A JSON array, or null for a case. */
   aliases: string | null;
@@ -31,7 +32,7 @@ export function listPassages(database: Database): IndexedPassage[] {
   return database
     .prepare<[], IndexedPassage>(
       `SELECT sections.row_id AS rowId, sections.id, documents.id AS documentId,
-         documents.type AS documentType, documents.status, sections.kind, documents.title,
+         documents.type AS documentType, documents.status, sections.kind, sections.number, documents.title,
          instruments.aliases, sections.heading, sections.division, sections.body,
          guides.summary, guides.keywords,
          documents.status IS 'repealed' AND EXISTS (

@@ -15,10 +15,11 @@ export const assistantIndexStage: BuildStage = {
       CREATE TABLE assistant_terms (
         term TEXT PRIMARY KEY,
         passage_count INTEGER NOT NULL,
-        guide_count INTEGER NOT NULL,
+        topic_count INTEGER NOT NULL,
+        
         -- In the format that decodePostings reads.
         postings BLOB NOT NULL
-      ) WITHOUT ROWID;
+      );
       -- "meaning" is a PhraseMeaning as JSON.
       CREATE TABLE assistant_phrases (phrase TEXT PRIMARY KEY, meaning TEXT NOT NULL) WITHOUT ROWID;
       CREATE TABLE assistant_priors (priors BLOB NOT NULL);
@@ -32,8 +33,14 @@ export const assistantIndexStage: BuildStage = {
     const citingTexts = listCitingTexts(database);
     const synonyms = new Set([...meanings.values()].flatMap((meaning) => meaning.synonyms ?? []));
     const insertTerm = database.prepare('INSERT INTO assistant_terms VALUES (?, ?, ?, ?)');
-    for (const [term, { postings, guideCount }] of buildPostings(passages, citingTexts, synonyms)) {
-      insertTerm.run(term, postings.length / 2, guideCount, encodePostings(postings));
+    for (const [term, { postings, topicCount }] of buildPostings(passages, citingTexts, synonyms)) {
+      insertTerm.run(
+        term,
+        postings.length / 2,
+        topicCount,
+
+        encodePostings(postings),
+      );
     }
     database
       .prepare('INSERT INTO assistant_priors VALUES (?)')

@@ -1,7 +1,7 @@
 import { seedPremium } from '../../../test/support/seedPremium';
 import type { Scene } from '../scene';
 
-function createScene(name: string, questions: string[]): Scene {
+function createScene(name: string, questions: string[], finalText = 'Assistant'): Scene {
   return {
     name,
     url: '/assistant',
@@ -17,7 +17,7 @@ function createScene(name: string, questions: string[]): Scene {
           .nth(index)
           .waitFor();
       }
-      await page.waitForLoadState('networkidle');
+      await page.getByText(finalText).first().waitFor();
     },
   };
 }
@@ -29,8 +29,9 @@ export const scenes: Scene[] = [
     'Is a bounced cheque a crime?',
     'How much notice must my landlord give me in Lagos?',
   ]),
-  createScene('principle', ['When is a court competent to hear a case?']),
-  createScene('declined', ['What is the speed limit in Germany?']),
+  createScene('principle', ['What did the court decide in Madukolu v Nkemdilim?']),
+  createScene('repealed', ['Can an arbitral award be set aside?']),
+  createScene('declined', ['What is the speed limit in Germany?'], 'or search for:'),
   {
     name: 'in-brief',
     url: '/reader/labour-act-1971?sectionId=labour-act-1971/s-54',

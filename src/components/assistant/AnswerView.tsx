@@ -8,11 +8,8 @@ import { GroupTitle } from '@/components/ui/GroupTitle';
 import { getRowEdges, ListRow } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
 import type { Passage } from '@/lib/assistant/answerQuestion';
-import {
-  describePassage,
-  getPassageLocation,
-  groupDuplicatePassages,
-} from '@/lib/assistant/describePassage';
+import { describePassage, getPassageLocation } from '@/lib/assistant/describePassage';
+import { groupDuplicates } from '@/lib/assistant/groupDuplicates';
 import { formatCount } from '@/lib/format/numbers';
 import { buildReaderHref } from '@/lib/library/readerLocation';
 import { createThemedStyles, spacing } from '@/theme';
@@ -22,15 +19,15 @@ import { PassageBadges } from './PassageBadges';
 import { Quotation } from './Quotation';
 
 /** A passage that scores less than this share of the best one is quoted only on request. */
-const LEADING_SCORE_RATIO = 0.9;
-const MAXIMUM_LEADING_COUNT = 3;
+const LEADING_SCORE_RATIO = 0.93;
+const MAXIMUM_LEADING_COUNT = 2;
 
 type Props = { passages: Passage[] };
 
 export function AnswerView({ passages }: Props) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const groups = groupDuplicatePassages(passages);
+  const groups = groupDuplicates(passages);
   const leadingScore = (passages[0]?.score ?? 0) * LEADING_SCORE_RATIO;
   const visibleGroups = groups.filter(
     ([{ score }], index) => isExpanded || (score >= leadingScore && index < MAXIMUM_LEADING_COUNT),

@@ -2,12 +2,14 @@ import type { Jurisdiction } from '@contracts/jurisdictions';
 
 import type { SqlDatabase } from '@/services/types';
 
-import { findAnswerPattern } from './answerKinds';
+import { findAnswerPattern, isDefinitionQuestion } from './answerKinds';
 import { findCorrections } from './correctSpelling';
 import { findPhrases, type PhraseMatch } from './findPhrases';
-import type { RowRange } from './indexFormat';
+import { isFramingTerm } from './framingTerms';
+import { buildNumberTerm, type RowRange } from './indexFormat';
 import { getPriors, type IndexedTerm, readTerms } from './readIndex';
-import { extractTerms, listTokens, type Token } from './terms';
+import { listTokens, type Token } from './terms';
+import { calculateTopicFactor } from './topicFactor';
 import { WEIGHTS } from './weights';
 
 /** One content word of the question, with the indexed terms that can stand for it. */
@@ -15,16 +17,18 @@ export type Concept = {
   word: string;
   /** The weights of a question's concepts add up to 1. */
   weight: number;
+  /** True when a heading, a guide or the thesaurus uses the word. */
+  isTopical: boolean;
   alternatives: (IndexedTerm & { strength: number })[];
 };
 
 export type Question = {
   concepts: Concept[];
-  /** The share of the question's weight on words that the guides or the thesaurus use. */
-  topicality: number;
+  topicFactor: number;
   answerPattern: RegExp | null;
+  seeksDefinition: boolean;
   instrumentRanges: RowRange[];
-  absentTitles: string[];
+  notices: string[];
   state: Jurisdiction | null;
   stateRanges: RowRange[];
   isAboutForeignLaw: boolean;
@@ -32,24 +36,17 @@ export type Question = {
 
 type QuestionWord = Token & { synonyms: string[]; isFraming: boolean };
 
-const FRAMING_TERMS = new Set(
-  extractTerms(`able according allowed act apply ask available bad based become called come
-  consequence counts covers deal different entitled find friend get give good governs help keep
-  kind know last law lawful legal legally illegal let like long lot make many meaning much need
-  neighbour new next nigerian ok one option own permitted person possible provide provision put
-  question recently regarding required rule section see set simply situation take thing think today
-  try type use want way week without wrong yesterday`),
-);
-
-/** "US" is a country only in capitals, and "us" is dropped before phrases are matched. */
-const UNITED_STATES_PATTERN = /\bU\.?S\b|\b[Tt]he us\b/;
-const NIGERIA_PATTERN = /\b(nigeria|naija|nigerian (court|law|citizenship)|here)\b/i;
+/** "US" is a country only in capitals among lower-case words, and "us" is dropped before phrases are matched. */
+const UNITED_STATES_PATTERN = /\bU\.?S\b.*[a-z]|[a-z].*\bU\.?S\b|\bthe us\b|\bTHE US\b/;
+const NIGERIA_PATTERN = /\b(nigeria|naija|nigerian (court|law)|nigerian\b.*\bcitizenship|here)\b/i;
 
 function listQuestionWords(tokens: Token[], phrases: PhraseMatch[]): QuestionWord[] {
   const words = new Map<string, QuestionWord>();
   tokens.forEach((token, index) => {
     const matches = phrases.filter(({ start, end }) => start <= index && index < end);
     const synonyms = matches.flatMap((match) => match.synonyms ?? []);
+    if (/^(s|sec|section)$/.test(tokens[index - 1]?.word ?? ''))
+      synonyms.push(buildNumberTerm(token.word));
     // A phrase such as "C of O" has no content word, so its first token stands for it.
     const isPhraseHead = matches.some(
       (match) =>
@@ -58,11 +55,15 @@ function listQuestionWords(tokens: Token[], phrases: PhraseMatch[]): QuestionWor
         tokens.slice(match.start, match.end).every(({ isStopWord }) => isStopWord),
     );
     if ((token.isStopWord && !isPhraseHead) || words.has(token.term)) return;
-    const isName = matches.some((match) => match.instrumentRanges ?? match.state);
+    // A case's name is the subject of a question, and an instrument's name only its scope.
+    const isName = matches.some(
+      ({ instrumentRanges, state, start, end }) =>
+        (instrumentRanges ?? state) && !tokens.slice(start, end).some(({ word }) => word === 'v'),
+    );
     const isInSynonymPhrase = matches.some(
       (match) => match.synonyms && match.end > match.start + 1,
     );
-    const isFraming = isName || (FRAMING_TERMS.has(token.term) && !isInSynonymPhrase);
+    const isFraming = isName || (isFramingTerm(token.term) && !isInSynonymPhrase);
     words.set(token.term, { ...token, synonyms, isFraming });
   });
   return [...words.values()];
@@ -75,12 +76,11 @@ function buildConcept(word: QuestionWord, terms: Map<string, IndexedTerm>, rowCo
     (literal?.passageCount ?? 0) +
     WEIGHTS.synonymFrequency * Math.max(0, ...synonyms.map((term) => term.passageCount));
   const idf = Math.min(WEIGHTS.maximumIdf, Math.log(1 + rowCount / (passageCount + 1)));
-  const isTopical = synonyms.length > 0 || (literal?.guideCount ?? 0) > 0;
+  const isTopical = synonyms.length > 0 || (literal?.topicCount ?? 0) > 0;
   return {
     word: word.word,
     isTopical,
-    weight:
-      idf * (word.isFraming ? WEIGHTS.framingWord : 1) * (isTopical ? 1 : WEIGHTS.unguidedWord),
+    weight: idf * (word.isFraming ? WEIGHTS.framingWord : 1),
     alternatives: [
       ...(literal ? [{ ...literal, strength: 1 }] : []),
       ...synonyms.map((term) => ({ ...term, strength: WEIGHTS.synonym })),
@@ -104,16 +104,20 @@ async function readCorrectedTokens(library: SqlDatabase, text: string) {
         !phrases.some(({ start, end }) => start <= index && index < end),
     ),
   );
-  if (corrections.size === 0) return { tokens, phrases };
+  if (corrections.size === 0) return { tokens, phrases, isCorrected: false };
   const correctedTokens = tokens.map((token) => ({
     ...token,
     term: corrections.get(token.term) ?? token.term,
   }));
-  return { tokens: correctedTokens, phrases: await findPhrases(library, correctedTokens) };
+  return {
+    tokens: correctedTokens,
+    phrases: await findPhrases(library, correctedTokens),
+    isCorrected: true,
+  };
 }
 
 export async function analyseQuestion(library: SqlDatabase, text: string): Promise<Question> {
-  const { tokens, phrases } = await readCorrectedTokens(library, text);
+  const { tokens, phrases, isCorrected } = await readCorrectedTokens(library, text);
   const words = listQuestionWords(tokens, phrases);
   const terms = await readTerms(
     library,
@@ -129,10 +133,12 @@ export async function analyseQuestion(library: SqlDatabase, text: string): Promi
     phrases.some((phrase) => phrase.isForeign) || UNITED_STATES_PATTERN.test(text);
   return {
     concepts,
-    topicality: concepts.reduce((sum, { isTopical, weight }) => sum + (isTopical ? weight : 0), 0),
+    topicFactor:
+      calculateTopicFactor(text, concepts, phrases) * (isCorrected ? WEIGHTS.unknownWord : 1),
     answerPattern: findAnswerPattern(text),
+    seeksDefinition: isDefinitionQuestion(text),
     instrumentRanges: phrases.flatMap((phrase) => phrase.instrumentRanges ?? []),
-    absentTitles: phrases.flatMap((phrase) => phrase.absentTitle ?? []),
+    notices: [...new Set(phrases.flatMap((phrase) => phrase.notice ?? []))],
     state: statePhrase?.state ?? null,
     stateRanges: statePhrase?.stateRanges ?? [],
     isAboutForeignLaw: namesForeignPlace && !statePhrase && !NIGERIA_PATTERN.test(text),

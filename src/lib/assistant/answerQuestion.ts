@@ -5,11 +5,13 @@ import { describeGap } from '@/lib/references/describeGap';
 import type { ReferenceAnswer } from '@/lib/references/resolveTypedReference';
 import type { SqlDatabase } from '@/services/types';
 
-import { analyseQuestion, type Question } from './analyseQuestion';
+import { analyseQuestion } from './analyseQuestion';
 import { findTypedReference } from './findTypedReference';
-import { calculateCoverage, createTextMatcher } from './matchText';
+
+import { groupDuplicates } from './groupDuplicates';
 import { rankCandidates } from './rankCandidates';
 import { retrieveCandidates } from './retrieveCandidates';
+import { scoreClauses } from './scoreClauses';
 import { type Extract, selectExtract, selectWholeExtract } from './selectExtract';
 import type { Clause } from './splitClauses';
 
@@ -30,35 +32,27 @@ export type Passage = {
 /** `passages` is empty when there is no supported answer. `notices` name gaps in the library. */
 export type Answer = { passages: Passage[]; notices: string[] };
 
-const ANSWER_KIND_BONUS = 0.15;
-const PRECISION_BONUS = 0.15;
-/** A provision usually states its rule first. */
-const FIRST_CLAUSE_BONUS = 0.12;
-
-function createClauseScorer({ concepts, answerPattern }: Question) {
-  const matchText = createTextMatcher(concepts);
-  return (clause: Clause, index: number) => {
-    const { strengths, precision } = matchText(clause.text);
-    return (
-      calculateCoverage(concepts, strengths) +
-      PRECISION_BONUS * precision +
-      (answerPattern?.test(clause.text) ? ANSWER_KIND_BONUS : 0) +
-      (index === 0 ? FIRST_CLAUSE_BONUS : 0)
-    );
-  };
+/** Numbers the passages in reading order, in which duplicates follow one another. */
+function numberPassages(passages: Omit<Passage, 'number'>[]): Passage[] {
+  return groupDuplicates(passages)
+    .flat()
+    .map((passage, index) => ({ ...passage, number: index + 1 }));
 }
 
 function answerReference({ targets, gaps }: ReferenceAnswer): Answer {
   const passages = targets
     .flatMap(({ section, ...target }) => (section?.body ? [{ ...target, section }] : []))
     .slice(0, MAXIMUM_PASSAGE_COUNT)
-    .map(({ document, section, pinpoint }, index) => {
+    .map(({ document, section, pinpoint }) => {
       const isTarget = ({ blocks }: Clause) =>
         blocks.some((block) => block.type === 'paragraph' && block.pinpoint === pinpoint);
       const extract = pinpoint
-        ? { ...selectExtract(section.body, (clause) => Number(isTarget(clause))), pinpoint }
+        ? {
+            ...selectExtract(section.body, (clauses) => clauses.map(isTarget).map(Number)),
+            pinpoint,
+          }
         : selectWholeExtract(section.body);
-      return { number: index + 1, document, section, score: 1, extract };
+      return { document, section, score: 1, extract };
     });
   const notices = gaps
     .map(describeGap)
@@ -67,7 +61,7 @@ function answerReference({ targets, gaps }: ReferenceAnswer): Answer {
         ? `${title}. ${message}`
         : `${title}.`,
     );
-  return { passages, notices };
+  return { passages: numberPassages(passages), notices };
 }
 
 export async function answerQuestion(
@@ -89,17 +83,15 @@ export async function answerQuestion(
   const reference = await findTypedReference(library, text, homeState);
   if (reference) return answerReference(reference);
 
-  const scoreClause = createClauseScorer(question);
   const passages = rankCandidates(question, await retrieveCandidates(library, question), homeState)
     .filter(({ score }) => score >= MINIMUM_SCORE)
     .slice(0, MAXIMUM_PASSAGE_COUNT)
-    .map(({ document, section, score }, index) => ({
-      number: index + 1,
+    .map(({ document, section, summary, score }) => ({
       document,
       section,
       score,
-      extract: selectExtract(section.body, scoreClause),
+      extract: selectExtract(section.body, (clauses) => scoreClauses(question, summary, clauses)),
     }));
-  const notices = question.absentTitles.map((title) => `We don’t hold the text of the ${title}.`);
-  return { passages, notices };
+
+  return { passages: numberPassages(passages), notices: question.notices };
 }

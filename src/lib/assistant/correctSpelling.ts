@@ -3,7 +3,7 @@ import type { SqlDatabase } from '@/services/types';
 import { stemWord, type Token } from './terms';
 
 /** A shorter word is one edit away from too many others. */
-const MINIMUM_WORD_LENGTH = 6;
+const MINIMUM_WORD_LENGTH = 7;
 const MAXIMUM_WORD_LENGTH = 18;
 const MAXIMUM_CORRECTION_COUNT = 3;
 /** A term this rare in the library is usually a misprint itself. */
@@ -23,7 +23,7 @@ function listEdits(word: string): string[] {
   });
 }
 
-/** Returns, by misspelt term, the nearest term that the guides use. */
+/** Returns, by misspelt term, the nearest term that headings and guides use. */
 export async function findCorrections(library: SqlDatabase, unknownTokens: Token[]) {
   const corrections = new Map<string, string>();
   const tokens = unknownTokens.filter(
@@ -32,8 +32,8 @@ export async function findCorrections(library: SqlDatabase, unknownTokens: Token
   for (const { word, term } of tokens.slice(0, MAXIMUM_CORRECTION_COUNT)) {
     const row = await library.getFirst<{ term: string }>(
       `SELECT term FROM assistant_terms
-       WHERE term IN (SELECT value FROM json_each(?)) AND guide_count > 1 AND passage_count >= ?
-       ORDER BY guide_count DESC LIMIT 1`,
+       WHERE term IN (SELECT value FROM json_each(?)) AND topic_count > 2 AND passage_count >= ?
+       ORDER BY topic_count DESC LIMIT 1`,
       [JSON.stringify(listEdits(word).map(stemWord)), MINIMUM_PASSAGE_COUNT],
     );
     if (row) corrections.set(term, row.term);

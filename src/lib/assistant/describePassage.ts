@@ -22,22 +22,6 @@ export function formatExtract({ runs }: Extract): string {
     .join('\n…\n');
 }
 
-/** Groups the passages whose extracts have the same words, so that each is quoted once. */
-export function groupDuplicatePassages(passages: Passage[]): [Passage, ...Passage[]][] {
-  const groups = new Map<string, [Passage, ...Passage[]]>();
-  for (const passage of passages) {
-    const text = passage.extract.runs.flat().map(getBlockText).join(' ');
-    const key = text
-      .toLowerCase()
-      .replace(/[\s.,;:–—-]+/g, ' ')
-      .trim();
-    const group = groups.get(key);
-    if (group) group.push(passage);
-    else groups.set(key, [passage]);
-  }
-  return [...groups.values()];
-}
-
 /** Returns the State whose law `document` is, or null for federal law and for cases. */
 export function getStateLabel({ type, jurisdiction }: LibraryDocument): string | null {
   if (type === 'case' || jurisdiction === null || jurisdiction === 'Federal') return null;
@@ -49,7 +33,7 @@ export function describePassage({ document, section, extract }: Passage) {
     const label = `${document.title} (${document.year})`;
     return { label, title: document.title, source: document.subtitle };
   }
-  const pinpoint = extract.pinpoint ?? '';
+  const pinpoint = extract.quotedPinpoints.join(', ');
   return {
     label: `${section.label}${pinpoint}, ${document.shortTitle}`,
     title: formatSectionTitle(section, pinpoint),

@@ -7,7 +7,10 @@ import { buildPhraseKey, MAXIMUM_PHRASE_LENGTH, type Token } from './terms';
 /** `start` and `end` are token indexes, and `end` is exclusive. */
 export type PhraseMatch = PhraseMeaning & { start: number; end: number };
 
-/** Finds the known phrases of a question, except those inside a longer one. */
+const isNameOrSynonym = (match: PhraseMatch) =>
+  Boolean(match.synonyms ?? match.instrumentRanges ?? match.notice ?? match.state);
+
+/** Finds the known phrases of a question, except those inside a longer name or thesaurus phrase. */
 export async function findPhrases(library: SqlDatabase, tokens: Token[]): Promise<PhraseMatch[]> {
   const spans = tokens.flatMap((_, start) =>
     tokens.slice(start, start + MAXIMUM_PHRASE_LENGTH).map((__, offset) => {
@@ -26,7 +29,11 @@ export async function findPhrases(library: SqlDatabase, tokens: Token[]): Promis
   return matches.filter(
     (match) =>
       !matches.some(
-        (other) => other !== match && other.start <= match.start && other.end >= match.end,
+        (other) =>
+          other !== match &&
+          isNameOrSynonym(other) &&
+          other.start <= match.start &&
+          other.end >= match.end,
       ),
   );
 }

@@ -5,6 +5,9 @@ export const MAXIMUM_IMPACT = 31;
 /** `assistant_priors` holds one byte for each `sections.row_id`, from 0 to this value. */
 export const MAXIMUM_PRIOR = 255;
 
+/** The term under which a provision's number is indexed, apart from the numbers in its text. */
+export const buildNumberTerm = (number: string) => `§${number.toLowerCase()}`;
+
 /** The first and last `sections.row_id` of a document. */
 export type RowRange = [number, number];
 
@@ -12,13 +15,15 @@ export type RowRange = [number, number];
 export type PhraseMeaning = {
   /** The terms that the law uses for the phrase. */
   synonyms?: string[];
-  /** The instruments that the phrase names. */
+  /** The instruments or cases that the phrase names. */
   instrumentRanges?: RowRange[];
-  /** The title of a named instrument whose text the library lacks. */
-  absentTitle?: string;
+  /** Tells the user that the library lacks the instrument or subject that the phrase names. */
+  notice?: string;
   state?: Jurisdiction;
   stateRanges?: RowRange[];
   isForeign?: true;
+  /** Marks a question as legal, or as belonging to another field such as cookery or sport. */
+  field?: 'law' | 'other';
 };
 
 /**

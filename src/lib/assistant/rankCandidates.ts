@@ -1,6 +1,7 @@
 import type { Jurisdiction } from '@contracts/jurisdictions';
 
 import type { Question } from './analyseQuestion';
+import { listDefinedTerms } from './definedTerms';
 import { calculateCoverage, createTextMatcher, type TextMatcher } from './matchText';
 import type { Candidate } from './retrieveCandidates';
 import { WEIGHTS } from './weights';
@@ -10,18 +11,23 @@ type Features = typeof WEIGHTS.features;
 
 /** Bounds the time spent on a long schedule. */
 const MAXIMUM_COMPARED_LENGTH = 5_000;
+const SUPPORTING_PASSAGE_COUNT = 4;
 /** Splits a body before each line that has no indentation. */
 const CLAUSE_BOUNDARY = /\n(?!\t)/;
 
 /** Every feature is between 0 and 1. */
-export function calculateFeatures(
-  { concepts, answerPattern }: Question,
+function calculateFeatures(
+  { concepts, answerPattern, seeksDefinition }: Question,
   matchText: TextMatcher,
   { section, summary, keywords, frequency, coverage }: Candidate,
-): Features {
+): Omit<Features, 'instrument'> {
   const body = section.body.slice(0, MAXIMUM_COMPARED_LENGTH);
-  // A principle's heading is only its topic.
-  const phrases = [...(section.kind === 'principle' ? [] : [section.heading]), ...keywords];
+
+  const phrases = [
+    section.heading,
+    ...keywords,
+    ...(seeksDefinition ? listDefinedTerms(section.body) : []),
+  ];
   const phraseMatches = phrases.map(matchText);
   const clauseMatches = [summary, ...body.split(CLAUSE_BOUNDARY)].map(matchText);
   const adjacentIndexes = new Set(
@@ -46,6 +52,23 @@ export function calculateFeatures(
     adjacency: adjacentIndexes.size / Math.max(1, concepts.length - 1),
     answerKind: (answerPattern?.test(body) ?? true) ? coverage : 0,
   };
+}
+
+/** Returns the mean `frequency` of each document's best passages, which shows that it is on the subject. */
+function calculateInstrumentMatches(candidates: Candidate[]): Map<string, number> {
+  return new Map(
+    candidates.map(({ document }) => {
+      const frequencies = candidates
+        .filter((candidate) => candidate.document === document)
+        .map((candidate) => candidate.frequency)
+        .sort((first, second) => second - first)
+        .slice(0, SUPPORTING_PASSAGE_COUNT);
+      return [
+        document.id,
+        frequencies.reduce((sum, value) => sum + value) / SUPPORTING_PASSAGE_COUNT,
+      ];
+    }),
+  );
 }
 
 function calculateRelevance(features: Features): number {
@@ -73,14 +96,18 @@ export function rankCandidates(
 ): RankedCandidate[] {
   const matchText = createTextMatcher(question.concepts);
   const state = question.state ?? homeState;
-  const topicFactor = 1 - WEIGHTS.offTopic * (1 - question.topicality);
+  const instrumentMatches = calculateInstrumentMatches(candidates);
   const countsByKey = new Map<string, number>();
   return candidates
     .map((candidate) => {
       const { jurisdiction } = candidate.document;
       const isOtherState = state !== null && jurisdiction !== 'Federal' && jurisdiction !== state;
-      const relevance = calculateRelevance(calculateFeatures(question, matchText, candidate));
-      const factor = candidate.prior * topicFactor * (isOtherState ? WEIGHTS.otherState : 1);
+      const relevance = calculateRelevance({
+        ...calculateFeatures(question, matchText, candidate),
+        instrument: instrumentMatches.get(candidate.document.id) ?? 0,
+      });
+      const factor =
+        candidate.prior * question.topicFactor * (isOtherState ? WEIGHTS.otherState : 1);
       return { ...candidate, score: relevance * factor };
     })
     .sort(compareScores)

@@ -6,14 +6,15 @@ import type { PhraseMeaning } from './indexFormat';
 export type IndexedTerm = {
   term: string;
   passageCount: number;
-  /** How many guided provisions use the term in their guide or heading. */
-  guideCount: number;
+  /** How many passages have the term in their heading or guide. */
+  topicCount: number;
+
   postings: Uint8Array;
 };
 
 export async function readTerms(library: SqlDatabase, terms: string[]) {
   const rows = await library.getAll<IndexedTerm>(
-    `SELECT term, passage_count AS passageCount, guide_count AS guideCount, postings
+    `SELECT term, passage_count AS passageCount, topic_count AS topicCount,  postings
      FROM assistant_terms WHERE term IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(terms)],
   );

@@ -21,7 +21,7 @@ export type Candidate = {
   prior: number;
 };
 
-const CANDIDATE_COUNT = 30;
+const CANDIDATE_COUNT = 40;
 
 const isOutside = (ranges: RowRange[], rowId: number) =>
   ranges.length > 0 && !ranges.some(([first, last]) => first <= rowId && rowId <= last);

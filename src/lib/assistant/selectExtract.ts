@@ -5,12 +5,18 @@ import { type Clause, splitClauses } from './splitClauses';
 export type Extract = {
   /** Runs of consecutive blocks. Text is omitted between one run and the next. */
   runs: BodyBlock[][];
+  /** The subsection that answers best, where the Reader opens. */
   pinpoint: string | null;
-  isWhole: boolean;
+  /** The subsections quoted. Empty when the provision is quoted whole. */
+  quotedPinpoints: string[];
 };
 
 /** A provision this short is quoted whole. */
 const MAXIMUM_WHOLE_LENGTH = 420;
+
+/** One more clause is quoted when it scores this near the best and adds no more than this length. */
+const RUNNER_UP_MARGIN = 0.15;
+const MAXIMUM_RUNNER_UP_LENGTH = 800;
 
 const SUBSECTION_REFERENCE_PATTERN =
   /\bsub-?\s?(?:section|rule|paragraph)s?\s*((?:\(\d+[A-Z]?\)(?:\s?\([a-z]+\))*(?:,|\s|and|or|to|-)*)+)(?!\s*of (?:section|rule) \d)/gi;
@@ -19,6 +25,9 @@ const EXCEPTION_PATTERN =
 const WHOLE_SECTION_PATTERN = /\b(?<!\) of )this (section|rule)\b|\b(foregoing|preceding)\b/i;
 const CONTINUATION_PATTERN =
   /^(provided|but|however|except|save|unless|nevertheless|notwithstanding (that|the (foregoing|above)))\b/i;
+/** Opens a clause that only sets the scope or the meaning of other clauses. */
+const SCOPE_PATTERN =
+  /^((this|the provisions of this) (section|rule) (shall )?(also )?appl|(in|for the purposes? of) (this (section|rule)|sub-?section))/i;
 const BACK_REFERENCE_PATTERN =
   /^(\w+ ){0,3}such\b|\b(last )?(preceding|foregoing) (sub-?section|provision)|\baforesaid\b/i;
 
@@ -35,12 +44,14 @@ function listReferencedPinpoints(text: string): string[] {
 
 const getOpeningWords = ({ text }: Clause) => text.split('\n', 1)[0] ?? '';
 
-/** True when `other` makes an exception to `clause`. */
-function isExceptionTo(other: Clause, clause: Clause, isNext: boolean): boolean {
+/** True when `other` makes an exception to `clause`, or sets its scope. */
+function isQualificationOf(other: Clause, clause: Clause, isNext: boolean): boolean {
   if (isNext && CONTINUATION_PATTERN.test(other.text)) return true;
   const openingWords = getOpeningWords(other);
-  if (!EXCEPTION_PATTERN.test(openingWords)) return false;
   const pinpoints = listReferencedPinpoints(other.text);
+  const setsScope =
+    SCOPE_PATTERN.test(openingWords) && (pinpoints.length > 0 || /^th/i.test(openingWords));
+  if (!setsScope && !EXCEPTION_PATTERN.test(openingWords)) return false;
   if (pinpoints.length > 0) return pinpoints.includes(clause.pinpoint ?? '');
   return WHOLE_SECTION_PATTERN.test(openingWords) || isNext;
 }
@@ -53,45 +64,73 @@ function listRequiredIndexes(clauses: Clause[], index: number): number[] {
   const needsPrevious =
     CONTINUATION_PATTERN.test(clause.text) || BACK_REFERENCE_PATTERN.test(clause.text);
   const openingWords = getOpeningWords(clause);
-  const isSectionException =
+  const qualifiesSection =
     referencedPinpoints.length === 0 &&
-    EXCEPTION_PATTERN.test(openingWords) &&
-    WHOLE_SECTION_PATTERN.test(openingWords);
+    WHOLE_SECTION_PATTERN.test(openingWords) &&
+    (EXCEPTION_PATTERN.test(openingWords) || SCOPE_PATTERN.test(openingWords));
   return clauses.flatMap((other, otherIndex) => {
     const isRequired =
       otherIndex === index ||
       otherIndex === clause.leadInIndex ||
       (needsPrevious && otherIndex === index - 1) ||
-      (isSectionException && otherIndex === 0) ||
+      (qualifiesSection && otherIndex === 0) ||
       referencedPinpoints.includes(other.pinpoint ?? '') ||
-      (other.leadInIndex === null && isExceptionTo(other, clause, otherIndex === index + 1));
+      (other.leadInIndex === null && isQualificationOf(other, clause, otherIndex === index + 1));
     return isRequired ? [otherIndex] : [];
   });
 }
 
-/** Quotes the clause of `body` that `scoreClause` rates highest. A clause is never cut. */
+/** A rule that is quoted because the best clause depends on it needs its own exceptions too. */
+function listExtractIndexes(clauses: Clause[], bestIndex: number): number[] {
+  const requiredIndexes = listRequiredIndexes(clauses, bestIndex);
+  const rules = clauses.filter((_, index) => index < bestIndex && requiredIndexes.includes(index));
+  return clauses.flatMap((other, index) => {
+    const qualifiesRule =
+      other.leadInIndex === null &&
+      rules.some((rule) => isQualificationOf(other, rule, clauses[index - 1] === rule));
+    return requiredIndexes.includes(index) || qualifiesRule ? [index] : [];
+  });
+}
+
+function addRunnerUp(clauses: Clause[], scores: number[], indexes: number[]): number[] {
+  const otherScores = scores.map((score, index) => (indexes.includes(index) ? -Infinity : score));
+  const runnerUpScore = Math.max(...otherScores);
+  if (runnerUpScore < Math.max(...scores) - RUNNER_UP_MARGIN) return indexes;
+  const addedIndexes = listExtractIndexes(clauses, otherScores.indexOf(runnerUpScore)).filter(
+    (index) => !indexes.includes(index),
+  );
+  const addedLength = addedIndexes.reduce(
+    (sum, index) => sum + (clauses[index]?.text.length ?? 0),
+    0,
+  );
+  if (addedLength > MAXIMUM_RUNNER_UP_LENGTH) return indexes;
+  return [...indexes, ...addedIndexes].sort((first, second) => first - second);
+}
+
+/** Quotes the clause of `body` that `scoreClauses` rates highest. A clause is never cut. */
 export function selectExtract(
   body: string,
-  scoreClause: (clause: Clause, index: number) => number,
+  scoreClauses: (clauses: Clause[]) => number[],
 ): Extract {
   const clauses = splitClauses(body);
-  const scores = clauses.map(scoreClause);
+  const scores = scoreClauses(clauses);
   const bestIndex = scores.indexOf(Math.max(...scores));
   const indexes =
     body.length <= MAXIMUM_WHOLE_LENGTH
       ? clauses.map((_, index) => index)
-      : listRequiredIndexes(clauses, bestIndex);
+      : addRunnerUp(clauses, scores, listExtractIndexes(clauses, bestIndex));
 
   const runs: BodyBlock[][] = [];
   for (const index of indexes) {
     if (!indexes.includes(index - 1)) runs.push([]);
     runs.at(-1)?.push(...(clauses[index]?.blocks ?? []));
   }
-  const isWhole = indexes.length === clauses.length;
-  return { runs, pinpoint: isWhole ? null : (clauses[bestIndex]?.pinpoint ?? null), isWhole };
+  if (indexes.length === clauses.length) return { runs, pinpoint: null, quotedPinpoints: [] };
+  const quotedPinpoints = [...new Set(indexes.flatMap((index) => clauses[index]?.pinpoint ?? []))];
+  return { runs, pinpoint: clauses[bestIndex]?.pinpoint ?? null, quotedPinpoints };
 }
 
 export function selectWholeExtract(body: string): Extract {
   const blocks = splitClauses(body).flatMap((clause) => clause.blocks);
-  return { runs: [blocks], pinpoint: null, isWhole: true };
+  return { runs: [blocks], pinpoint: null, quotedPinpoints: [] };
 }

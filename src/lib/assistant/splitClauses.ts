@@ -13,10 +13,25 @@ export type Clause = {
 const NUMBER_MARKER_PATTERN = /^(\(\d+[A-Z]?\)|\d+[A-Z]?\.?)$/i;
 const DEFINITION_PATTERN = /^["“‘'][^"”]{2,80}["”’']/;
 const OPEN_ENDING_PATTERN = /(?:[-–—:]|\bfollowing\b[^.]*)\s*$/;
+const CAPTION_PATTERN = /^(?!.*\b(?:shall|may|is|are)\b)[A-Z].{0,70}(?:[a-z]|etc\.)$/;
 const SENTENCE_ENDING_PATTERN = /\.["”’)]*\s*$/;
 
 export function getBlockText(block: BodyBlock): string {
   return block.type === 'table' ? block.rows.map((row) => row.join(' | ')).join('\n') : block.text;
+}
+
+/** Removes and returns a last line that is the caption of the next clause, as in "Stealing wills". */
+function removeTrailingCaption({ blocks }: Clause): BodyBlock[] {
+  const [previousBlock, lastBlock] = blocks.slice(-2);
+  if (!previousBlock || !lastBlock) return [];
+  const isCaption =
+    lastBlock.type === 'subheading' ||
+    (lastBlock.type === 'paragraph' &&
+      lastBlock.marker === null &&
+      !lastBlock.isProviso &&
+      CAPTION_PATTERN.test(lastBlock.text) &&
+      SENTENCE_ENDING_PATTERN.test(getBlockText(previousBlock)));
+  return isCaption ? blocks.splice(-1) : [];
 }
 
 export function splitClauses(body: string): Clause[] {
@@ -44,7 +59,8 @@ export function splitClauses(body: string): Clause[] {
       current.text += `\n${text}`;
     } else {
       const pinpoint = paragraph?.pinpoint || null;
-      clauses.push({ blocks: [block], text, pinpoint, leadInIndex: definitionsIndex });
+      const caption = current && isNumbered ? removeTrailingCaption(current) : [];
+      clauses.push({ blocks: [...caption, block], text, pinpoint, leadInIndex: definitionsIndex });
     }
     previousText = text;
   }

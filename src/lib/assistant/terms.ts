@@ -37,7 +37,7 @@ const IRREGULAR_FORMS = new Map(
     .map((pair) => pair.split(':') as [string, string]),
 );
 
-/** The stemmer would merge each of these with a word of another legal meaning. */
+/** The stemmer would merge each of these with a word of another meaning, so its term is in capitals. */
 const UNSTEMMED_WORDS = toSet(`adultery arms authority committee customs damages executive general
   goods government importance important information liquid organ personal premises principal
   probation proceeds public secure university witness will`);
@@ -66,11 +66,10 @@ const WILL_NOUN_PATTERN =
 export function listTokens(text: string): Token[] {
   return extractWords(text.replace(WILL_NOUN_PATTERN, '$1 wills'))
     .filter((word) => !DETERMINERS.has(word))
-    .map((word) => ({
-      word,
-      term: stemWord(word),
-      isStopWord: word.length === 1 || STOP_WORDS.has(word),
-    }));
+    .map((word) => {
+      const isStopWord = word.length === 1 || STOP_WORDS.has(word);
+      return { word, term: isStopWord ? word : stemWord(word), isStopWord };
+    });
 }
 
 /** Returns the stems of the content words of `text`, in order. */
@@ -86,8 +85,3 @@ export function buildPhraseKey(tokens: Token[]): string {
 }
 
 export const MAXIMUM_PHRASE_LENGTH = 8;
-
-/** Returns each pair of adjacent terms as one term. */
-export function listBigrams(terms: string[]): string[] {
-  return terms.slice(1).map((term, index) => `${terms[index]} ${term}`);
-}
