@@ -14,13 +14,16 @@ const INLINE_ITEM_PATTERN = new RegExp(
     / (?=\((?:[a-z]|[ivx]{1,4})\) ?[a-z"“])(?<=(?:[;:—–]|[a-z] ?-|; (?:and|or)) )/,
     / (?=\(\d{1,2}\) [A-Z])(?<=(?:[a-z]{2}\.|\.\]) )/,
     / (?=["“][^"”]{2,50}["”],? (?:means|includes|has the|in relation)\b)(?<=[.;:—–\]-] )/,
+    / (?=["“][^"”]{2,50}["”], for the purposes? of this \w+, means\b)(?<=[.;] )/,
+    /(?="[a-z][^"]{2,50}" means\b)(?<=[a-z]-|;|;and)/,
+    /(?=\((?:[b-z]|[ivx]{2,4})\) [a-z])(?<=[a-z]{2}[,;](?: and| or)?)/,
     / (?=\([a-z]\) ?[A-Z])(?<=(?:;|Illustrations\.) )/,
     / (?=Provided (?:that|further|always))(?<=[:;] )/,
   ]
     .map((pattern) => pattern.source)
     .join('|'),
 );
-const OPEN_LINE_PATTERN = / (?:the|of|to|an?|and|or|in|by|for|this|with|under)$/;
+const OPEN_LINE_PATTERN = / (?:the|of|to|an?|and|or|in|by|for|this|with|under|outside|within)$/;
 const BROKEN_WORD_PATTERN = /[a-z]-$/;
 const CLOSED_LINE_PATTERN = /(?:[.;:—–\]?-]["”’]?|[;,] ?(?:and|or|but))$/;
 
@@ -75,16 +78,30 @@ function getNextMarker(marker: string): string {
   return `(${/^\d+$/.test(label) ? Number(label) + 1 : String.fromCharCode(label.charCodeAt(0) + 1)})`;
 }
 
+/** Returns the marker that is absent between two paragraphs: "(b)" between "(a)" and "(c)". */
+function findSkippedMarker(marker: string | null, nextMarker: string | null | undefined) {
+  if (marker === null || !/^\((?:\d+|[a-z])\)$/.test(marker)) return null;
+  if (/\d/.test(marker) && nextMarker === '(b)') return '(a)';
+  const skippedMarker = getNextMarker(marker);
+  return nextMarker === getNextMarker(skippedMarker) ? skippedMarker : null;
+}
+
+/** Matches a run-in `marker`, and after punctuation its misprints: "( c)", "c)" and "©". */
+function createMarkerPattern(marker: string): RegExp {
+  const label = marker.slice(1, -1);
+  const misprints = [String.raw`(?:\( )?${label}\)`, ...(label === 'c' ? ['©'] : [])].join('|');
+  return new RegExp(String.raw` \(${label}\)|(?<=[.;—-]|; (?:and|or)) (?:${misprints}) `);
+}
+
 /** Splits "(a) … (b) …" when the next paragraph is "(c)", which shows that "(b)" is no reference. */
 function splitSkippedItem(paragraph: Paragraph, nextParagraph: Paragraph | undefined): Paragraph[] {
-  if (paragraph.marker === null || !/^\((?:\d+|[a-z])\)$/.test(paragraph.marker))
-    return [paragraph];
-  const marker = getNextMarker(paragraph.marker);
-  if (nextParagraph?.marker !== getNextMarker(marker)) return [paragraph];
-  const [before = '', after, ...others] = paragraph.text.split(` ${marker}`);
+  const marker = findSkippedMarker(paragraph.marker, nextParagraph?.marker);
+  if (marker === null) return [paragraph];
+  const [before = '', after, ...others] = paragraph.text.split(createMarkerPattern(marker));
   if (after === undefined || others.length > 0) return [paragraph];
   const isReference =
-    REFERENCE_END_PATTERN.test(before.slice(-80)) ||
+    (REFERENCE_END_PATTERN.test(before.slice(-80)) && !/ this \w+$/.test(before)) ||
+    (marker === '(a)' && /\d$/.test(before)) ||
     REFERENCE_TAIL_PATTERN.test(after.trim()) ||
     (/\d/.test(marker) && !/^ ?[A-Z]/.test(after));
   if (isReference) return [paragraph];

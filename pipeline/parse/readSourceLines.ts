@@ -1,4 +1,4 @@
-import { removeRunningHeaders } from './removeRunningHeaders';
+import { removeRunningHeaders, removeTitleFragments } from './removeRunningHeaders';
 import type { CopyLayout, SourceLine } from './types';
 
 /** Replaces an upstream note which says that text is missing. */
@@ -14,10 +14,16 @@ const FRONT_MATTER_PATTERN = /^---\n[\s\S]*?\n---\n/;
 const DETACHED_FULL_STOP_PATTERN = /^(\d{1,3}[A-Z]?)\n+\.(?= )/gm;
 /** A number that wrapped after "Form", which the copy's editor marked as the start of a rule. */
 const FALSE_RULE_HEADING_PATTERN = /(?<= Form)\n+(?:<a .*\n)?#+ Rule (\d+)$/gm;
+/** The last words of "shall be in Form 3", which the copy's editor marked as the start of a form. */
+const FALSE_FORM_HEADING_PATTERN = /(?<= (?:in|and|or))\n+(?:<a .*\n)?#+ (FORM \d+\S*)$/gm;
+/** A suffix that kept the hyphen of the printed line's end: "Disqualifica-tion". */
+const DETACHED_SUFFIX_PATTERN = /(?<=[a-z]{3})-(?=(?:tion|sion|ment)s?\b)/g;
 const NON_TEXT_PATTERN = /^(?:```.*|[-_=*|: ]*)$/;
 /** OCR reads the brackets of "24.—(1)" and "(a)" as "{" and "<". */
 const MISREAD_OPENING_PATTERN = /^(\d{1,3})(?:[.,][-—~ ]*|[-—~]+ ?)[({<] ?[1lI] ?\)(?= ?[A-Z])/;
 const MISREAD_BRACKET_PATTERN = /^[{<](?= ?(?:\d{1,2}|[a-zI]) ?\))/;
+/** "1)" and "a.", which have no pinpoint until they are bracketed. */
+const UNBRACKETED_MARKER_PATTERN = /^(?:(\d{1,2})\)(?= [A-Z])|([a-z]|[ivx]{2,4})\.(?= ))/;
 const HYPHENATED_PREFIX_PATTERN = /^(?:non|sub|self|semi|anti|vice|co|geo|socio)$/i;
 
 /**
@@ -61,7 +67,8 @@ function removeMarkup(text: string): string {
     .replace(/\[([^\]]*)\]\((?:#|https?:|\.\.?\/)[^)]*\)/g, '$1')
     .replace(/\*\*([^*]+)\*\*/g, '$1')
     .replace(/(?<![\w*])([*_])(?=[^\s*_])([^*_]*[^\s*_])\1(?![\w*])/g, '$2')
-    .replace(/\\([_*.[\]#|`-])/g, '$1');
+    .replace(/\\([_*.[\]#|`-])/g, '$1')
+    .replace(/(?<=[.,;:])\\$/, '');
 }
 
 function normaliseCharacters(text: string): string {
@@ -100,10 +107,13 @@ export function readSourceLines(layout: CopyLayout, sourceText: string): SourceL
     .replace(/<!--.*?-->/g, '')
     .replace(DETACHED_FULL_STOP_PATTERN, '$1.')
     .replace(FALSE_RULE_HEADING_PATTERN, ' $1.')
+    .replace(FALSE_FORM_HEADING_PATTERN, ' $1')
+    .replace(DETACHED_SUFFIX_PATTERN, '')
     .split(TRAILER_PATTERN);
+  const cleanContent = layout === 'normalized' ? removeTitleFragments(content) : content;
 
   const lines: SourceLine[] = [];
-  for (const rawLine of (isPdfText ? joinHyphenatedWords(content) : content).split('\n')) {
+  for (const rawLine of (isPdfText ? joinHyphenatedWords(content) : cleanContent).split('\n')) {
     const trimmedLine = rawLine.trim();
     if (trimmedLine === '' || EDITORIAL_QUOTE_PATTERN.test(trimmedLine)) continue;
     const headingLevel = /^(#{1,6}) /.exec(trimmedLine)?.[1]?.length ?? 0;
@@ -112,6 +122,7 @@ export function readSourceLines(layout: CopyLayout, sourceText: string): SourceL
       (note) => (GAP_NOTE_PATTERN.test(note) ? GAP_NOTICE : ''),
     );
     text = removeRunningHeaders(text, isPdfText);
+    if (layout === 'normalized') text = text.replace(UNBRACKETED_MARKER_PATTERN, '($1$2)');
     if (isPdfText) {
       text = text.replace(MISREAD_OPENING_PATTERN, '$1.—(1)').replace(MISREAD_BRACKET_PATTERN, '(');
     }

@@ -15,9 +15,25 @@ function consistsOfHeadings(text: string, compactHeadings: string[]): boolean {
   return true;
 }
 
+/** Removes the headings that end a printed page. A removed running header leaves two spaces. */
+function removeNotesBeforePageBreak(line: SourceLine, compactHeadings: string[]): SourceLine {
+  const breakIndex = line.text.indexOf('  ');
+  if (breakIndex < 0) return line;
+  const pageText = line.text.slice(0, breakIndex);
+  const noteStart = [...pageText.matchAll(/ (?=[A-Z])/g)].find(
+    ({ index }) =>
+      breakIndex - index >= MINIMUM_INTERRUPTION_LENGTH &&
+      consistsOfHeadings(pageText.slice(index), compactHeadings),
+  );
+  const keptText = pageText.slice(0, noteStart?.index);
+  // After "the", the first heading may be the sentence's own words, so nothing is removed.
+  if (keptText.endsWith(' the')) return line;
+  return { ...line, text: keptText + line.text.slice(breakIndex + 1) };
+}
+
 /**
  * Removes the Gazette's marginal notes, which PDF extraction leaves inside the text. Only exact
- * repetitions of `nearbyHeadings` are removed, as a whole line or at the end of a line.
+ * repetitions of `nearbyHeadings` are removed, as a whole line or at the end of a line or page.
  */
 export function removeMarginalNotes(lines: SourceLine[], nearbyHeadings: string[]): SourceLine[] {
   const compactHeadings = ['Commencement', ...nearbyHeadings]
@@ -27,7 +43,9 @@ export function removeMarginalNotes(lines: SourceLine[], nearbyHeadings: string[
 
   const isNote = ({ text }: SourceLine) =>
     /^[A-Z]/.test(text) && consistsOfHeadings(text, compactHeadings);
-  const keptLines = lines.filter((line) => line.headingLevel > 0 || !isNote(line));
+  const keptLines = lines
+    .filter((line) => line.headingLevel > 0 || !isNote(line))
+    .map((line) => removeNotesBeforePageBreak(line, compactHeadings));
 
   return keptLines.map((line, lineIndex) => {
     const isSentenceContinued = /^(?!Provided)[A-Za-z]/.test(keptLines[lineIndex + 1]?.text ?? '');
@@ -58,12 +76,23 @@ export function removeRepeatedHeading(lines: SourceLine[], heading: string): voi
   }
 }
 
-/** Removes a marginal note that repeats the printed `heading` after the end of a sentence. */
-export function removeTrailingHeading(lines: SourceLine[], heading: string): SourceLine[] {
+/**
+ * Removes a marginal note that repeats `heading`: at the end of a line, after a sentence or the
+ * opening words of a list, or with its full stop in the middle of a sentence.
+ */
+export function removeInlineHeading(lines: SourceLine[], heading: string): SourceLine[] {
   if (heading.length < MINIMUM_HEADING_LENGTH) return lines;
   return lines.map((line) => {
     const text = line.text.replace(/\.$/, '');
-    const isRepeated = text.endsWith(`. ${heading}`);
-    return isRepeated ? { ...line, text: text.slice(0, -heading.length - 1) } : line;
+    if (text.endsWith(`. ${heading}`) || line.text.endsWith(`- ${heading}.`)) {
+      return { ...line, text: text.slice(0, -heading.length - 1) };
+    }
+    const [before = '', after = '', ...others] = line.text.split(` ${heading}. `);
+    const isInterruption =
+      others.length === 0 &&
+      /^[a-z]/.test(after) &&
+      /[a-z,]$/.test(before) &&
+      !before.endsWith(' the');
+    return isInterruption ? { ...line, text: `${before} ${after}` } : line;
   });
 }

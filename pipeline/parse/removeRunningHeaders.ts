@@ -42,3 +42,16 @@ export function removeRunningHeaders(line: string, isPdfText: boolean): string {
     ? text.replace(PAGE_HEADER_PATTERN, '').replace(/ {2,}/g, ' ').trim()
     : text;
 }
+
+/**
+ * Removes the second line of a two-line running header, "(Licensing) Act, 2020", where it appears
+ * without the word that precedes it in the title on the first line of `text`.
+ */
+export function removeTitleFragments(text: string): string {
+  const [, precedingWord, fragment] = /^# .*?(\S+) (\([^()\n]+\) Act, \d{4})\n/.exec(text) ?? [];
+  if (precedingWord === undefined || fragment === undefined) return text;
+  return text.replaceAll(fragment, (match, offset: number) => {
+    const precedingText = text.slice(Math.max(0, offset - 40), offset);
+    return precedingText.toLowerCase().includes(precedingWord.toLowerCase()) ? match : '';
+  });
+}

@@ -3,14 +3,19 @@ import { findMarkedProvisionStarts, findProvisionStarts } from './findProvisionS
 import { listNumbersBetween } from './numbering';
 import { GAP_NOTICE } from './readSourceLines';
 import {
+  removeInlineHeading,
   removeMarginalNotes,
   removeRepeatedHeading,
-  removeTrailingHeading,
 } from './removeMarginalNotes';
 import { restoreProvisionLines } from './restoreProvisionLines';
 import { cleanHeading } from './splitHeading';
 import { isBackMatterStart } from './structuralLines';
-import { REPEAL_NOTE_PATTERN, takeHeadingAbove, takeInlineHeading } from './takeHeading';
+import {
+  removeDivisionOverflow,
+  REPEAL_NOTE_PATTERN,
+  takeHeadingAbove,
+  takeInlineHeading,
+} from './takeHeading';
 import { convertToTitleCase, isUppercase } from './text';
 import type { ArrangementEntry, CopyLayout, Provision, SourceLine } from './types';
 
@@ -114,7 +119,7 @@ export function splitProvisions(
       (index === 0 || precedingLines.length > 1);
     const heading = hasHeadingAbove
       ? takeHeadingAbove(precedingLines, expectedHeading)
-      : inline.heading;
+      : removeDivisionOverflow(inline.heading, precedingLines.at(-1));
     const previousProvision = provisions.at(-1);
     const minimumLineCount = previousProvision ? 1 : 0;
     const headingLines = precedingLines.splice(
@@ -133,7 +138,7 @@ export function splitProvisions(
       !REPEAL_NOTE_PATTERN.test(start.text);
     precedingLines = hasMarginalNotes
       ? removeMarginalNotes(bodyLines, nearbyHeadings)
-      : removeTrailingHeading(bodyLines, cleanHeading(heading));
+      : removeInlineHeading(bodyLines, cleanHeading(heading || expectedHeading));
     provisions.push({
       number: start.number,
       isArticle: /^article/i.test(lines[start.lineIndex]?.text ?? ''),

@@ -70,6 +70,13 @@ export function takeHeadingAbove(precedingLines: SourceLine[], expectedHeading: 
   const isHeading =
     calculateSimilarity(line.text, expectedHeading) > HEADING_SIMILARITY_THRESHOLD ||
     (line.headingLevel > 1 && !isDivisionTitle && !isOperativeText(line.text));
-  if (isHeading) precedingLines.pop();
+  if (isHeading) precedingLines.splice(lineAbove?.text === line.text ? -2 : -1);
   return isHeading ? line.text : '';
+}
+
+/** Removes the upper-case end of the Part heading in `lineAbove` from the start of `heading`. */
+export function removeDivisionOverflow(heading: string, lineAbove: SourceLine | undefined): string {
+  const overflow = /^(?:[A-Z]{2,} )+(?=[A-Z][a-z])/.exec(heading)?.[0];
+  const isRepeated = overflow !== undefined && lineAbove?.text.endsWith(` ${overflow.trim()}`);
+  return isRepeated ? heading.slice(overflow.length) : heading;
 }

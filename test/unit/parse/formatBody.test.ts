@@ -44,9 +44,44 @@ test.each([
     ['In this Act—', '"kite" includes—', '(a) a sled;', '"sky" means air.'],
     'In this Act—\n\t"kite" includes—\n\t\t(a)\ta sled;\n\t"sky" means air.',
   ],
+  [
+    'an item with no space before its marker',
+    ['(i) a kite, or(ii) a sled.'],
+    '(i)\ta kite, or\n(ii)\ta sled.',
+  ],
+  [
+    'a first paragraph run into the opening words',
+    ['(1) Subject to this section (a) kites fly; and', '(b) sleds slide.'],
+    '(1)\tSubject to this section\n\t(a)\tkites fly; and\n\t(b)\tsleds slide.',
+  ],
+  [
+    'definitions with no space between them',
+    ['In this Act-"kite" means a toy ;"sky" means air.'],
+    'In this Act-\n\t"kite" means a toy ;\n\t"sky" means air.',
+  ],
+  [
+    'a run-in definition with its own scope',
+    ['"kite" means a toy; "sky", for the purposes of this section, means air.'],
+    '"kite" means a toy;\n"sky", for the purposes of this section, means air.',
+  ],
+  ['a line wrapped before a name', ['Kites fly outside', 'Zedland.'], 'Kites fly outside Zedland.'],
   ['a table', ['| Kite | Fee |', '| Box | 5 |'], '| Kite | Fee |\n| Box | 5 |'],
 ])('formats %s', (_, texts, expectedBody) => {
   expect(formatLines(texts)).toBe(expectedBody);
+});
+
+test.each(['©', 'c)', '( c)'])('reads %s between (b) and (d) as (c)', (misprint) => {
+  expect(formatLines([`(b) red; ${misprint} blue;`, '(d) green.'])).toBe(
+    '(b)\tred;\n(c)\tblue;\n(d)\tgreen.',
+  );
+});
+
+test.each([
+  ['a broken word', ['(r) as the need ari e s) today;', '(t) green.']],
+  ['a reference to a note', ['(1) Kites in Note 3 (a) or 4;', '(b) sleds.']],
+  ['a list of references', ['(1) See paragraphs (h), (i), and(j) or none.']],
+])('finds no marker in %s', (_, texts) => {
+  expect(formatLines(texts).split('\n')).toHaveLength(texts.length);
 });
 
 test('reads (i) between (h) and (j) as a letter', () => {

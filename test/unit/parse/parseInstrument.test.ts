@@ -321,3 +321,97 @@ describe('damaged copies', () => {
     expect(parseSection2(lines).body).toContain('paragraph (b) only;');
   });
 });
+
+describe('source artefacts', () => {
+  const NORMALIZED = { layout: 'normalized' };
+
+  function parseSection2(lines, options = {}) {
+    return parseLines([...ARRANGEMENT, ...SECTION_1, ...lines, ...SECTION_3], options).getSection(
+      's-2',
+    );
+  }
+
+  test.each([
+    ['a Markdown line break', 'A kite shall fly.\\', 'A kite shall fly.'],
+    ['a hyphen before a suffix', 'A kite shall pass inspec-tion.', 'A kite shall pass inspection.'],
+    ['a marginal note in a sentence', 'A kite Height limits. shall fly.', 'A kite shall fly.'],
+    ['a marginal note after a dash', 'A kite shall- Height limits.', 'A kite shall-'],
+  ])('removes %s', (_, line, expectedBody) => {
+    expect(parseSection2(['2. Height limits', line]).body).toBe(expectedBody);
+  });
+
+  test('removes marginal notes before a running header', () => {
+    const { body } = parseSection2([
+      '2.—(1) A kite shall Licensing of kites Height limits A 8 2020 No. 4 Flying Kites Act, 2020 fly low.',
+    ]);
+    expect(body).toBe('(1)\tA kite shall fly low.');
+  });
+
+  test('keeps a heading after "the" before a running header', () => {
+    const { body } = parseSection2([
+      '2.—(1) A kite obeys the Licensing of kites Height limits A 8 2020 No. 4 Flying Kites Act, 2020 rules.',
+    ]);
+    expect(body).toContain('the Licensing of kites Height limits');
+  });
+
+  test('leaves no duplicate of a heading in the section above', () => {
+    const { body } = parseSection2(
+      [...SECTION_2, 'Short title.', '### Short title.', '3. It shall end.'],
+      {
+        layout: 'web_markdown',
+      },
+    );
+    expect(body).toBe(SECTION_2[1]);
+  });
+
+  test('reads a heading that contains "other means"', () => {
+    const { heading } = parseSection2([
+      '# 2. Wind and other means of lift',
+      '(1) A kite shall fly.',
+    ]);
+    expect(heading).toBe('Wind and other means of lift');
+  });
+
+  test('removes the end of a Part heading from a section heading', () => {
+    const { getSection } = parseLines(
+      ['## PART 1 — SAFE FLYING', '### 1. FLYING Height limits', 'A kite shall fly.'],
+      NORMALIZED,
+    );
+    expect(getSection('s-1').heading).toBe('Height limits');
+  });
+
+  test('removes a title fragment and keeps the full title', () => {
+    const { getSection } = parseLines(
+      [
+        '# Kites (Licensing) Act, 2020',
+        '### 1. Citation',
+        'This Act may be (Licensing) Act, 2020 cited as the Kites (Licensing) Act, 2020.',
+      ],
+      NORMALIZED,
+    );
+    expect(getSection('s-1').body).toBe(
+      'This Act may be cited as the Kites (Licensing) Act, 2020.',
+    );
+  });
+
+  test('brackets the markers "1)" and "a."', () => {
+    const { getSection } = parseLines(['### 1. Colour', '1) A kite is—', 'a. red.'], NORMALIZED);
+    expect(getSection('s-1').body).toBe('(1)\tA kite is—\n\t(a)\tred.');
+  });
+
+  test('keeps a form number that is marked as a heading in its sentence', () => {
+    const { getSection } = parseLines(
+      [
+        '## ORDER I',
+        '### Rule 1',
+        'A writ shall be in',
+        '### FORM 3.',
+        '### Rule 2',
+        'It shall lapse.',
+      ],
+      { layout: 'anchored_markdown', kind: 'rules' },
+    );
+    expect(getSection('o-1-r-1').body).toBe('A writ shall be in FORM 3.');
+    expect(getSection('o-1-r-2').heading).toBe('');
+  });
+});
