@@ -1,5 +1,7 @@
 /** A word is complete when it makes up at least this share of the words that start with it. */
 const MINIMUM_COMPLETE_SHARE = 0.1;
+/** Search never treats a number as unfinished. */
+const NUMBER_PATTERN = /^\d+$/;
 
 /**
  * Returns the words that a user has probably finished typing. "bail" is one, so it does not match
@@ -16,5 +18,6 @@ export function listCompleteWords(countsByWord: Map<string, number>): string[] {
   return [...countsByWord]
     .filter(([word, count]) => count >= MINIMUM_COMPLETE_SHARE * (countsByPrefix.get(word) ?? 0))
     .map(([word]) => word)
+    .filter((word) => !NUMBER_PATTERN.test(word))
     .sort();
 }

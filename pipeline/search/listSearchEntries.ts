@@ -1,7 +1,9 @@
+import type { CaseCourt } from '@contracts/cases';
 import type { InstrumentKind, LibraryDocument, Section } from '@contracts/library';
 import type { Database } from 'better-sqlite3';
 
 import { DOCUMENT_COLUMNS, SECTION_COLUMNS } from '@/lib/library/documents';
+import { parseContentLink } from '@/lib/library/readerLocation';
 import type { ResultType } from '@/lib/search/indexLayout';
 
 /** One possible search result. */
@@ -16,21 +18,36 @@ export type SearchEntry = {
   passages: string[];
   /** The names of the enclosing document, so that "evidence act confession" finds a section. */
   context: string;
+  /** An instrument's short names, or the keywords of a provision's guide: "dying declaration". */
+  keywords: string[];
 };
 
-type DocumentRow = LibraryDocument & { kind: InstrumentKind | null; aliases: string | null };
-type SectionRow = Section & { rowId: number };
+type DocumentRow = LibraryDocument & {
+  kind: InstrumentKind | null;
+  aliases: string | null;
+  court: CaseCourt | null;
+};
+type SectionRow = Section & { rowId: number; keywords: string | null; citationCount: number };
 
-const WEIGHT_PERCENT = { constitution: 175, commonlyCited: 140, standard: 100, repealed: 45 };
+const WEIGHT_PERCENT = {
+  constitution: 175,
+  commonlyCited: 140,
+  supremeCourt: 115,
+  standard: 100,
+  repealed: 45,
+};
 const ANCILLARY_WEIGHT_RATIO = 0.75;
 const DEFINITION_WEIGHT_RATIO = 1.2;
 const TITLE_ENTRY_WEIGHT_RATIO = 1.2;
+const MAXIMUM_CITATION_WEIGHT_RATIO = 1.4;
+const SATURATING_CITATION_COUNT = 8;
 
 const isAbbreviation = (alias: string) => /^[A-Z]{3,}$/.test(alias);
 
 function calculateDocumentWeight(document: DocumentRow, aliases: string[]): number {
   if (document.status === 'repealed') return WEIGHT_PERCENT.repealed;
   if (document.kind === 'constitution') return WEIGHT_PERCENT.constitution;
+  if (document.court === 'supreme') return WEIGHT_PERCENT.supremeCourt;
   // The catalogue gives short names to the instruments that lawyers cite most.
   return aliases.length > 0 ? WEIGHT_PERCENT.commonlyCited : WEIGHT_PERCENT.standard;
 }
@@ -38,6 +55,29 @@ function calculateDocumentWeight(document: DocumentRow, aliases: string[]): numb
 function getSectionWeightRatio({ kind, heading }: Section): number {
   if (['preamble', 'schedule', 'subsidiary'].includes(kind)) return ANCILLARY_WEIGHT_RATIO;
   return /^(definition|meaning) of\b|\bdefined$/i.test(heading) ? DEFINITION_WEIGHT_RATIO : 1;
+}
+
+/** Counts the judgments, and the passages of notes and terms, that cite each section. */
+function countCitations(database: Database): Map<string, number> {
+  const links = database
+    .prepare<[], string>(
+      `SELECT section_id FROM section_citations
+       UNION ALL SELECT link FROM (SELECT DISTINCT section_id, link FROM section_links)`,
+    )
+    .pluck()
+    .all();
+  const countsBySectionId = new Map<string, number>();
+  for (const { sectionId } of links.map(parseContentLink)) {
+    if (sectionId) countsBySectionId.set(sectionId, (countsBySectionId.get(sectionId) ?? 0) + 1);
+  }
+  return countsBySectionId;
+}
+
+/** Among provisions with similar headings, the one that courts and notes cite comes first. */
+function calculateCitationWeightRatio({ kind, citationCount }: SectionRow): number {
+  if (kind !== 'provision') return 1;
+  const saturation = Math.min(1, Math.log1p(citationCount) / Math.log1p(SATURATING_CITATION_COUNT));
+  return 1 + (MAXIMUM_CITATION_WEIGHT_RATIO - 1) * saturation;
 }
 
 function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): SearchEntry[] {
@@ -63,6 +103,7 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
         ]
       : otherNames,
     context: '',
+    keywords: aliases,
   };
 
   const sectionEntries = sections.filter(isSeparate).map((section): SearchEntry => {
@@ -70,10 +111,13 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
       type: section.kind === 'principle' ? 'principle' : document.type,
       document,
       sectionRowId: section.rowId,
-      weightPercent: Math.round(weightPercent * getSectionWeightRatio(section)),
+      weightPercent: Math.round(
+        weightPercent * getSectionWeightRatio(section) * calculateCitationWeightRatio(section),
+      ),
       title: section.kind === 'schedule' ? `${section.label} ${section.heading}` : section.heading,
       passages: [section.body],
       context,
+      keywords: section.keywords?.split('\n') ?? [],
     };
   });
   return [documentEntry, ...sectionEntries];
@@ -83,15 +127,22 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
 export function listSearchEntries(database: Database): SearchEntry[] {
   const documents = database
     .prepare<[], DocumentRow>(
-      `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.aliases
+      `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.aliases, cases.court
        FROM documents LEFT JOIN instruments ON instruments.document_id = documents.id
+       LEFT JOIN cases ON cases.document_id = documents.id
        ORDER BY documents.year DESC, documents.sort_key, documents.id`,
     )
     .all();
-  const selectSections = database.prepare<[string], SectionRow>(
-    `SELECT row_id AS rowId, ${SECTION_COLUMNS} FROM sections WHERE document_id = ? ORDER BY position`,
+  const selectSections = database.prepare<[string], Omit<SectionRow, 'citationCount'>>(
+    `SELECT row_id AS rowId, ${SECTION_COLUMNS}, guides.keywords
+     FROM sections LEFT JOIN guides ON guides.section_id = sections.id
+     WHERE document_id = ? ORDER BY position`,
   );
-  return documents.flatMap((document) =>
-    listDocumentEntries(document, selectSections.all(document.id)),
-  );
+  const citationCounts = countCitations(database);
+  return documents.flatMap((document) => {
+    const sections = selectSections
+      .all(document.id)
+      .map((section) => ({ ...section, citationCount: citationCounts.get(section.id) ?? 0 }));
+    return listDocumentEntries(document, sections);
+  });
 }

@@ -4,6 +4,7 @@ import {
   buildEntryId,
   buildIndexToken,
   getIndexTableName,
+  isLegislation,
   RESULT_TYPES,
   type ResultType,
   TOKEN_SEPARATOR,
@@ -13,6 +14,7 @@ import { extractWords, singularizeWord } from '@/lib/search/words';
 import type { BuildStage } from '../build/buildContext';
 import { listCompleteWords } from '../search/listCompleteWords';
 import { listSearchEntries, type SearchEntry } from '../search/listSearchEntries';
+import { writeDirectoryKeys } from '../search/writeDirectoryKeys';
 
 type NumberedEntry = SearchEntry & { id: number };
 
@@ -20,6 +22,9 @@ type NumberedEntry = SearchEntry & { id: number };
 const PASSAGE_SEPARATOR = '¦';
 
 const joinTokens = (words: string[]) => words.map(buildIndexToken).join(' ');
+
+const extractPassageWords = (passages: string[]) =>
+  passages.flatMap((passage) => [PASSAGE_SEPARATOR].concat(extractWords(passage)));
 
 /** The tables store no text, and their words are already normalised by `extractWords`. */
 function createIndexTable(database: Database, tableName: string) {
@@ -49,19 +54,24 @@ function indexGroup(
   const tables = {
     title: createIndexTable(database, getIndexTableName(type, 'title')),
     text: createIndexTable(database, getIndexTableName(type, 'text')),
+    keywords: isLegislation(type)
+      ? createIndexTable(database, getIndexTableName(type, 'keywords'))
+      : null,
   };
-  for (const { id, title, passages, context } of entries) {
+  for (const { id, title, passages, context, keywords } of entries) {
     const titleWords = extractWords(title);
-    const words = titleWords.concat(
-      ...passages.map((passage) => [PASSAGE_SEPARATOR].concat(extractWords(passage))),
-    );
+    const words = titleWords.concat(extractPassageWords(passages));
+    const keywordWords = extractPassageWords(keywords);
+    // Matches are counted in the text table, so it must also hold every keyword.
+    const addedWords = [...new Set(keywordWords)].filter((word) => !words.includes(word));
     tables.title.addEntry(id, titleWords);
-    tables.text.addEntry(id, words, extractWords(context));
+    tables.text.addEntry(id, words, extractWords(context).concat(addedWords));
+    tables.keywords?.addEntry(id, keywordWords);
     for (const word of new Set(words.map(singularizeWord))) {
       countsByWord.set(word, (countsByWord.get(word) ?? 0) + 1);
     }
   }
-  for (const table of Object.values(tables)) table.mergeSegments();
+  for (const table of Object.values(tables)) table?.mergeSegments();
 }
 
 /** Indexes whatever `documents` and `sections` hold. */
@@ -69,8 +79,12 @@ export function writeSearchIndex(database: Database): void {
   database.exec(`
     CREATE TABLE search_entries (
       id INTEGER PRIMARY KEY,
-      document_id TEXT NOT NULL,
-      section_row_id INTEGER
+      -- Exactly one of these two is set.
+      document_id TEXT,
+      section_row_id INTEGER,
+      -- The document's, so that a filter needs no further join.
+      jurisdiction TEXT,
+      year INTEGER
     );
     CREATE TABLE search_complete_words (word TEXT PRIMARY KEY) WITHOUT ROWID;
     CREATE INDEX sections_by_number ON sections (number, document_id) WHERE number IS NOT NULL;
@@ -79,8 +93,11 @@ export function writeSearchIndex(database: Database): void {
     .map((entry, index) => ({ ...entry, id: buildEntryId(entry.weightPercent, index) }))
     .sort((first, second) => first.id - second.id);
 
-  const insertEntry = database.prepare('INSERT INTO search_entries VALUES (?, ?, ?)');
-  for (const entry of entries) insertEntry.run(entry.id, entry.document.id, entry.sectionRowId);
+  const insertEntry = database.prepare('INSERT INTO search_entries VALUES (?, ?, ?, ?, ?)');
+  for (const { id, document, sectionRowId } of entries) {
+    const documentId = sectionRowId === null ? document.id : null;
+    insertEntry.run(id, documentId, sectionRowId, document.jurisdiction, document.year);
+  }
 
   const countsByWord = new Map<string, number>();
   for (const type of RESULT_TYPES) {
@@ -90,9 +107,11 @@ export function writeSearchIndex(database: Database): void {
 
   const insertWord = database.prepare('INSERT INTO search_complete_words VALUES (?)');
   for (const word of listCompleteWords(countsByWord)) insertWord.run(word);
+
+  writeDirectoryKeys(database);
 }
 
-/** Must run after every stage that inserts documents. */
+/** Must run after the guides and after every stage that inserts documents. */
 export const searchIndexStage: BuildStage = {
   name: 'search index',
   run: ({ database }) => database.transaction(writeSearchIndex)(database),

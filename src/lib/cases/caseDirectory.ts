@@ -49,19 +49,28 @@ export function buildCaseKeys(
   };
 }
 
+export type CaseDirectoryEntry = CaseKeys & { listedCase: ListedCase };
+
+const NEWEST_FIRST_ORDER = 'ORDER BY documents.year DESC, documents.sort_key, documents.id';
+
 /** Lists every case, newest first. */
 export const listCases = cacheByContentVersion(async (library): Promise<ListedCase[]> => {
   const rows = await library.getAll<CaseRow>(
     `SELECT ${CASE_COLUMNS} FROM cases JOIN documents ON documents.id = cases.document_id
-     ORDER BY documents.year DESC, documents.sort_key`,
+     ${NEWEST_FIRST_ORDER}`,
   );
   return rows.map(parseCaseRow);
 });
 
-export const getCaseDirectory = cacheByContentVersion(async (library) =>
-  (await listCases(library)).map((listedCase) => ({
-    listedCase,
-    ...buildCaseKeys(listedCase.title, listedCase),
-  })),
-);
-export type CaseDirectoryEntry = Awaited<ReturnType<typeof getCaseDirectory>>[number];
+/** Reads the keys that the pipeline stored, since parsing every name takes a phone too long. */
+export const getCaseDirectory = cacheByContentVersion(async (library) => {
+  const rows = await library.getAll<CaseRow & { keys: string }>(
+    `SELECT ${CASE_COLUMNS}, keys FROM cases
+     CROSS JOIN documents ON documents.id = cases.document_id
+     CROSS JOIN search_directory_keys USING (document_id)
+     ${NEWEST_FIRST_ORDER}`,
+  );
+  return rows.map(({ keys, ...row }): CaseDirectoryEntry =>
+    Object.assign(JSON.parse(keys), { listedCase: parseCaseRow(row) }),
+  );
+});

@@ -42,6 +42,7 @@ const CROWN_NAMES = new Set(['r', 'reg', 'regina', 'reginam', 'rex']);
 /** Prosecutors. "The State" is a whole name, never a part of "Oyo State". */
 const PROSECUTOR_NAMES = new Set(['state', 'queen', 'king', 'federal republic']);
 const MINIMUM_INITIALS_LENGTH = 3;
+const MAXIMUM_ADDED_INITIAL_COUNT = 2;
 
 export function parsePartyName(text: string): string[] {
   const foldedText = joinDottedLetters(foldText(text).replace(/\b([a-z])\. (?=[a-z]\.)/g, '$1.'))
@@ -74,6 +75,8 @@ export function isProsecutor(party: string[]): boolean {
 /** Initials may hold an N for "Nigeria", which is a filler word: UBN, CBN, NNPC. */
 export function isInitialsOf(word: string, party: string[]): boolean {
   if (word.length < MINIMUM_INITIALS_LENGTH || party.length < 2) return false;
+  if (word.length < party.length || word.length > party.length + MAXIMUM_ADDED_INITIAL_COUNT)
+    return false;
   const initials = party.map(([letter]) => letter).join('');
   return [initials, `${initials}n`, `n${initials}`, `${initials}c`, `${initials}cn`].includes(word);
 }
@@ -84,8 +87,8 @@ function isShortFormOf(shortForm: string[], party: string[]): boolean {
 
 /** One form may omit words of the other, such as first names. No word may differ in spelling. */
 function isSameParty(first: string[], second: string[]): boolean {
-  if (isProsecutor(first) || isProsecutor(second)) return first.join(' ') === second.join(' ');
-  return isShortFormOf(first, second) || isShortFormOf(second, first);
+  if (!isShortFormOf(first, second) && !isShortFormOf(second, first)) return false;
+  return !(isProsecutor(first) || isProsecutor(second)) || first.join(' ') === second.join(' ');
 }
 
 export function isSameCaseName(first: CaseName, second: CaseName): boolean {

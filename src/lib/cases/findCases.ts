@@ -72,6 +72,7 @@ function matchIdentifiers(
   directory: CaseDirectoryEntry[],
   identifiers: CaseIdentifier[],
 ): CaseMatch {
+  if (identifiers.length === 0) return { entries: [], gap: { kind: 'case' } };
   const entries = directory.filter((entry) => sharesIdentifier(entry.identifiers, identifiers));
   if (entries.length > 0) return { entries };
   const lacksPage = ({ key, nwlrPart }: CaseIdentifier) => key === null && nwlrPart !== undefined;

@@ -1,8 +1,15 @@
-import type { DraftValues, Template } from '@contracts/templates';
+import {
+  type DraftValues,
+  draftValuesSchema,
+  type Template,
+  templateSchema,
+} from '@contracts/templates';
+import { z } from 'zod';
 
+import { jsonColumnSchema, parseReadableRows } from '@/lib/study/storedRows';
 import type { SqlDatabase } from '@/services/types';
 
-import { type Draft, getDraft, listDrafts } from './drafts';
+import type { Draft } from './drafts';
 import { isFieldFilled } from './fieldValues';
 
 export type ReusableCaption = {
@@ -13,6 +20,15 @@ export type ReusableCaption = {
 };
 
 const MAXIMUM_CAPTION_COUNT = 20;
+const MAXIMUM_SOURCE_DRAFT_COUNT = 100;
+
+const captionSourceSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  captionFields: jsonColumnSchema.pipe(templateSchema.shape.fields),
+  values: jsonColumnSchema.pipe(draftValuesSchema),
+});
+type CaptionSource = z.infer<typeof captionSourceSchema>;
 
 function listCaptionFields(template: Template) {
   return template.fields.filter(({ scope }) => scope === 'caption');
@@ -23,9 +39,9 @@ export function hasReusableCaption(template: Template): boolean {
 }
 
 /** Returns null unless `source` names a party that the caption of `target` also has. */
-function extractCaption(source: Draft, target: Template): ReusableCaption | null {
+function extractCaption(source: CaptionSource, target: Template): ReusableCaption | null {
   const targetKeys = listCaptionFields(target).map(({ key }) => key);
-  const fields = listCaptionFields(source.template).filter(({ key }) => targetKeys.includes(key));
+  const fields = source.captionFields.filter(({ key }) => targetKeys.includes(key));
   const partyFields = fields.filter(
     (field) => field.type === 'list' && isFieldFilled(field, source.values),
   );
@@ -42,14 +58,22 @@ function extractCaption(source: Draft, target: Template): ReusableCaption | null
 
 /** Lists the distinct captions of the most recent other drafts. Unreadable drafts offer none. */
 export async function listReusableCaptions(userDatabase: SqlDatabase, target: Draft) {
+  // SQLite extracts the caption's fields, because validating every whole template takes seconds.
+  const rows = await userDatabase.getAll(
+    `SELECT id, title, field_values AS "values",
+       (SELECT json_group_array(json(value)) FROM json_each(template, '$.fields')
+        WHERE type = 'object' AND value ->> 'scope' = 'caption') AS captionFields
+     FROM drafts WHERE rowid IN (
+       SELECT rowid FROM drafts WHERE id <> ? ORDER BY updated_at DESC, rowid DESC LIMIT ?
+     ) AND json_valid(template) AND json_valid(field_values)
+     ORDER BY updated_at DESC, rowid DESC`,
+    [target.id, MAXIMUM_SOURCE_DRAFT_COUNT],
+  );
   const captionsByValues = new Map<string, ReusableCaption>();
-  for (const { id } of await listDrafts(userDatabase)) {
-    if (captionsByValues.size === MAXIMUM_CAPTION_COUNT) break;
-    if (id === target.id) continue;
-    const source = await getDraft(userDatabase, id).catch(() => null);
-    const caption = source && extractCaption(source, target.template);
+  for (const source of parseReadableRows(captionSourceSchema, rows)) {
+    const caption = extractCaption(source, target.template);
     const valuesKey = JSON.stringify(caption?.values);
     if (caption && !captionsByValues.has(valuesKey)) captionsByValues.set(valuesKey, caption);
   }
-  return [...captionsByValues.values()];
+  return [...captionsByValues.values()].slice(0, MAXIMUM_CAPTION_COUNT);
 }

@@ -60,8 +60,8 @@ export function buildSectionRows(section: SectionInContext): ReaderRow[] {
   if (section.isLast) contents.push({ type: 'documentEnd' });
 
   const createRow = (content: RowContent, rowIndex: number): ReaderRow => {
-    const address = { position: section.position, rowIndex };
-    return { ...content, ...address, key: getRowKey(address), section };
+    const { position } = section;
+    return { position, rowIndex, key: getRowKey({ position, rowIndex }), section, ...content };
   };
   const rows = contents.map(createRow);
   if (section.position === 0) rows.unshift(createRow({ type: 'title' }, TITLE_ADDRESS.rowIndex));

@@ -44,7 +44,10 @@ export function listRowMatches(row: ReaderRow, matchPhrases: PhraseMatcher): Row
   return matches;
 }
 
-/** Scans in batches, which yields the JS thread between them, and stops when `signal` aborts. */
+/**
+ * Scans in batches, which yields the JS thread between them, and stops when `signal` aborts. Only
+ * a section that holds a match is split into rows.
+ */
 export async function findDocumentMatches(
   library: SqlDatabase,
   { id, sectionCount }: Pick<LibraryDocument, 'id' | 'sectionCount'>,
@@ -56,7 +59,10 @@ export async function findDocumentMatches(
   for (let start = 0; start < sectionCount && !signal?.aborted; start += SCAN_SECTION_COUNT) {
     const sections = await listSections(library, id, start, start + SCAN_SECTION_COUNT - 1);
     batches.push(
-      sections.flatMap(buildSectionRows).flatMap((row) => listRowMatches(row, matchPhrases)),
+      sections
+        .filter(({ heading, body }) => matchPhrases(`${heading}\n${body}`, 1).length > 0)
+        .flatMap(buildSectionRows)
+        .flatMap((row) => listRowMatches(row, matchPhrases)),
     );
   }
   return batches.flat();

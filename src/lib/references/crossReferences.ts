@@ -6,7 +6,11 @@ import type { SqlDatabase } from '@/services/types';
 
 import { cleanReferenceText, findProvisionLists, type Provision } from './findProvisions';
 import { findReferences, type TextReference } from './findReferences';
-import { getInstrumentDirectory, type DirectoryEntry } from './instrumentDirectory';
+import {
+  getDirectoryEntry,
+  getInstrumentDirectory,
+  type DirectoryEntry,
+} from './instrumentDirectory';
 import { parseInstrumentName } from './instrumentName';
 import {
   filterByCategory,
@@ -21,11 +25,12 @@ import { findProvisionSections, locatePinpoint } from './provisionLookup';
 export type CrossReference = { start: number; end: number; location: ReaderLocation };
 
 type CitingContext = {
+  /** Empty unless the text names an instrument. */
   directory: DirectoryEntry[];
   document: LibraryDocument;
   section: Section;
-  /** Undefined in a case, a note or a term. */
-  instrument: DirectoryEntry | undefined;
+  /** Null in a case, a note or a term. */
+  instrument: DirectoryEntry | null;
   amendedDocumentIds: (string | null)[];
 };
 
@@ -135,8 +140,10 @@ export async function findCrossReferences(
   const noLinks = texts.map(() => []);
   if (referencesByText.every((references) => references.length === 0)) return noLinks;
 
-  const [directory, document, section, details] = await Promise.all([
-    getInstrumentDirectory(library),
+  const namesInstrument = referencesByText.flat().some(({ scope }) => scope.kind === 'named');
+  const [directory, instrument, document, section, details] = await Promise.all([
+    namesInstrument ? getInstrumentDirectory(library) : [],
+    getDirectoryEntry(library, documentId),
     getDocument(library, documentId),
     getSection(library, sectionId),
     getInstrument(library, documentId),
@@ -146,7 +153,7 @@ export async function findCrossReferences(
     directory,
     document,
     section,
-    instrument: directory.find((entry) => entry.document.id === documentId),
+    instrument,
     amendedDocumentIds: details?.amends.map((amended) => amended.documentId) ?? [],
   };
 

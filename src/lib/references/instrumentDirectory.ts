@@ -2,6 +2,7 @@ import type { InstrumentKind, LibraryDocument } from '@contracts/library';
 
 import { cacheByContentVersion } from '@/lib/library/cacheByContentVersion';
 import { DOCUMENT_COLUMNS } from '@/lib/library/documents';
+import type { SqlDatabase } from '@/services/types';
 
 import { parseInstrumentName } from './instrumentName';
 
@@ -75,6 +76,26 @@ export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
 export const INSTRUMENT_ROWS_SQL = `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.chapter, instruments.aliases
   FROM instruments JOIN documents ON documents.id = instruments.document_id`;
 
+type StoredEntryRow = LibraryDocument & { keys: string };
+
+/** The pipeline stores each entry, because parsing every name takes a phone too long. */
+const STORED_ENTRIES_SQL = `SELECT ${DOCUMENT_COLUMNS}, keys FROM instruments
+  CROSS JOIN documents ON documents.id = instruments.document_id
+  CROSS JOIN search_directory_keys USING (document_id)`;
+
+function parseStoredEntry({ keys, ...document }: StoredEntryRow): DirectoryEntry {
+  return Object.assign(JSON.parse(keys), { document });
+}
+
 export const getInstrumentDirectory = cacheByContentVersion(async (library) =>
-  (await library.getAll<InstrumentRow>(INSTRUMENT_ROWS_SQL)).map(buildDirectoryEntry),
+  (await library.getAll<StoredEntryRow>(STORED_ENTRIES_SQL)).map(parseStoredEntry),
 );
+
+/** Returns null for a document that is not an instrument. */
+export async function getDirectoryEntry(library: SqlDatabase, documentId: string) {
+  const row = await library.getFirst<StoredEntryRow>(
+    `${STORED_ENTRIES_SQL} WHERE instruments.document_id = ?`,
+    [documentId],
+  );
+  return row && parseStoredEntry(row);
+}

@@ -19,11 +19,14 @@ export type TypedReference = {
 const SPACED_LETTER_PATTERN = /(?<=(?<!\d)\d{1,3})[ -]([a-k])(?= ?\(|[ ,]|$)/g;
 /** The "c" of "s 36 (6) c". */
 const SPACED_PARAGRAPH_PATTERN = /(?<=\d\)) ([a-n])(?=[ ,]|$)/g;
+/** The "'99" of "CFRN '99". A number in quotation marks is left alone. */
+const SHORT_YEAR_PATTERN = /(?<=[a-z] ?)'(\d\d)(?![\w'(])(?!.*')/;
 const BARE_NUMBER_PATTERN = /(?<![a-z\d(]|\d,|\bno\.? )\d{1,3}(?!\d| act\b)/;
 
 function cleanQuery(query: string): string {
   return joinDottedLetters(cleanReferenceText(query))
     .replace(/["“”]/g, ' ')
+    .replace(SHORT_YEAR_PATTERN, (_, digits) => ` ${Number(digits) < 50 ? 20 : 19}${digits}`)
     .replace(/\[/g, '(')
     .replace(/\]/g, ')')
     .replace(/ +/g, ' ')

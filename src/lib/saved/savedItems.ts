@@ -56,9 +56,9 @@ export async function listSavedItems(
 ): Promise<SavedItem[]> {
   const rows = await userDatabase.getAll(
     `SELECT id, document_id AS documentId, title, ${COLUMNS_BY_KIND[kind]} FROM ${kind}
-     WHERE document_id = coalesce(?, document_id)
+     ${documentId === undefined ? '' : 'WHERE document_id = ?'}
      ORDER BY savedAtEpochMs DESC, rowid DESC LIMIT ?`,
-    [documentId ?? null, limit],
+    documentId === undefined ? [limit] : [documentId, limit],
   );
   return parseReadableRows(savedItemSchema, rows);
 }

@@ -1,9 +1,13 @@
 import type { PhraseMatch, PhraseMatcher } from './matchRanges';
 import type { HighlightedText } from './types';
 
+/** A passage of a text, by its first match. `score` is 0 when the text has none. */
+export type SnippetWindow = { match: PhraseMatch | undefined; score: number };
+
 const SNIPPET_LENGTH = 140;
 const LEADING_CONTEXT_LENGTH = 30;
 const ADJACENT_GAP_LENGTH = 2;
+const ADJACENCY_SCORE = 0.5;
 /** The layout characters of a section's body, and runs of white space. */
 const LAYOUT_PATTERN = /^# |\s*[\t\n|][\s|]*(?:# )?/g;
 
@@ -19,10 +23,14 @@ function scoreWindow(matches: PhraseMatch[], firstIndex: number): number {
     const nextStart = matches[index + 1]?.start ?? Infinity;
     hasAdjacentPhrases ||= index === firstIndex && nextStart - match.end <= ADJACENT_GAP_LENGTH;
   }
-  return phraseIndexes.size + (hasAdjacentPhrases ? 0.5 : 0);
+  return phraseIndexes.size + (hasAdjacentPhrases ? ADJACENCY_SCORE : 0);
 }
 
-function findBestWindow(matches: PhraseMatch[]): { match: PhraseMatch | undefined; score: number } {
+export function getHighestWindowScore(phraseCount: number): number {
+  return phraseCount === 1 ? 1 : phraseCount + ADJACENCY_SCORE;
+}
+
+export function findBestWindow(matches: PhraseMatch[]): SnippetWindow {
   let best = { match: matches[0], score: 0 };
   matches.forEach((match, index) => {
     const score = scoreWindow(matches, index);
@@ -31,12 +39,11 @@ function findBestWindow(matches: PhraseMatch[]): { match: PhraseMatch | undefine
   return best;
 }
 
-/** Returns the passage of `body` that best shows the match, with its score (0 for no match). */
 export function buildSnippet(
   body: string,
+  { match }: SnippetWindow,
   matchPhrases: PhraseMatcher,
-): { snippet: HighlightedText; score: number } {
-  const { match, score } = findBestWindow(matchPhrases(body));
+): HighlightedText {
   const matchStart = match?.start ?? 0;
   const start =
     matchStart <= LEADING_CONTEXT_LENGTH
@@ -47,5 +54,5 @@ export function buildSnippet(
 
   const passage = body.slice(start, end).replace(LAYOUT_PATTERN, ' ').trim();
   const text = `${start > 0 ? '…' : ''}${passage}${end < body.length ? '…' : ''}`;
-  return { snippet: { text, ranges: matchPhrases(text) }, score };
+  return { text, ranges: matchPhrases(text) };
 }

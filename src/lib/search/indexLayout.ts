@@ -4,8 +4,15 @@ import { singularizeWord } from './words';
 export const RESULT_TYPES = ['act', 'rule', 'case', 'principle', 'note', 'term'] as const;
 export type ResultType = (typeof RESULT_TYPES)[number];
 
-/** `title` holds an entry's own title or heading. `text` holds all of its words. */
-export type IndexField = 'title' | 'text';
+/**
+ * `title` holds an entry's own title or heading, and `text` holds all of its words. Legislation
+ * also has `keywords`: the names by which people know a provision or an instrument.
+ */
+export type IndexField = 'title' | 'text' | 'keywords';
+
+export function isLegislation(type: ResultType): boolean {
+  return type === 'act' || type === 'rule';
+}
 
 /** Each group has its own FTS5 tables, so that it is ranked and paged without reading the others. */
 export function getIndexTableName(type: ResultType, field: IndexField): string {
@@ -31,7 +38,7 @@ const IDS_PER_WEIGHT = 1_000_000;
  * matches come first, and ranking reads the weight without a join.
  */
 export function buildEntryId(weightPercent: number, sequenceNumber: number): number {
-  return (MAXIMUM_WEIGHT_PERCENT - weightPercent) * IDS_PER_WEIGHT + sequenceNumber;
+  return Math.max(0, MAXIMUM_WEIGHT_PERCENT - weightPercent) * IDS_PER_WEIGHT + sequenceNumber;
 }
 
 export const ENTRY_WEIGHT_SQL = `(${MAXIMUM_WEIGHT_PERCENT} - entry_id / ${IDS_PER_WEIGHT})`;

@@ -2,14 +2,20 @@ import type { LegalStatus } from '@contracts/library';
 
 import type { SqlDatabase } from '@/services/types';
 
-import { buildSnippet } from './buildSnippet';
+import {
+  buildSnippet,
+  findBestWindow,
+  getHighestWindowScore,
+  type SnippetWindow,
+} from './buildSnippet';
 import type { ResultType } from './indexLayout';
-import { createPhraseMatcher, type PhraseMatcher } from './matchRanges';
+import { createPhraseMatcher } from './matchRanges';
 import { buildRankingQuery, type IndexQuery } from './rankEntries';
-import type { SearchResult } from './types';
+import type { HighlightedText, SearchResult } from './types';
 
 type ResultRow = {
   entryId: number;
+  isTitleMatch: number;
   documentId: string;
   title: string;
   shortTitle: string;
@@ -28,13 +34,9 @@ function getSectionJoin(type: ResultType): string {
     : 'sections.row_id = search_entries.section_row_id';
 }
 
-function buildResult(type: ResultType, row: ResultRow, matchPhrases: PhraseMatcher) {
+function buildResult(type: ResultType, row: ResultRow, snippet: HighlightedText): SearchResult {
   const { entryId, documentId, title, shortTitle, subtitle, year, status } = row;
-  const { snippet, score } = buildSnippet(
-    row.sectionId === null ? subtitle : row.body,
-    matchPhrases,
-  );
-  const result: SearchResult = {
+  return {
     entryId,
     type,
     document: { id: documentId, title, shortTitle, subtitle, year, status },
@@ -43,8 +45,8 @@ function buildResult(type: ResultType, row: ResultRow, matchPhrases: PhraseMatch
         ? null
         : { id: row.sectionId, number: row.number, label: row.label, heading: row.heading },
     snippet,
+    isTitleMatch: row.isTitleMatch === 1,
   };
-  return { result, score };
 }
 
 /** Returns one page of one group, best first. */
@@ -56,23 +58,33 @@ export async function listResults(
 ): Promise<SearchResult[]> {
   const ranking = buildRankingQuery(type, indexQuery, page);
   const rows = await library.getAll<ResultRow>(
-    `SELECT ranking.entry_id AS entryId, documents.id AS documentId, documents.title,
+    `SELECT ranking.entry_id AS entryId, ranking.is_title_match AS isTitleMatch,
+       documents.id AS documentId, documents.title,
        documents.short_title AS shortTitle, documents.subtitle, documents.year, documents.status,
        sections.id AS sectionId, sections.number, sections.label, sections.heading, sections.body
      FROM (${ranking.sql}) AS ranking
      CROSS JOIN search_entries ON search_entries.id = ranking.entry_id
-     CROSS JOIN documents ON documents.id = search_entries.document_id
+     CROSS JOIN documents ON documents.id = coalesce(search_entries.document_id,
+       (SELECT document_id FROM sections WHERE row_id = section_row_id))
      LEFT JOIN sections ON ${getSectionJoin(type)}
      ORDER BY ranking.score DESC, ranking.entry_id, sections.position`,
     ranking.parameters,
   );
 
   const matchPhrases = createPhraseMatcher(indexQuery.parsedQuery);
-  const bestByEntryId = new Map<number, ReturnType<typeof buildResult>>();
+  const phraseCount = indexQuery.parsedQuery.phrases.length;
+  const highestScore = getHighestWindowScore(phraseCount);
+  const bestByEntryId = new Map<number, { row: ResultRow; text: string; window: SnippetWindow }>();
   for (const row of rows) {
-    const candidate = buildResult(type, row, matchPhrases);
     const best = bestByEntryId.get(row.entryId);
-    if (!best || candidate.score > best.score) bestByEntryId.set(row.entryId, candidate);
+    if (best?.window.score === highestScore) continue;
+    const text = row.sectionId === null ? row.subtitle : row.body;
+    // With one phrase, every window is as good as the first.
+    const window = findBestWindow(matchPhrases(text, phraseCount === 1 ? 1 : Infinity));
+    if (!best || window.score > best.window.score)
+      bestByEntryId.set(row.entryId, { row, text, window });
   }
-  return [...bestByEntryId.values()].map(({ result }) => result);
+  return [...bestByEntryId.values()].map(({ row, text, window }) =>
+    buildResult(type, row, buildSnippet(text, window, matchPhrases)),
+  );
 }

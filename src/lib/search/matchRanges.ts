@@ -10,7 +10,7 @@ import {
 /** UTF-16 offsets. `end` is exclusive. */
 export type MatchRange = { start: number; end: number };
 export type PhraseMatch = MatchRange & { phraseIndex: number };
-export type PhraseMatcher = (text: string) => PhraseMatch[];
+export type PhraseMatcher = (text: string, maximumMatchCount?: number) => PhraseMatch[];
 
 const NEXT_WORD_PATTERN = new RegExp(WORD_SOURCE, 'g');
 const WORD_CONTINUATION_PATTERN = new RegExp(`[${WORD_CHARACTERS}][${APOSTROPHE_CHARACTERS}]?$`);
@@ -37,23 +37,37 @@ export function createPhraseMatcher({ phrases, isExact, isPrefix }: ParsedQuery)
   if (phrases.length === 0) return () => [];
   const candidatePattern = buildCandidatePattern(phrases);
 
+  const wordsByPrintedWord = new Map<string, string>();
+
+  /** Reads the next word of `text`, in the form that the phrases hold. */
+  function readNextWord(text: string): string {
+    const printedWord = NEXT_WORD_PATTERN.exec(text)?.[0] ?? '';
+    const cachedWord = wordsByPrintedWord.get(printedWord);
+    if (cachedWord !== undefined) return cachedWord;
+    const exactWord = normalizeWord(printedWord);
+    const word = isExact ? exactWord : singularizeWord(exactWord);
+    wordsByPrintedWord.set(printedWord, word);
+    return word;
+  }
+
   /** Returns the offset at which the phrase ends, or null if it does not occur at `start`. */
   function findPhraseEnd(text: string, start: number, phraseIndex: number): number | null {
     const phrase = phrases[phraseIndex] ?? [];
     NEXT_WORD_PATTERN.lastIndex = start;
     const isMatch = phrase.every((expectedWord, wordIndex) => {
-      const exactWord = normalizeWord(NEXT_WORD_PATTERN.exec(text)?.[0] ?? '');
-      const word = isExact ? exactWord : singularizeWord(exactWord);
+      const word = readNextWord(text);
       const isLastWord = phraseIndex === phrases.length - 1 && wordIndex === phrase.length - 1;
       return isPrefix && isLastWord ? word.startsWith(expectedWord) : word === expectedWord;
     });
     return isMatch ? NEXT_WORD_PATTERN.lastIndex : null;
   }
 
-  return (text) => {
+  return (text, maximumMatchCount = Infinity) => {
     const matches: PhraseMatch[] = [];
     candidatePattern.lastIndex = 0;
-    for (let found = candidatePattern.exec(text); found; found = candidatePattern.exec(text)) {
+    while (matches.length < maximumMatchCount) {
+      const found = candidatePattern.exec(text);
+      if (found === null) break;
       const start = found.index;
       if (WORD_CONTINUATION_PATTERN.test(text.slice(Math.max(0, start - 2), start))) continue;
       for (let phraseIndex = 0; phraseIndex < phrases.length; phraseIndex++) {

@@ -1,6 +1,6 @@
 import type { SqlDatabase, SqlValue } from '@/services/types';
 
-import { ENTRY_WEIGHT_SQL, getIndexTableName, type ResultType } from './indexLayout';
+import { ENTRY_WEIGHT_SQL, getIndexTableName, isLegislation, type ResultType } from './indexLayout';
 import { buildMatchExpression, type ParsedQuery } from './parseQuery';
 import type { SearchFilters } from './types';
 
@@ -8,6 +8,8 @@ import type { SearchFilters } from './types';
 const TITLE_WEIGHT = 2;
 /** Of a match in the name of the enclosing document. */
 const CONTEXT_WEIGHT = 0.3;
+/** Of the query as one of an entry's keywords, or as part of one. */
+const KEYWORD_WEIGHT = 1.5;
 /** Added when the words occur side by side, in BM25 units. */
 const ADJACENCY_SCORE = 3;
 /**
@@ -24,9 +26,9 @@ export type IndexQuery = { parsedQuery: ParsedQuery; filters: SearchFilters };
 function buildMatchClause(table: string, expression: string, filters: SearchFilters): SqlFragment {
   const conditions = (
     [
-      ['documents.jurisdiction = ?', filters.jurisdiction],
-      ['documents.year >= ?', filters.fromYear],
-      ['documents.year <= ?', filters.toYear],
+      ['search_entries.jurisdiction = ?', filters.jurisdiction],
+      ['search_entries.year >= ?', filters.fromYear],
+      ['search_entries.year <= ?', filters.toYear],
     ] as const
   ).filter(([, value]) => value !== null);
   if (conditions.length === 0) {
@@ -35,7 +37,6 @@ function buildMatchClause(table: string, expression: string, filters: SearchFilt
   return {
     sql: `FROM ${table}
       CROSS JOIN search_entries ON search_entries.id = ${table}.rowid
-      CROSS JOIN documents ON documents.id = search_entries.document_id
       WHERE ${table} MATCH ? AND ${conditions.map(([condition]) => condition).join(' AND ')}`,
     parameters: [expression, ...conditions.map(([, value]) => value)],
   };
@@ -67,7 +68,7 @@ export async function countMatches(
   return counts.filter(({ totalCount }) => totalCount > 0);
 }
 
-/** Returns a query for one page of `(entry_id, score)`, best first. */
+/** Returns a query for one page of `(entry_id, score, is_title_match)`, best first. */
 export function buildRankingQuery(
   type: ResultType,
   { parsedQuery, filters }: IndexQuery,
@@ -89,7 +90,9 @@ export function buildRankingQuery(
   ) {
     const clause = buildMatchClause(table, expression, filters);
     const sql = `SELECT * FROM (
-      SELECT ${table}.rowid AS entry_id, ${scoreSql} AS score ${clause.sql} LIMIT ${limit})`;
+      SELECT ${table}.rowid AS entry_id, ${scoreSql} AS score,
+        ${Number(table !== textTable)} AS is_title_match
+      ${clause.sql} LIMIT ${limit})`;
     return { ...clause, sql };
   }
 
@@ -100,6 +103,12 @@ export function buildRankingQuery(
   if (parsedQuery.phrases.length > 1) {
     scores.push(selectScores(textTable, `words : (${adjacentWords})`, `${ADJACENCY_SCORE}`));
   }
+  if (isLegislation(type) && !parsedQuery.isExact) {
+    const keywordTable = getIndexTableName(type, 'keywords');
+    scores.push(
+      selectScores(keywordTable, adjacentWords, `-${KEYWORD_WEIGHT} * bm25(${keywordTable})`),
+    );
+  }
   if (page.offset + page.limit > SCORED_MATCH_LIMIT) {
     scores.push(selectScores(textTable, allWords, '0', -1));
   }
@@ -107,8 +116,9 @@ export function buildRankingQuery(
   const { sql, parameters } = joinWithUnion(scores);
   // The limit is a literal, because SQLite compiles the statement again when it is a parameter.
   return {
-    sql: `SELECT entry_id, sum(score) * ${ENTRY_WEIGHT_SQL} AS score FROM (${sql})
-      GROUP BY entry_id ORDER BY 2 DESC, entry_id LIMIT ${page.limit} OFFSET ${page.offset}`,
+    sql: `SELECT entry_id, sum(score) * ${ENTRY_WEIGHT_SQL} AS score,
+        max(is_title_match) AS is_title_match
+      FROM (${sql}) GROUP BY entry_id ORDER BY 2 DESC, entry_id LIMIT ${page.limit} OFFSET ${page.offset}`,
     parameters,
   };
 }

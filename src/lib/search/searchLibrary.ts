@@ -2,8 +2,9 @@ import { resolveTypedCase } from '@/lib/cases/findCases';
 import { resolveTypedReference } from '@/lib/references/resolveTypedReference';
 import type { SqlDatabase } from '@/services/types';
 
-import { RESULT_TYPES, type ResultType } from './indexLayout';
+import { isLegislation, RESULT_TYPES, type ResultType } from './indexLayout';
 import { listResults } from './listResults';
+import { orderGroups } from './orderGroups';
 import { MAXIMUM_QUERY_LENGTH, MINIMUM_QUERY_LENGTH, parseQuery } from './parseQuery';
 import { countMatches } from './rankEntries';
 import type { SearchRequest, SearchResponse, SearchResult } from './types';
@@ -52,7 +53,7 @@ export async function searchLibrary(
   const types = RESULT_TYPES.filter(
     (type) =>
       (filters.type === null || filters.type === type) &&
-      !(hidesLegislation && (type === 'act' || type === 'rule')) &&
+      !(hidesLegislation && isLegislation(type)) &&
       !(typedCase?.hidesCases && (type === 'case' || type === 'principle')),
   );
   const page = { offset: 0, limit: GROUP_PREVIEW_COUNT };
@@ -64,7 +65,7 @@ export async function searchLibrary(
       results: await listResults(library, type, indexQuery, page),
     })),
   );
-  return { reference, groups, highlightQuery };
+  return { reference, groups: orderGroups(groups, parsedQuery), highlightQuery };
 }
 
 /** Returns one page of one group, in the order that `searchLibrary` previews. */

@@ -37,6 +37,8 @@ export type SearchResult = {
   /** Null when only the document's title matched. */
   section: Pick<Section, 'id' | 'number' | 'label' | 'heading'> | null;
   snippet: HighlightedText;
+  /** True when the query is in the title, the heading or a keyword, and not only in the text. */
+  isTitleMatch: boolean;
 };
 
 export type ResultGroup = { type: ResultType; totalCount: number; results: SearchResult[] };

@@ -53,6 +53,8 @@ const SPELLINGS_BY_TARGET = {
     'cfrn36',
     'section 036 cfrn',
     's.36 const.',
+    "s.36 CFRN'99",
+    's 36 Constitution ’99',
     's 36 constitution of nigeria',
     'see s.36, 1999 CFRN',
     's 36 constitution as amended in 2011',

@@ -53,8 +53,9 @@ function insertDocument(database, document) {
   }
   sections.forEach((section, position) => {
     const { number = String(position + 1), kind = 'provision', heading = '', body = '' } = section;
+    const sectionId = `${id}/${section.slug ?? number}`;
     insertRow(database, 'sections', {
-      id: `${id}/${section.slug ?? number}`,
+      id: sectionId,
       document_id: id,
       position,
       kind,
@@ -64,6 +65,15 @@ function insertDocument(database, document) {
       division: section.division ?? '',
       body,
     });
+    for (const link of section.links ?? []) {
+      insertRow(database, 'section_links', { section_id: sectionId, link });
+    }
+    if (section.keywords) {
+      insertRow(database, 'guides', {
+        section_id: sectionId,
+        keywords: section.keywords.join('\n'),
+      });
+    }
   });
 }
 
@@ -72,6 +82,10 @@ export function createTestLibrary(documents, version = 1) {
   const database = new Database(':memory:');
   database.exec(readFileSync(SCHEMA_PATH, 'utf8'));
   createCaseTables(database);
+  database.exec(`
+    CREATE TABLE guides (section_id TEXT PRIMARY KEY, keywords TEXT NOT NULL);
+    CREATE TABLE section_links (section_id TEXT NOT NULL, link TEXT NOT NULL);
+  `);
   insertRow(database, 'content_meta', { version, built_at: '' });
   for (const document of documents) insertDocument(database, document);
   writeSearchIndex(database);
