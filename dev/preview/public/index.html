@@ -17,6 +17,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }

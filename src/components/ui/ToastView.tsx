@@ -36,7 +36,7 @@ export function ToastView({ toast: { message, isError, action }, onDismiss }: Pr
   return (
     <View role="alert" style={[styles.toast, position]}>
       {isError && <Icon name="alert-circle-outline" size={20} color="onInverseSurface" />}
-      <Typography color="onInverseSurface" style={styles.message}>
+      <Typography color="onInverseSurface" maxFontSizeMultiplier={1.3} style={styles.message}>
         {message}
       </Typography>
       {action && (
@@ -47,7 +47,7 @@ export function ToastView({ toast: { message, isError, action }, onDismiss }: Pr
           }}
           style={styles.action}
         >
-          <Typography variant="bodyStrong" color="inversePrimary">
+          <Typography variant="bodyStrong" color="inversePrimary" maxFontSizeMultiplier={1.3}>
             {action.label}
           </Typography>
         </Touchable>
@@ -63,12 +63,13 @@ const useStyles = createThemedStyles((colors) => ({
     right: sizes.screenMargin,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.md,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: 14 },
-  action: { alignItems: 'flex-end', justifyContent: 'center' },
+  message: { flexGrow: 1, flexBasis: 160, paddingVertical: 14 },
+  action: { marginLeft: 'auto', alignItems: 'flex-end', justifyContent: 'center' },
 }));
