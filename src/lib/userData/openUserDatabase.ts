@@ -2,12 +2,21 @@ import { UserFacingError } from '@/lib/errors/UserFacingError';
 import type { Services, SqlDatabase } from '@/services/types';
 
 import { USER_MIGRATIONS } from './migrations';
+import { hasSafetyCopy } from './safetyCopy';
+import { assertIntegrity, USER_DATABASE_FILE_NAME } from './userDatabaseFile';
 
-export const USER_DATABASE_FILE_NAME = 'user.db';
+/** SQLite's smallest page size. */
+const MINIMUM_DATABASE_BYTES = 512;
 
 export async function openUserDatabase({
   databases,
-}: Pick<Services, 'databases'>): Promise<SqlDatabase> {
+  contentFiles,
+}: Pick<Services, 'databases' | 'contentFiles'>): Promise<SqlDatabase> {
+  // SQLite takes a missing or truncated file for a new database, which would replace the safety copy.
+  const sizeBytes = (await contentFiles.getFileSize(USER_DATABASE_FILE_NAME)) ?? 0;
+  if (sizeBytes < MINIMUM_DATABASE_BYTES && (await hasSafetyCopy(contentFiles)))
+    throw new Error(`user.db is malformed: sizeBytes=${sizeBytes}`);
+
   const database = await databases.open(USER_DATABASE_FILE_NAME);
   try {
     // Deleted client details are overwritten instead of lingering in free pages.
@@ -19,12 +28,6 @@ export async function openUserDatabase({
     await database.close();
     throw error;
   }
-}
-
-async function assertIntegrity(database: SqlDatabase) {
-  const row = await database.getFirst<{ quick_check: string }>('PRAGMA quick_check(1)');
-  if (row?.quick_check !== 'ok')
-    throw new Error(`user.db is malformed: quickCheck=${row?.quick_check}`);
 }
 
 async function applyMigrations(database: SqlDatabase) {

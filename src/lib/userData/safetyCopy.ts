@@ -1,14 +1,16 @@
 import type { ContentFileService, SqlDatabase } from '@/services/types';
 
-import { USER_DATABASE_FILE_NAME } from './openUserDatabase';
+import { assertIntegrity, USER_DATABASE_FILE_NAME } from './userDatabaseFile';
 
 /** The safety copy, and any damaged database that was set aside, start with this prefix. */
 const COPY_PREFIX = `${USER_DATABASE_FILE_NAME}.`;
 const SAFETY_COPY_FILE_NAME = `${COPY_PREFIX}copy`;
 const PARTIAL_SUFFIX = 'partial';
 
-/** Copies user.db beside itself. A damaged database fails to copy, so the previous copy stays. */
+/** Copies user.db beside itself. Rejects for a damaged database, so the previous copy stays. */
 export async function writeSafetyCopy(userDatabase: SqlDatabase, contentFiles: ContentFileService) {
+  // VACUUM copies a row that violates its constraints without an error.
+  await assertIntegrity(userDatabase);
   const partialFileName = COPY_PREFIX + PARTIAL_SUFFIX;
   await contentFiles.deleteFile(partialFileName);
   try {

@@ -1,7 +1,5 @@
 import fs from 'node:fs';
-import path from 'node:path';
 
-import Database from 'better-sqlite3';
 import { strFromU8 } from 'fflate';
 
 import { findEntry } from '@/lib/diary/readEntries';
@@ -13,36 +11,36 @@ import { importUserData } from '@/lib/userData/importUserData';
 import { openUserDatabase } from '@/lib/userData/openUserDatabase';
 
 import { createTestServices } from '../../support/createTestServices';
+import {
+  createStoredDatabase,
+  FORMATS_DIRECTORY,
+  readFormatFixture,
+  readTables,
+} from './storedDatabase';
 
-const FIXTURES_DIRECTORY = path.join(__dirname, '../../fixtures/userData');
-
-const readFixture = (format, fileName) =>
-  fs.readFileSync(path.join(FIXTURES_DIRECTORY, format, fileName), 'utf8');
 const exportText = async (userDatabase) => strFromU8((await exportUserData(userDatabase)).bytes);
 
 function openStoredDatabase(format) {
   const services = createTestServices();
-  new Database(path.join(services.disk.dataDirectory, 'user.db'))
-    .exec(readFixture(format, 'user.sql'))
-    .close();
+  createStoredDatabase(format, services.disk.dataDirectory);
   return openUserDatabase(services);
 }
 
 async function importOnNewPhone(format) {
   const userDatabase = await openUserDatabase(createTestServices());
-  await importUserData(userDatabase, readFixture(format, 'export.json'));
+  await importUserData(userDatabase, readFormatFixture(format, 'export.json'));
   return userDatabase;
 }
 
-describe.each(fs.readdirSync(FIXTURES_DIRECTORY))('%s', (format) => {
+describe.each(fs.readdirSync(FORMATS_DIRECTORY))('%s', (format) => {
   describe.each([
     ['a stored user.db', openStoredDatabase],
     ['an imported export', importOnNewPhone],
   ])('%s', (_source, openDatabase) => {
     test('keeps every record', async () => {
-      const { tables } = JSON.parse(await exportText(await openDatabase(format)));
+      const tables = await readTables(await openDatabase(format));
 
-      expect(tables).toMatchObject(JSON.parse(readFixture(format, 'export.json')).tables);
+      expect(tables).toMatchObject(JSON.parse(readFormatFixture(format, 'export.json')).tables);
     });
 
     test('is readable by each feature', async () => {
