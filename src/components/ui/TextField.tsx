@@ -1,5 +1,5 @@
 import { type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, sizes, spacing, textVariants, useColors } from '@/theme';
 
@@ -12,6 +12,7 @@ export function TextField(props: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const hasFixedHeight = StyleSheet.flatten(style)?.height !== undefined;
   return (
     <FieldFrame
       label={label}
@@ -26,6 +27,8 @@ export function TextField(props: TextFieldProps) {
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         maxFontSizeMultiplier={2}
+        // iOS scrolls a multiline field above the keyboard only if the field itself does not scroll.
+        scrollEnabled={hasFixedHeight}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
