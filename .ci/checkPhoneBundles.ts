@@ -7,6 +7,18 @@ import { REPOSITORY_DIRECTORY, runExpo } from '../dev/node/expoCli';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/export');
 const UNSHIPPED_SOURCE_PATTERN = /^\/(dev|test|e2e|bench|pipeline|server)\//;
+const EXPECTED_FONT_NAMES = [
+  'Inter_400Regular',
+  'Inter_500Medium',
+  'Inter_600SemiBold',
+  'Ionicons',
+  'LeagueSpartan_700Bold',
+  // expo-router imports this font on Android for its native tabs, and has no option to omit it.
+  'MaterialSymbols_400Regular',
+  'NotoSerif_400Regular',
+  'NotoSerif_400Regular_Italic',
+  'NotoSerif_600SemiBold',
+];
 
 function readJson(fileName: string) {
   return JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
@@ -32,6 +44,15 @@ for (const platform of ['android', 'ios']) {
   assert(
     assets.some(({ ext }: { ext: string }) => ext === 'db'),
     `Bundle has no library.db: platform=${platform}`,
+  );
+  const unexpectedFontNames = sources
+    .filter((source) => source.endsWith('.ttf'))
+    .map((source) => path.basename(source, '.ttf'))
+    .filter((fontName) => !EXPECTED_FONT_NAMES.includes(fontName));
+  assert.deepEqual(
+    unexpectedFontNames,
+    [],
+    `Bundle holds unused fonts: platform=${platform}, fontNames=${unexpectedFontNames}`,
   );
   console.log(`Bundle checked: platform=${platform}, sourceCount=${sources.length}`);
 }
