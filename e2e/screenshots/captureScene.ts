@@ -6,11 +6,13 @@ import { openPhone, type Phone, type PhoneOptions } from '../support/openPhone';
 import type { PreviewServer } from '../support/startPreviewServer';
 import { findAccessibilityViolations } from './findAccessibilityViolations';
 import type { Scene } from './scene';
+import { simulateSystemFontScale } from './simulateSystemFontScale';
+import type { Variant } from './variants';
 
 /** Lets sheets finish opening and lists finish measuring. */
 const SETTLE_DURATION_MS = 500;
 
-type CaptureOptions = { scene: Scene; variant: PhoneOptions; imagePath: string };
+type CaptureOptions = { scene: Scene; variant: Variant; imagePath: string };
 
 /** Writes the screenshot, also when `prepare` fails, and returns the faults that it found. */
 export async function captureScene(
@@ -32,7 +34,9 @@ export async function captureScene(
       settings: { ...scene.settings, ...variant.settings },
       initialUrl: scene.url,
       deviceScaleFactor: 2,
+      isMobile: true,
     });
+    if (variant.systemFontScale) await simulateSystemFontScale(phone.page, variant.systemFontScale);
     const faults: string[] = [];
     await scene
       .prepare(phone.page, { ...phone, openAnotherPhone })

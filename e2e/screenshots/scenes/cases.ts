@@ -14,6 +14,8 @@ export const scenes: Scene[] = [
   createScene('topics', '/principles/evidence', 'Confessions'),
   createScene('principles', '/principles/evidence/confessions', 'Supreme Court'),
   createScene('summary', '/reader/akpaji-v-udemba-2009', 'Read the full judgment'),
+  createScene('reversed', '/reader/adava-v-the-state-2002', /Reversed/),
+  createScene('doubted', '/reader/mojekwu-v-mojekwu-1997', 'Read the full judgment'),
   createScene(
     'principle',
     `${CASE_URL}?sectionId=madukolu-v-nkemdilim-1962/p-1`,

@@ -90,7 +90,7 @@ export const scenes: Scene[] = [
     name: 'form',
     url: `/diary/entry?date=${getRelativeDate(2)}`,
     seed,
-    prepare: waitForText(/^Clashes with/),
+    prepare: (page) => page.getByText(/^Clashes with/).scrollIntoViewIfNeeded(),
   },
   {
     name: 'permission-denied',

@@ -20,6 +20,11 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'written-definition',
+    url: '/reader/term-actus-reus',
+    prepare: (page) => page.getByRole('link', { name: 'mens rea' }).waitFor(),
+  },
+  {
     name: 'definition',
     url: '/reader/term-child',
     prepare: (page) =>

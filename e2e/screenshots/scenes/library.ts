@@ -1,7 +1,48 @@
+import { getRelativeEpochMs, seedDiary } from '../../../test/support/seedDiary';
+import { seedSavedItems } from '../../../test/support/seedSavedItems';
 import type { Scene } from '../scene';
 
+const seedBusyHome: Scene['seed'] = async (userDatabase) => {
+  await seedDiary(userDatabase, [
+    { startEpochMs: getRelativeEpochMs(1) },
+    {
+      caseTitle: 'State v Okon',
+      court: 'High Court, Osborne',
+      startEpochMs: getRelativeEpochMs(2),
+      purpose: 'ruling',
+    },
+    {
+      caseTitle: 'Danjuma v Plateau Mills',
+      court: 'Federal High Court, Jos',
+      startEpochMs: getRelativeEpochMs(9),
+      purpose: 'motion',
+    },
+  ]);
+  await seedSavedItems(userDatabase, [
+    ['evidence-act-2011', 'Evidence Act 2011', '84'],
+    ['constitution-1999', 'Constitution 1999', '36'],
+    ['labour-act-1971', 'Labour Act', '54'],
+  ]);
+};
+
 export const scenes: Scene[] = [
-  { name: 'home', url: '/', prepare: (page) => page.getByText('Recently read').waitFor() },
+  { name: 'home', url: '/', prepare: (page) => page.getByText('Today’s digest').waitFor() },
+  {
+    name: 'home-busy',
+    url: '/',
+    seed: seedBusyHome,
+    prepare: (page) => page.getByText('State v Okon').waitFor(),
+  },
+  {
+    name: 'home-history',
+    url: '/',
+    seed: seedBusyHome,
+    prepare: (page) =>
+      page
+        .getByText(/^Labour Act/)
+        .last()
+        .scrollIntoViewIfNeeded(),
+  },
   {
     name: 'acts',
     url: '/library',
@@ -53,6 +94,11 @@ export const scenes: Scene[] = [
     name: 'coverage',
     url: '/coverage',
     prepare: (page) => page.getByText('Sets of rules').waitFor(),
+  },
+  {
+    name: 'coverage-sources',
+    url: '/coverage',
+    prepare: (page) => page.getByText(/^The judgments are/).scrollIntoViewIfNeeded(),
   },
   { name: 'settings', url: '/settings', prepare: (page) => page.getByText('Theme').waitFor() },
   {

@@ -1,27 +1,12 @@
-import path from 'node:path';
-
 import { ROOM_QUESTION_COUNT } from '@contracts/rooms';
 
-import { startBackend } from '../../support/startBackend';
+import { connectStandInBackend } from '../connectStandInBackend';
 import type { Scene } from '../scene';
 
 type Page = Parameters<Scene['prepare']>[0];
 type Phone = Parameters<Scene['prepare']>[1];
 
-const LIBRARY_DIRECTORY = path.join(__dirname, '../../../build/library');
 const GUEST_NAMES = ['Ọlámidé Adéyẹmí-Cole', 'Hauwa', 'Emeka N.'];
-
-async function connectBackend(page: Page, phone: Phone, url: string, leaderboardMs = 60_000) {
-  const backend = await startBackend({
-    kind: 'stand-in',
-    editionDirectories: [LIBRARY_DIRECTORY],
-    timings: { leaderboardMs },
-  });
-  page.once('close', () => void backend.stop());
-  await phone.connectBackend(backend);
-  await phone.restartApp(url);
-  return backend;
-}
 
 async function submitCode(page: Page, code: string) {
   await page.getByLabel('Room code').fill(code);
@@ -29,7 +14,7 @@ async function submitCode(page: Page, code: string) {
 }
 
 async function startGame(page: Page, phone: Phone, leaderboardMs?: number) {
-  const backend = await connectBackend(page, phone, '/multiplayer/join', leaderboardMs);
+  const backend = await connectStandInBackend(phone, '/multiplayer/join', leaderboardMs);
   const host = backend.createPlayer('Tunde');
   const guests = GUEST_NAMES.map((name) => backend.createPlayer(name));
   const { code } = await host.createRoom('corporate');
@@ -70,28 +55,28 @@ function defineScene(name: string, prepare: Scene['prepare']): Scene {
 export const scenes: Scene[] = [
   defineScene('unavailable', (page) => page.getByText('Practise instead').waitFor()),
   defineScene('menu', async (page, phone) => {
-    await connectBackend(page, phone, '/multiplayer');
+    await connectStandInBackend(phone, '/multiplayer');
     await page.getByText('Create room').waitFor();
   }),
   defineScene('offline', async (page, phone) => {
-    await connectBackend(page, phone, '/multiplayer');
+    await connectStandInBackend(phone, '/multiplayer');
     await page.getByText('Create room').waitFor();
     await phone.setOnline(false);
     await page.getByText('Retry').waitFor();
   }),
   defineScene('create-unreachable', async (page, phone) => {
-    await connectBackend(page, phone, '/multiplayer/create');
+    await connectStandInBackend(phone, '/multiplayer/create');
     await phone.setOnline(false);
     await page.getByRole('button', { name: 'Create', exact: true }).click();
     await page.getByText('Retry').waitFor();
   }),
   defineScene('join-not-found', async (page, phone) => {
-    await connectBackend(page, phone, '/multiplayer/join');
+    await connectStandInBackend(phone, '/multiplayer/join');
     await submitCode(page, 'K7M4QX');
     await page.getByText('Room not found').waitFor();
   }),
   defineScene('lobby', async (page, phone) => {
-    const backend = await connectBackend(page, phone, '/multiplayer/create');
+    const backend = await connectStandInBackend(phone, '/multiplayer/create');
     await page.getByRole('button', { name: 'Create', exact: true }).click();
     const code = (await page.getByRole('img', { name: /^Code / }).textContent()) ?? '';
     for (const name of GUEST_NAMES) await backend.createPlayer(name).join(code);

@@ -1,4 +1,5 @@
 import { seedPremium } from '../../../test/support/seedPremium';
+import { connectStandInBackend } from '../connectStandInBackend';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -22,6 +23,20 @@ export const scenes: Scene[] = [
     url: '/premium',
     seed: seedPremium,
     prepare: (page) => page.getByText('You have Premium').waitFor(),
+  },
+  {
+    name: 'update-available',
+    url: '/settings',
+    async prepare(page, phone) {
+      await page.route('**/content/version', async (route) => {
+        const response = await route.fetch();
+        const edition = await response.json();
+        await route.fulfill({ response, json: { ...edition, version: edition.version + 1 } });
+      });
+      await connectStandInBackend(phone, '/settings');
+      await page.getByText('Check for content update').click();
+      await page.getByRole('button', { name: /^Download/ }).scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'update-failed',

@@ -50,6 +50,11 @@ export const scenes: Scene[] = [
       await waitForText('Test me on this topic')(page);
     },
   },
+  {
+    name: 'note-table',
+    url: '/reader/note-civil-appeals?sectionId=note-civil-appeals/the-record-and-the-briefs',
+    prepare: (page) => page.getByRole('link', { name: 'Order 8 Rules 1' }).waitFor(),
+  },
   { name: 'setup', url: '/study/setup', prepare: waitForText('Start practice') },
   {
     name: 'feedback',
