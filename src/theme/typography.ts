@@ -32,3 +32,12 @@ export const textVariants = {
 } as const;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** The limit of the app's text size setting and the phone's font size, multiplied together. */
+export const MAXIMUM_TEXT_SCALE = 2;
+
+/** Headings are already large, and beyond these scales a long word no longer fits a narrow screen. */
+export const MAXIMUM_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  groupTitle: 1.4,
+  lawHeading: 1.4,
+};

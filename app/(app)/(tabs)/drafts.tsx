@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MyDraftList } from '@/components/drafts/MyDraftList';
 import { TemplateList } from '@/components/drafts/TemplateList';
-import { IconButton } from '@/components/ui/IconButton';
+import { Pill } from '@/components/ui/Pill';
 import { PillGroup } from '@/components/ui/PillGroup';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { SearchField } from '@/components/ui/SearchField';
@@ -29,9 +29,9 @@ export default function DraftsRoute() {
   return (
     <ScreenFrame hasBottomBar>
       <TabHeader title="Drafts">
-        <IconButton
-          icon="id-card-outline"
-          label="Counsel’s details"
+        <Pill
+          icon="person-outline"
+          label="Counsel"
           onPress={() => router.push('/drafts/counsel')}
         />
       </TabHeader>

@@ -1,10 +1,11 @@
 import { CASE_COURTS } from '@contracts/cases';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterPill } from '@/components/ui/FilterPill';
 import { getRowEdges } from '@/components/ui/ListRow';
+import { PillRow } from '@/components/ui/PillRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { VirtualList } from '@/components/ui/VirtualList';
@@ -31,37 +32,37 @@ export function CaseList() {
 
   return (
     <>
-      <View style={styles.controls}>
-        <SearchField
-          label="Name, appeal number or citation"
-          value={filter.text}
-          maxLength={MAXIMUM_TITLE_FILTER_LENGTH}
-          onChangeText={(text) => setFilter({ ...filter, text })}
+      <SearchField
+        label="Name, appeal number or citation"
+        value={filter.text}
+        maxLength={MAXIMUM_TITLE_FILTER_LENGTH}
+        onChangeText={(text) => setFilter({ ...filter, text })}
+        placeholder="Name or citation"
+        style={styles.field}
+      />
+      <PillRow>
+        <FilterPill
+          label="Court"
+          clearLabel="Both courts"
+          options={COURT_OPTIONS}
+          value={filter.court}
+          onChange={(court) => setFilter({ ...filter, court })}
         />
-        <View style={styles.filters}>
-          <FilterPill
-            label="Court"
-            clearLabel="Both courts"
-            options={COURT_OPTIONS}
-            value={filter.court}
-            onChange={(court) => setFilter({ ...filter, court })}
-          />
-          <FilterPill
-            label="Year"
-            clearLabel="All years"
-            options={years.map((value) => ({ value, label: String(value) }))}
-            value={filter.year}
-            onChange={(year) => setFilter({ ...filter, year })}
-          />
-          <FilterPill
-            label="Subject"
-            clearLabel="All subjects"
-            options={subjects.map(({ id, title }) => ({ value: id, label: title }))}
-            value={filter.subjectId}
-            onChange={(subjectId) => setFilter({ ...filter, subjectId })}
-          />
-        </View>
-      </View>
+        <FilterPill
+          label="Year"
+          clearLabel="All years"
+          options={years.map((value) => ({ value, label: String(value) }))}
+          value={filter.year}
+          onChange={(year) => setFilter({ ...filter, year })}
+        />
+        <FilterPill
+          label="Subject"
+          clearLabel="All subjects"
+          options={subjects.map(({ id, title }) => ({ value: id, label: title }))}
+          value={filter.subjectId}
+          onChange={(subjectId) => setFilter({ ...filter, subjectId })}
+        />
+      </PillRow>
       <QueryView query={casesQuery}>
         {(cases) => (
           <VirtualList
@@ -96,6 +97,5 @@ export function CaseList() {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: sizes.screenMargin },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  field: { marginVertical: spacing.xs, marginHorizontal: sizes.screenMargin },
 });

@@ -15,6 +15,7 @@ export function LaterHistoryNotice({
   if (laterTreatment === null) return null;
   return (
     <Notice
+      isPinned
       tone={getTreatmentTone(laterTreatment)}
       icon="alert-circle-outline"
       message={describeTreatment(laterTreatment)}
@@ -37,7 +38,7 @@ export function CaseNotice({ document }: Props) {
   return (
     <>
       {record && <LaterHistoryNotice record={record} />}
-      <Notice tone="neutral" message="A model-written summary, not the court’s words." />
+      <Notice isPinned tone="neutral" message="A model-written summary, not the court’s words." />
     </>
   );
 }

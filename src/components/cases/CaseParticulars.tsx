@@ -4,11 +4,13 @@ import { DocumentTitle } from '@/components/reader/DocumentTitle';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import type { CaseRecord } from '@/lib/cases/caseRecords';
-import { formatDecisionDate, OUTCOME_LABELS } from '@/lib/cases/labels';
+import { formatDecisionDate, getTreatmentTone, OUTCOME_LABELS } from '@/lib/cases/labels';
 import { COURT_TYPE_LABELS } from '@/lib/library/labels';
 import { spacing } from '@/theme';
 
 const LABEL_WIDTH = 84;
+/** A value moves below its label when less than this width remains. */
+const VALUE_WIDTH = 160;
 
 type Props = { record: CaseRecord };
 
@@ -17,7 +19,6 @@ export function CaseParticulars({ record }: Props) {
   const subtitle = `${COURT_TYPE_LABELS[record.court]} · ${formatDecisionDate(record)}`;
   const valuesByLabel = {
     Outcome: OUTCOME_LABELS[record.outcome],
-    'Later history': record.laterNote,
     'Appeal no.': record.appealNumber,
     Reported: record.citations.join('\n'),
     Coram: record.panel.join(', '),
@@ -27,6 +28,18 @@ export function CaseParticulars({ record }: Props) {
   return (
     <>
       <DocumentTitle document={{ ...record, subtitle }} />
+      {record.laterTreatment && record.laterNote ? (
+        <Card>
+          <Typography
+            variant="overline"
+            role="heading"
+            color={getTreatmentTone(record.laterTreatment)}
+          >
+            Later history
+          </Typography>
+          <Typography selectable>{record.laterNote}</Typography>
+        </Card>
+      ) : null}
       <Card style={styles.card}>
         {Object.entries(valuesByLabel).map(([label, value]) =>
           value ? (
@@ -34,12 +47,7 @@ export function CaseParticulars({ record }: Props) {
               <Typography variant="caption" color="textSecondary" style={styles.label}>
                 {label}
               </Typography>
-              <Typography
-                selectable
-                variant="captionStrong"
-                color={value === record.laterNote ? 'error' : 'text'}
-                style={styles.value}
-              >
+              <Typography selectable variant="captionStrong" style={styles.value}>
                 {value}
               </Typography>
             </View>
@@ -52,7 +60,7 @@ export function CaseParticulars({ record }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   label: { minWidth: LABEL_WIDTH },
-  value: { flex: 1 },
+  value: { flexGrow: 1, flexBasis: VALUE_WIDTH },
 });

@@ -56,10 +56,11 @@ const styles = StyleSheet.create({
   footer: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: CARD_PADDING,
   },
-  outcome: { flexShrink: 1, paddingVertical: spacing.sm, paddingRight: CARD_PADDING },
-  action: { justifyContent: 'center', paddingHorizontal: CARD_PADDING },
+  outcome: { flexGrow: 1, flexBasis: 180, paddingVertical: spacing.sm, paddingRight: CARD_PADDING },
+  action: { marginLeft: 'auto', justifyContent: 'center', paddingHorizontal: CARD_PADDING },
 });

@@ -105,7 +105,7 @@ export function EntryForm({ entry, initialDate }: Props) {
           control={control}
           name="court"
           label="Court"
-          placeholder="Court, division and judge"
+          placeholder="Court and division"
           autoCapitalize="words"
         />
         {court === '' && (

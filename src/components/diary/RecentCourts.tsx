@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
+import { PillRow } from '@/components/ui/PillRow';
 import { useRecentCourts } from '@/hooks/diary/useDiaryQueries';
 import { sizes, spacing } from '@/theme';
 
@@ -12,23 +13,16 @@ export function RecentCourts({ onSelect }: Props) {
   const { data: courts = [] } = useRecentCourts(RECENT_COURT_COUNT);
   if (courts.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label="Recent courts"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.row}
-    >
-      {courts.map((court) => (
-        <Pill key={court} label={court} onPress={() => onSelect(court)} />
-      ))}
-    </ScrollView>
+    <View role="group" aria-label="Recent courts" style={styles.group}>
+      <PillRow>
+        {courts.map((court) => (
+          <Pill key={court} label={court} onPress={() => onSelect(court)} />
+        ))}
+      </PillRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -sizes.screenMargin, marginVertical: -spacing.xs },
-  row: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  group: { marginHorizontal: -sizes.screenMargin, marginVertical: -spacing.xs },
 });

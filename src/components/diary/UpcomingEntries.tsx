@@ -44,9 +44,9 @@ export function UpcomingEntries() {
             entries.map((entry, index) => (
               <ListRow
                 key={entry.id}
-                hasChevron
                 leading={<DateTile date={getNigerianDate(entry.startEpochMs)} />}
                 title={entry.caseTitle}
+                titleLineCount={2}
                 subtitle={joinDetails([
                   `${formatDate(getNigerianDate(entry.startEpochMs), 'EEE')} ${getNigerianTime(entry.startEpochMs)}`,
                   entry.purpose && PURPOSE_LABELS[entry.purpose],
@@ -67,10 +67,10 @@ function DateTile({ date }: { date: string }) {
   const styles = useStyles();
   return (
     <View role="img" aria-label={formatFullDate(date)} style={styles.tile}>
-      <Typography variant="title" color="primary">
+      <Typography variant="title" color="primary" maxFontSizeMultiplier={1.2}>
         {formatDate(date, 'd')}
       </Typography>
-      <Typography variant="small" color="primary">
+      <Typography variant="small" color="primary" maxFontSizeMultiplier={1.2}>
         {formatDate(date, 'MMM').toUpperCase()}
       </Typography>
     </View>

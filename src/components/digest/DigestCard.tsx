@@ -18,11 +18,17 @@ function TodayCard({ item }: { item: DigestItem }) {
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        <Typography variant="overline" color="digestAccent" role="heading" style={styles.flexible}>
+        <Typography
+          variant="overline"
+          color="digestAccent"
+          role="heading"
+          maxFontSizeMultiplier={1.2}
+          style={styles.flexible}
+        >
           Today’s digest
         </Typography>
         <Touchable onPress={() => router.push('/digest')} style={styles.headerAction}>
-          <Typography variant="captionStrong" color="onDigestSecondary">
+          <Typography variant="captionStrong" color="onDigestSecondary" maxFontSizeMultiplier={1.2}>
             Past week
           </Typography>
         </Touchable>

@@ -10,7 +10,12 @@ export function SearchLauncher() {
   return (
     <Touchable onPress={() => router.push('/search')} style={styles.bar}>
       <Icon name="search-outline" size={20} color="textSecondary" />
-      <Typography color="textSecondary" numberOfLines={1} style={styles.prompt}>
+      <Typography
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.prompt}
+      >
         Search, or type “s.36 CFRN”
       </Typography>
     </Touchable>

@@ -1,10 +1,10 @@
 import { COURT_TYPES, JURISDICTIONS } from '@contracts/jurisdictions';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterPill } from '@/components/ui/FilterPill';
 import { GroupTitle } from '@/components/ui/GroupTitle';
+import { PillRow } from '@/components/ui/PillRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useCourtRulesQuery, useRuleCountsQuery } from '@/hooks/library/useLibraryQueries';
@@ -12,7 +12,6 @@ import { formatCount } from '@/lib/format/numbers';
 import { groupRows } from '@/lib/library/groupRows';
 import type { CourtRuleFilter } from '@/lib/library/instrumentLists';
 import { COURT_TYPE_LABELS, formatJurisdiction } from '@/lib/library/labels';
-import { sizes, spacing } from '@/theme';
 
 import { InstrumentRow } from './InstrumentRow';
 
@@ -34,7 +33,7 @@ export function CourtRuleList() {
 
   return (
     <>
-      <View style={styles.filters}>
+      <PillRow>
         <FilterPill
           label="Jurisdiction"
           clearLabel="All jurisdictions"
@@ -49,7 +48,7 @@ export function CourtRuleList() {
           value={filter.courtType}
           onChange={(courtType) => setFilter({ ...filter, courtType })}
         />
-      </View>
+      </PillRow>
       <QueryView query={rulesQuery}>
         {(rules) => (
           <VirtualList
@@ -86,12 +85,3 @@ function describeFilter({ jurisdiction, courtType }: CourtRuleFilter): string {
   ];
   return parts.filter(Boolean).join(', ') || 'any court';
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
-  },
-});

@@ -37,6 +37,11 @@ export function CoverageDetails({ counts, ruleCounts, sources }: Props) {
       count: counts.caseCount,
     },
     {
+      title: 'Full judgments',
+      subtitle: 'From commercial reporters’ editions.',
+      count: counts.judgmentCount,
+    },
+    {
       title: 'Principles',
       subtitle: 'Model-written from the judgments.',
       count: counts.principleCount,
@@ -47,6 +52,12 @@ export function CoverageDetails({ counts, ruleCounts, sources }: Props) {
       subtitle: 'Model-written, or defined by an Act.',
       count: counts.termCount,
     },
+    {
+      title: 'Practice questions',
+      subtitle: 'Model-written. None is a past question.',
+      count: counts.questionCount,
+    },
+    { title: 'Draft templates', subtitle: 'Model-written.', count: counts.templateCount },
   ];
   const ruleRows = JURISDICTIONS.flatMap((jurisdiction) => {
     const count = ruleCounts[jurisdiction];
@@ -74,6 +85,10 @@ export function CoverageDetails({ counts, ruleCounts, sources }: Props) {
       <Typography variant="caption" color="textSecondary">
         The legislation comes from unofficial public copies, which we have reformatted. Many follow
         the Laws of the Federation 2004, which state the law at 31 December 2002.
+      </Typography>
+      <Typography variant="caption" color="textSecondary">
+        The judgments are the courts’ words, but our copies come from commercial reporters’
+        editions, not from the courts. No lawyer has reviewed the model-written content.
       </Typography>
     </ScrollContent>
   );

@@ -50,10 +50,11 @@ export function LiveRoom({ identity }: Props) {
       {/* Below the content, so that its appearance does not move an option under the player's finger. */}
       <View aria-live="polite" style={styles.connectionStatus}>
         {status === 'connecting' && (
-          <Notice tone="neutral" icon="sync-outline" message="Reconnecting…" />
+          <Notice isPinned tone="neutral" icon="sync-outline" message="Reconnecting…" />
         )}
         {status === 'disconnected' && (
           <Notice
+            isPinned
             icon="cloud-offline-outline"
             message={CONNECTION_ERROR.title}
             action={{ label: 'Retry', onPress: connection.connect }}

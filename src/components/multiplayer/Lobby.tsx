@@ -1,7 +1,7 @@
 import { SUBJECTS } from '@contracts/questions';
 import { MAXIMUM_PLAYER_COUNT, MINIMUM_PLAYER_COUNT, type RoomSnapshot } from '@contracts/rooms';
 import { useMutation } from '@tanstack/react-query';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +19,9 @@ import { RoomCodePanel } from './RoomCodePanel';
 import { RoomErrorCard } from './RoomErrorCard';
 import { StatusLine } from './StatusLine';
 
+/** The narrowest screen, at normal text size, on which two names fit side by side. */
+const TWO_COLUMN_WIDTH = 350;
+
 type Props = { room: RoomSnapshot; connection: RoomConnection };
 
 export function Lobby({ room, connection }: Props) {
@@ -28,6 +31,8 @@ export function Lobby({ room, connection }: Props) {
     error,
     isPending,
   } = useMutation({ mutationFn: connection.startGame, meta: { hasOwnErrorMessage: true } });
+  const { width, fontScale } = useWindowDimensions();
+  const cellStyle = [styles.cell, width / fontScale >= TWO_COLUMN_WIDTH && styles.halfCell];
   const { players } = room;
   const viewer = findViewer(room);
   const canStart = players.length >= MINIMUM_PLAYER_COUNT;
@@ -41,7 +46,7 @@ export function Lobby({ room, connection }: Props) {
         <GroupTitle title={`Players: ${players.length} of ${MAXIMUM_PLAYER_COUNT}`} />
         <View style={styles.grid}>
           {players.map((player) => (
-            <View key={player.id} accessible style={[styles.cell, styles.playerCell]}>
+            <View key={player.id} accessible style={[cellStyle, styles.playerCell]}>
               <PlayerAvatar player={player} />
               <View style={styles.texts}>
                 <Typography variant="captionStrong">{player.name}</Typography>
@@ -56,7 +61,7 @@ export function Lobby({ room, connection }: Props) {
             </View>
           ))}
           {Array.from({ length: MAXIMUM_PLAYER_COUNT - players.length }, (_, index) => (
-            <View key={index} aria-hidden style={[styles.cell, styles.emptyCell]}>
+            <View key={index} aria-hidden style={[cellStyle, styles.emptyCell]}>
               <Icon name="person-outline" size={18} color="textSecondary" />
             </View>
           ))}
@@ -92,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: -spacing.sm,
   },
   cell: {
-    width: '48.8%',
+    width: '100%',
     minHeight: sizes.button + spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
@@ -102,6 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  halfCell: { width: '48.8%' },
   playerCell: { backgroundColor: colors.surface },
   emptyCell: { justifyContent: 'center', borderStyle: 'dashed' },
   texts: { flex: 1 },

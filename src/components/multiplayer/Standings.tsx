@@ -33,24 +33,31 @@ export function Standings({ room }: Props) {
           .join(', ')}
         style={[styles.row, isViewer && styles.viewerRow]}
       >
-        <Typography variant="bodyStrong" color="textSecondary" style={styles.digits}>
+        <Typography
+          maxFontSizeMultiplier={1.25}
+          variant="bodyStrong"
+          color="textSecondary"
+          style={styles.digits}
+        >
           {player.rank}
         </Typography>
         <PlayerAvatar player={player} />
         <View style={styles.texts}>
-          <Typography variant="bodyStrong">{name}</Typography>
+          <Typography maxFontSizeMultiplier={1.25} variant="bodyStrong">
+            {name}
+          </Typography>
           {details ? (
-            <Typography variant="caption" color="textSecondary">
+            <Typography maxFontSizeMultiplier={1.25} variant="caption" color="textSecondary">
               {details}
             </Typography>
           ) : null}
         </View>
         <View style={styles.points}>
-          <Typography variant="title" style={styles.digits}>
+          <Typography maxFontSizeMultiplier={1.25} variant="title" style={styles.digits}>
             {player.score.toLocaleString('en-GB')}
           </Typography>
           {!isFinal && player.lastPoints > 0 && (
-            <Typography variant="small" color="success">
+            <Typography maxFontSizeMultiplier={1.25} variant="small" color="success">
               +{player.lastPoints.toLocaleString('en-GB')}
             </Typography>
           )}

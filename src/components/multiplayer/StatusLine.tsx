@@ -11,7 +11,12 @@ export function StatusLine({ icon, message }: Props) {
   return (
     <View style={styles.line}>
       <Icon name={icon} size={18} color="textSecondary" />
-      <Typography variant="captionStrong" color="textSecondary" style={styles.message}>
+      <Typography
+        maxFontSizeMultiplier={1.2}
+        variant="captionStrong"
+        color="textSecondary"
+        style={styles.message}
+      >
         {message}
       </Typography>
     </View>

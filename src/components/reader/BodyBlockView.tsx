@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
+import { useTextScale } from '@/hooks/reader/useTextScale';
 import type { BodyBlock, ParagraphBlock } from '@/lib/reader/sectionBody';
 import { createThemedStyles, fonts, spacing } from '@/theme';
 
@@ -20,14 +21,28 @@ const MAXIMUM_DEPTH = 4;
 type Props = {
   block: BodyBlock;
   scale: number;
+  /** True when a table's first row is known to hold its column headings. */
+  hasHeaderRow?: boolean;
   /** Decorates one of the block's texts. `textIndex` counts table cells in reading order. */
   renderText?: (text: string, textIndex: number) => ReactNode;
 };
 
-export function BodyBlockView({ block, scale, renderText = (text) => text }: Props) {
+export function BodyBlockView({
+  block,
+  scale,
+  hasHeaderRow = false,
+  renderText = (text) => text,
+}: Props) {
   const styles = useStyles();
   if (block.type === 'table') {
-    return <BodyTable rows={block.rows} scale={scale} renderText={renderText} />;
+    return (
+      <BodyTable
+        rows={block.rows}
+        scale={scale}
+        hasHeaderRow={hasHeaderRow}
+        renderText={renderText}
+      />
+    );
   }
   if (block.type === 'subheading') {
     return (
@@ -47,8 +62,8 @@ type ParagraphProps = { block: ParagraphBlock; scale: number; children: ReactNod
 
 function Paragraph({ block: { marker, depth, isProviso }, scale, children }: ParagraphProps) {
   const styles = useStyles();
-  const { width, fontScale: systemScale } = useWindowDimensions();
-  const totalScale = scale * systemScale;
+  const { width } = useWindowDimensions();
+  const totalScale = useTextScale(scale);
   const isCompact = width / totalScale < MINIMUM_HANGING_WIDTH;
   const isHanging = marker !== null && (!isCompact || marker === '•');
   const indentWidth = isCompact

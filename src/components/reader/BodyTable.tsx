@@ -1,34 +1,25 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import { createThemedStyles, radius, spacing } from '@/theme';
+import { useTextScale } from '@/hooks/reader/useTextScale';
+import { calculateColumnWidths, CELL_PADDING } from '@/lib/reader/calculateColumnWidths';
+import { createThemedStyles, radius, sizes } from '@/theme';
 
-const CHARACTER_WIDTH = 8.5;
-const MINIMUM_COLUMN_CHARACTERS = 3;
-const MAXIMUM_COLUMN_CHARACTERS = 17;
-const CELL_PADDING = spacing.sm;
-
-function calculateColumnWidths(rows: string[][], scale: number): number[] {
-  const columnCount = Math.max(...rows.map((cells) => cells.length));
-  return Array.from({ length: columnCount }, (_, columnIndex) => {
-    const lengths = rows.map((cells) => cells[columnIndex]?.length ?? 0);
-    const longestLength = Math.max(MINIMUM_COLUMN_CHARACTERS, ...lengths);
-    const characterCount = Math.min(MAXIMUM_COLUMN_CHARACTERS, longestLength + 1);
-    return characterCount * CHARACTER_WIDTH * scale + 2 * CELL_PADDING;
-  });
-}
+const FRAME_WIDTH = 1;
 
 type Props = {
   rows: string[][];
   scale: number;
+  hasHeaderRow: boolean;
   renderText: (text: string, textIndex: number) => ReactNode;
 };
 
 /** Fills the width of the screen, and scrolls sideways when its columns need more. */
-export function BodyTable({ rows, scale, renderText }: Props) {
+export function BodyTable({ rows, scale, hasHeaderRow, renderText }: Props) {
   const styles = useStyles();
-  const columnWidths = calculateColumnWidths(rows, scale);
+  const availableWidth = useWindowDimensions().width - 2 * (sizes.screenMargin + FRAME_WIDTH);
+  const columnWidths = calculateColumnWidths(rows, useTextScale(scale), availableWidth);
   const firstTextIndexes = [0];
   for (const cells of rows) firstTextIndexes.push((firstTextIndexes.at(-1) ?? 0) + cells.length);
 
@@ -42,11 +33,15 @@ export function BodyTable({ rows, scale, renderText }: Props) {
     >
       <View role="table" style={styles.content}>
         {rows.map((cells, rowIndex) => (
-          <View key={rowIndex} role="row" style={[styles.row, rowIndex > 0 && styles.laterRow]}>
+          <View
+            key={rowIndex}
+            role="row"
+            style={[styles.row, rowIndex > 0 ? styles.laterRow : hasHeaderRow && styles.headerRow]}
+          >
             {columnWidths.map((width, columnIndex) => (
               <View
                 key={columnIndex}
-                role="cell"
+                role={hasHeaderRow && rowIndex === 0 ? 'columnheader' : 'cell'}
                 style={[
                   styles.cell,
                   columnIndex > 0 && styles.laterCell,
@@ -72,13 +67,14 @@ export function BodyTable({ rows, scale, renderText }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    borderWidth: 1,
+    borderWidth: FRAME_WIDTH,
     borderColor: colors.border,
     borderRadius: radius.sm,
     backgroundColor: colors.surface,
   },
   content: { flexGrow: 1 },
   row: { flexDirection: 'row' },
+  headerRow: { backgroundColor: colors.primaryContainer },
   laterRow: { borderTopWidth: 1, borderTopColor: colors.border },
   cell: { padding: CELL_PADDING },
   laterCell: { borderLeftWidth: 1, borderLeftColor: colors.border },

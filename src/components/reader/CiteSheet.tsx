@@ -71,11 +71,11 @@ function CitationOptions({ target, onClose }: Omit<Props, 'isOpen'>) {
           <>
             <Card style={styles.preview}>
               {citation.passage !== null && (
-                <Typography variant="excerpt" numberOfLines={5}>
+                <Typography variant="excerpt" numberOfLines={6} maxFontSizeMultiplier={1.2}>
                   {citation.passage}
                 </Typography>
               )}
-              <Typography selectable variant="captionStrong">
+              <Typography selectable variant="captionStrong" maxFontSizeMultiplier={1.2}>
                 {citation.reference}
               </Typography>
             </Card>

@@ -22,7 +22,7 @@ type ContentsProps = {
 };
 
 const PLACEHOLDERS: Partial<Record<LibraryDocument['type'], string>> = {
-  act: 'Section number or heading',
+  act: 'Section or heading',
   rule: '“O.5 r.2” or a heading',
 };
 

@@ -81,6 +81,7 @@ export function DocumentReader({ document, location, openingAnchor }: Props) {
         <DocumentNotice document={document} />
         {anchor.warning && anchor !== dismissedAnchor ? (
           <Notice
+            isPinned
             tone="error"
             icon="alert-circle-outline"
             message={anchor.warning}

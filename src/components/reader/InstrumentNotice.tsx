@@ -21,6 +21,7 @@ export function InstrumentNotice({ document }: Props) {
   return (
     <>
       <Notice
+        isPinned
         tone={statusTone === 'neutral' && hasWarnings ? 'warning' : statusTone}
         message={summariseStatus(document.status, copy)}
         action={{ label: 'Details', onPress: () => setIsOpen(true) }}

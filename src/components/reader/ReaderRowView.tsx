@@ -13,6 +13,7 @@ import { BodyBlockView } from './BodyBlockView';
 import { DOCUMENT_PARTS } from './documentParts';
 import { InlineNotes } from './InlineNotes';
 import { MarkedText } from './MarkedText';
+import { OpeningWords } from './OpeningWords';
 import { ReaderTextContext } from './ReaderTextContext';
 import { SectionHeading } from './SectionHeading';
 
@@ -44,7 +45,10 @@ export function ReaderRowView({ document, row, isPinpoint }: Props) {
     case 'block':
       return (
         <View style={[styles.row, isPinpoint && styles.pinpointRow]}>
-          <RowText row={row} />
+          {isPinpoint && row.block.type === 'paragraph' && (
+            <OpeningWords body={section.body} pinpoint={row.block.pinpoint} />
+          )}
+          <RowText row={row} hasHeaderRow={document.type === 'note'} />
         </View>
       );
     case 'sectionEnd':
@@ -63,9 +67,12 @@ export function ReaderRowView({ document, row, isPinpoint }: Props) {
   }
 }
 
-type RowTextProps = { row: Extract<ReaderRow, { type: 'heading' | 'block' }> };
+type RowTextProps = {
+  row: Extract<ReaderRow, { type: 'heading' | 'block' }>;
+  hasHeaderRow?: boolean;
+};
 
-function RowText({ row }: RowTextProps) {
+function RowText({ row, hasHeaderRow }: RowTextProps) {
   const { fontScale } = useSettings().settings;
   const { matchPhrases, activeMatch, previewReference } = useRequiredContext(
     ReaderTextContext,
@@ -85,7 +92,14 @@ function RowText({ row }: RowTextProps) {
   );
 
   if (row.type === 'block') {
-    return <BodyBlockView block={row.block} scale={fontScale} renderText={renderText} />;
+    return (
+      <BodyBlockView
+        block={row.block}
+        scale={fontScale}
+        hasHeaderRow={hasHeaderRow}
+        renderText={renderText}
+      />
+    );
   }
   return (
     <SectionHeading section={row.section} divisions={row.openedDivisions} scale={fontScale}>

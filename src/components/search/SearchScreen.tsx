@@ -5,6 +5,7 @@ import { BackButton } from '@/components/ui/BackButton';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { PillGroup } from '@/components/ui/PillGroup';
+import { PillRow } from '@/components/ui/PillRow';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
@@ -21,7 +22,7 @@ import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 
 const DEBOUNCE_DELAY_MS = 150;
-/** On a narrower screen the icon would push the pill on to a second row. */
+/** On a narrower screen the icon would push the pill past the edge. */
 const MINIMUM_FILTER_ICON_WIDTH = 360;
 const MODE_OPTIONS = [
   { value: false, label: 'All words' },
@@ -80,20 +81,22 @@ export function SearchScreen({ initialInput }: Props) {
           style={styles.field}
         />
       </View>
-      <View style={styles.controls}>
-        <PillGroup
-          label="Search mode"
-          options={MODE_OPTIONS}
-          value={input.isExactPhrase}
-          onChange={(isExactPhrase) => updateInput({ isExactPhrase })}
-        />
-        <Pill
-          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
-          icon={width < MINIMUM_FILTER_ICON_WIDTH ? undefined : 'options-outline'}
-          isSelected={filterCount > 0}
-          onPress={() => setIsFilterSheetOpen(true)}
-        />
-      </View>
+      <PillRow>
+        <View style={styles.controls}>
+          <PillGroup
+            label="Search mode"
+            options={MODE_OPTIONS}
+            value={input.isExactPhrase}
+            onChange={(isExactPhrase) => updateInput({ isExactPhrase })}
+          />
+          <Pill
+            label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+            icon={width < MINIMUM_FILTER_ICON_WIDTH ? undefined : 'options-outline'}
+            isSelected={filterCount > 0}
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
+        </View>
+      </PillRow>
       {renderBody()}
       <FilterSheet
         isOpen={isFilterSheetOpen}
@@ -116,10 +119,9 @@ const styles = StyleSheet.create({
   field: { flex: 1 },
   controls: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexGrow: 1,
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.sm,
   },
 });

@@ -27,7 +27,7 @@ export function Countdown({ deadlineAt }: Props) {
       <Typography
         variant="captionStrong"
         color={color}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
         style={styles.digits}
       >
         {formatDuration(remainingMs)}

@@ -21,8 +21,8 @@ export function NoteList() {
           value={subject}
           onChange={setSubject}
         />
-        <Typography variant="caption" color="textSecondary">
-          Model-written study notes
+        <Typography variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
+          Model-written notes
         </Typography>
       </View>
       <TopicList subject={subject} />

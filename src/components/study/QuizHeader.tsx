@@ -20,7 +20,7 @@ export function QuizHeader({ attempt: { items, currentIndex, deadlineAt }, onOpe
           variant="bodyStrong"
           role="heading"
           aria-live="polite"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={deadlineAt === null ? 1.3 : 1.1}
           style={[styles.title, deadlineAt === null && styles.centredTitle]}
         >
           Question {currentIndex + 1} of {items.length}

@@ -81,6 +81,7 @@ export function QuizPlayer({ session, attempt, isSubmitting }: Props) {
           icon={item?.isFlagged ? 'flag' : 'flag-outline'}
           label={item?.isFlagged ? 'Unflag' : 'Flag'}
           onPress={session.toggleFlag}
+          style={styles.flagButton}
         />
         <Button
           style={styles.mainButton}
@@ -111,5 +112,6 @@ const styles = StyleSheet.create({
     paddingRight: sizes.screenMargin,
     paddingVertical: spacing.sm,
   },
+  flagButton: { paddingHorizontal: spacing.lg },
   mainButton: { flexGrow: 1 },
 });

@@ -43,7 +43,7 @@ export function ResultSummary({ attempt }: Props) {
       <Card style={styles.card}>
         <ScoreRing score={score} />
         <View style={styles.texts}>
-          <Typography variant="title" scale={1.3} role="heading">
+          <Typography variant="title" scale={1.3} role="heading" maxFontSizeMultiplier={1.2}>
             {score.correctCount} out of {score.questionCount}
           </Typography>
           <Typography color="textSecondary">{attempt.title}</Typography>
@@ -82,6 +82,13 @@ export function ResultSummary({ attempt }: Props) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
-  texts: { flex: 1, gap: 2 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
+  texts: { flexGrow: 1, flexBasis: 150, gap: 2 },
 });

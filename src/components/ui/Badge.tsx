@@ -11,7 +11,7 @@ export function Badge({ label, tone = 'primary' }: Props) {
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Typography variant="small" color={foreground}>
+      <Typography variant="small" color={foreground} maxFontSizeMultiplier={1.4}>
         {label}
       </Typography>
     </View>
@@ -24,6 +24,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
-    borderRadius: radius.pill,
+    borderRadius: radius.md,
   },
 });

@@ -45,7 +45,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={labelColor} />}
-      <Typography variant="bodyStrong" color={labelColor} style={styles.label}>
+      <Typography
+        variant="bodyStrong"
+        color={labelColor}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -59,13 +64,13 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radius.lg,
   },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   destructive: { backgroundColor: colors.errorContainer },
-  text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  text: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

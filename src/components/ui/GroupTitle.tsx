@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

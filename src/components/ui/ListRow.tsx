@@ -16,6 +16,8 @@ export function getRowEdges(index: number, rowCount: number): RowEdges {
 
 type Props = RowEdges & {
   title?: string;
+  /** Truncates a long title. By default it is shown whole. */
+  titleLineCount?: number;
   subtitle?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -31,7 +33,7 @@ type Props = RowEdges & {
 };
 
 export function ListRow(props: Props) {
-  const { title, subtitle, icon, leading, badge, children, trailing } = props;
+  const { title, titleLineCount, subtitle, icon, leading, badge, children, trailing } = props;
   const { hasChevron, isDestructive, isFirst, isLast, onPress } = props;
   const styles = useStyles();
 
@@ -41,7 +43,11 @@ export function ListRow(props: Props) {
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />}
       <View style={styles.texts}>
         {title ? (
-          <Typography variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+          <Typography
+            variant="bodyStrong"
+            color={isDestructive ? 'error' : 'text'}
+            numberOfLines={titleLineCount}
+          >
             {title}
           </Typography>
         ) : null}

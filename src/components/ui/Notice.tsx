@@ -11,6 +11,8 @@ type Props = {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Limits the text size of a notice that stays above scrolling content, so that the content has room. */
+  isPinned?: boolean;
 };
 
 export function Notice({
@@ -18,18 +20,20 @@ export function Notice({
   tone = 'warning',
   icon = 'information-circle-outline',
   action,
+  isPinned,
 }: Props) {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
+  const scalingProps = isPinned && { maxFontSizeMultiplier: 1.2 };
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={18} color={foreground} />
-      <Typography variant="caption" color={foreground} style={styles.message}>
+      <Typography variant="caption" color={foreground} {...scalingProps} style={styles.message}>
         {message}
       </Typography>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Typography variant="captionStrong" color={foreground}>
+          <Typography variant="captionStrong" color={foreground} {...scalingProps}>
             {action.label}
           </Typography>
         </Touchable>
@@ -43,10 +47,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.md,
   },
-  message: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '40%', alignItems: 'flex-end', justifyContent: 'center' },
+  message: { flexGrow: 1, flexBasis: 130, paddingVertical: 10 },
+  action: { marginLeft: 'auto', alignItems: 'flex-end', justifyContent: 'center' },
 });

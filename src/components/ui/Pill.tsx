@@ -36,7 +36,13 @@ export function Pill({
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Typography variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        <Typography
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </Typography>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
@@ -46,7 +52,7 @@ export function Pill({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Pill } from './Pill';
+import { PillRow } from './PillRow';
 
 export type Option<Value> = { value: Value; label: string; description?: string };
 
@@ -17,7 +18,7 @@ type Props<Value> = {
   isScrollable?: boolean;
 };
 
-const SELECTED_PILL_OFFSET = 96;
+const SELECTED_PILL_OFFSET = 80;
 
 export function PillGroup<Value>({ label, options, value, onChange, isScrollable }: Props<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -57,22 +58,10 @@ export function PillGroup<Value>({ label, options, value, onChange, isScrollable
     </View>
   );
 
-  if (!isScrollable) return group;
-  return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-    >
-      {group}
-    </ScrollView>
-  );
+  return isScrollable ? <PillRow ref={scrollViewRef}>{group}</PillRow> : group;
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  row: { flexDirection: 'row', gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -30,7 +30,7 @@ export function SearchField({ label, placeholder = label, style, ...inputProps }
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.3}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}

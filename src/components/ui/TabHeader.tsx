@@ -16,7 +16,7 @@ export function TabHeader({ title, subtitle, children }: Props) {
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="caption" color="textSecondary">
+          <Typography variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
             {subtitle}
           </Typography>
         ) : null}

@@ -1,6 +1,13 @@
 import { Text, type TextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, textVariants, useColors } from '@/theme';
+import {
+  type ColorName,
+  MAXIMUM_HEADING_SCALES,
+  MAXIMUM_TEXT_SCALE,
+  type TextVariant,
+  textVariants,
+  useColors,
+} from '@/theme';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -18,9 +25,10 @@ export function Typography({
 }: Props) {
   const colors = useColors();
   const { fontSize, lineHeight, ...face } = textVariants[variant];
+  const maximumScale = MAXIMUM_HEADING_SCALES[variant] ?? MAXIMUM_TEXT_SCALE;
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.max(1, maximumScale / scale)}
       {...textProps}
       style={[
         face,

@@ -11,6 +11,9 @@ export type LibraryCounts = {
   principleCount: number;
   noteCount: number;
   termCount: number;
+  questionCount: number;
+  templateCount: number;
+  judgmentCount: number;
 };
 
 export async function countLibraryContent(library: SqlDatabase): Promise<LibraryCounts> {
@@ -23,6 +26,9 @@ export async function countLibraryContent(library: SqlDatabase): Promise<Library
        count(*) FILTER (WHERE type = 'case') AS caseCount,
        count(*) FILTER (WHERE type = 'note') AS noteCount,
        count(*) FILTER (WHERE type = 'term') AS termCount,
+       (SELECT count(*) FROM questions) AS questionCount,
+       (SELECT count(*) FROM templates) AS templateCount,
+       (SELECT count(*) FROM cases WHERE judgment_availability = 'held') AS judgmentCount,
        (SELECT count(*) FROM documents AS cases CROSS JOIN sections ON sections.document_id = cases.id
         WHERE cases.type = 'case' AND sections.kind = 'principle') AS principleCount
      FROM documents LEFT JOIN instruments ON instruments.document_id = documents.id`,

@@ -36,6 +36,16 @@ test('opens on the requested subsection', async () => {
   expect(await getFirstRow()).toHaveTextContent(/a fair hearing/);
 });
 
+test('shows the opening words of the subsection above a requested paragraph', async () => {
+  await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-1', '&pinpoint=(2)(b)') });
+  expect(await getFirstRow()).toHaveTextContent(/^Opening words.*\(2\).+…\(b\)/);
+});
+
+test('shows no opening words above a requested subsection that has none', async () => {
+  await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-1', '&pinpoint=(2)') });
+  expect(await getFirstRow()).toHaveTextContent(/^\(2\)/);
+});
+
 test('opens on a search match that is far from the heading', async () => {
   await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-1', '&highlight=thunderstorm') });
   expect(await getFirstRow()).toHaveTextContent(/^Provided that/);

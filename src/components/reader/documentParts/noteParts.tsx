@@ -7,7 +7,7 @@ import { VerifyFooter } from '../VerifyFooter';
 import type { DocumentPartProps, DocumentParts } from './types';
 
 function NoteNotice() {
-  return <Notice tone="neutral" message="A model-written study note, not an authority." />;
+  return <Notice isPinned tone="neutral" message="A model-written study note, not an authority." />;
 }
 
 function NoteTitle({ document }: DocumentPartProps) {

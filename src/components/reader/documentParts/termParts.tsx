@@ -7,7 +7,9 @@ import { VerifyFooter } from '../VerifyFooter';
 import type { DocumentParts } from './types';
 
 function TermNotice() {
-  return <Notice tone="neutral" message="A statute’s definition applies only where it says." />;
+  return (
+    <Notice isPinned tone="neutral" message="A statute’s definition applies only where it says." />
+  );
 }
 
 function TermEnd() {
