@@ -17,7 +17,7 @@ export type Concept = {
   word: string;
   /** The weights of a question's concepts add up to 1. */
   weight: number;
-  /** True when a heading, a guide or the thesaurus uses the word. */
+  /** True when a name, a heading, a guide or the thesaurus uses the word. */
   isTopical: boolean;
   alternatives: (IndexedTerm & { strength: number })[];
 };
@@ -34,7 +34,7 @@ export type Question = {
   isAboutForeignLaw: boolean;
 };
 
-type QuestionWord = Token & { synonyms: string[]; isFraming: boolean };
+type QuestionWord = Token & { synonyms: string[]; isFraming: boolean; isName: boolean };
 
 /** "US" is a country only in capitals among lower-case words, and "us" is dropped before phrases are matched. */
 const UNITED_STATES_PATTERN = /\bU\.?S\b.*[a-z]|[a-z].*\bU\.?S\b|\bthe us\b|\bTHE US\b/;
@@ -55,16 +55,15 @@ function listQuestionWords(tokens: Token[], phrases: PhraseMatch[]): QuestionWor
         tokens.slice(match.start, match.end).every(({ isStopWord }) => isStopWord),
     );
     if ((token.isStopWord && !isPhraseHead) || words.has(token.term)) return;
+    const name = matches.find((match) => match.instrumentRanges ?? match.state);
     // A case's name is the subject of a question, and an instrument's name only its scope.
-    const isName = matches.some(
-      ({ instrumentRanges, state, start, end }) =>
-        (instrumentRanges ?? state) && !tokens.slice(start, end).some(({ word }) => word === 'v'),
-    );
+    const isScope =
+      name !== undefined && !tokens.slice(name.start, name.end).some(({ word }) => word === 'v');
     const isInSynonymPhrase = matches.some(
       (match) => match.synonyms && match.end > match.start + 1,
     );
-    const isFraming = isName || (isFramingTerm(token.term) && !isInSynonymPhrase);
-    words.set(token.term, { ...token, synonyms, isFraming });
+    const isFraming = isScope || (isFramingTerm(token.term) && !isInSynonymPhrase);
+    words.set(token.term, { ...token, synonyms, isFraming, isName: name !== undefined });
   });
   return [...words.values()];
 }
@@ -76,7 +75,7 @@ function buildConcept(word: QuestionWord, terms: Map<string, IndexedTerm>, rowCo
     (literal?.passageCount ?? 0) +
     WEIGHTS.synonymFrequency * Math.max(0, ...synonyms.map((term) => term.passageCount));
   const idf = Math.min(WEIGHTS.maximumIdf, Math.log(1 + rowCount / (passageCount + 1)));
-  const isTopical = synonyms.length > 0 || (literal?.topicCount ?? 0) > 0;
+  const isTopical = word.isName || synonyms.length > 0 || (literal?.topicCount ?? 0) > 0;
   return {
     word: word.word,
     isTopical,
@@ -124,7 +123,9 @@ export async function analyseQuestion(library: SqlDatabase, text: string): Promi
     words.flatMap((word) => [word.term, ...word.synonyms]),
   );
   const rowCount = (await getPriors(library)).length;
-  const concepts = words.map((word) => buildConcept(word, terms, rowCount));
+  const concepts = words
+    .filter((word) => !word.isFraming || word.synonyms.length > 0 || terms.has(word.term))
+    .map((word) => buildConcept(word, terms, rowCount));
   const totalWeight = concepts.reduce((sum, concept) => sum + concept.weight, 0);
   for (const concept of concepts) concept.weight /= totalWeight;
 

@@ -1,6 +1,7 @@
 import type { Jurisdiction } from '@contracts/jurisdictions';
 import type { LibraryDocument, Section } from '@contracts/library';
 
+import { formatJurisdiction } from '@/lib/library/labels';
 import { describeGap } from '@/lib/references/describeGap';
 import type { ReferenceAnswer } from '@/lib/references/resolveTypedReference';
 import type { SqlDatabase } from '@/services/types';
@@ -37,6 +38,15 @@ function numberPassages(passages: Omit<Passage, 'number'>[]): Passage[] {
   return groupDuplicates(passages)
     .flat()
     .map((passage, index) => ({ ...passage, number: index + 1 }));
+}
+
+/** Warns when the answer leads with the law of a State other than the one that the user means. */
+function listStateNotices(state: Jurisdiction | null, document?: LibraryDocument): string[] {
+  const jurisdiction = document?.jurisdiction ?? 'Federal';
+  if (state === null || jurisdiction === 'Federal' || jurisdiction === state) return [];
+  return [
+    `The best match is ${formatJurisdiction(jurisdiction)} law. ${formatJurisdiction(state)} law may differ.`,
+  ];
 }
 
 function answerReference({ targets, gaps }: ReferenceAnswer): Answer {
@@ -93,5 +103,9 @@ export async function answerQuestion(
       extract: selectExtract(section.body, (clauses) => scoreClauses(question, summary, clauses)),
     }));
 
-  return { passages: numberPassages(passages), notices: question.notices };
+  const notices = [
+    ...question.notices,
+    ...listStateNotices(question.state ?? homeState, passages[0]?.document),
+  ];
+  return { passages: numberPassages(passages), notices };
 }

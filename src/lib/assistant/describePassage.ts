@@ -31,7 +31,7 @@ export function getStateLabel({ type, jurisdiction }: LibraryDocument): string |
 export function describePassage({ document, section, extract }: Passage) {
   if (document.type === 'case') {
     const label = `${document.title} (${document.year})`;
-    return { label, title: document.title, source: document.subtitle };
+    return { label, title: `${document.title} · ${section.label}`, source: document.subtitle };
   }
   const pinpoint = extract.quotedPinpoints.join(', ');
   return {

@@ -4,7 +4,7 @@ import { extractTerms } from './terms';
 const FRAMING_TERMS = new Set(
   extractTerms(`able above according across act ago allowed almost along already always among another
   apply around ask automatically available away back bad based become below between big called come
-  completely consequence consider counts covers currently deal define definition difference different
+  completely consequence consider counts covers currently deal decide define definition difference different
   doctrine down during enough entitled far few find friend get give good governs help however
   illegal immediately instead involve keep kind know last later law lawful legal legally let like
   little long look lot make many maybe mean meaning meant more most much need neighbour never new

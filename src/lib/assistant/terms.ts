@@ -39,7 +39,7 @@ const IRREGULAR_FORMS = new Map(
 
 /** The stemmer would merge each of these with a word of another meaning, so its term is in capitals. */
 const UNSTEMMED_WORDS = toSet(`adultery arms authority committee customs damages executive general
-  goods government importance important information liquid organ personal premises principal
+  goods government importance important information interpreter liquid organ personal premises principal
   probation proceeds public secure university witness will`);
 
 const MAXIMUM_CACHE_SIZE = 100_000;

@@ -87,6 +87,12 @@ test('a case named in the question supplies the passages', async () => {
   expect(sectionId).toMatch(/^fox-v-the-state-2023\//);
 });
 
+test('warns when the best match is the law of another State', async () => {
+  expect((await getAnswer('What form must a claim take?', 'Kano')).notices).toEqual([
+    'The best match is Lagos State law. Kano State law may differ.',
+  ]);
+});
+
 test('groups passages that have the same words', async () => {
   const [passage] = (await getAnswer('s 2 Kite Flying Act 2020')).passages;
   const [other] = (await getAnswer('s 2 Kite Flying Act 1990')).passages;
