@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
-import { PillRow } from '@/components/ui/PillRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/context/ToastContext';
 import type { DraftForm } from '@/hooks/drafts/useDraftForm';
 import { hasReusableCaption } from '@/lib/drafts/captions';
 import type { Draft } from '@/lib/drafts/drafts';
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
 
 import { CaptionList } from './CaptionList';
 import { TemplateNotes } from './TemplateNotes';
@@ -43,25 +42,19 @@ export function DraftTools({ draft, form }: Props) {
 
   return (
     <View style={styles.row}>
-      <PillRow>
+      <Pill icon="book-outline" label="Rules and notes" onPress={() => setOpenSheetName('notes')} />
+      <Pill
+        icon="school-outline"
+        label="Worked example"
+        onPress={() => setOpenSheetName('example')}
+      />
+      {hasReusableCaption(draft.template) && (
         <Pill
-          icon="book-outline"
-          label="Rules and notes"
-          onPress={() => setOpenSheetName('notes')}
+          icon="copy-outline"
+          label="Reuse a caption"
+          onPress={() => setOpenSheetName('captions')}
         />
-        <Pill
-          icon="school-outline"
-          label="Worked example"
-          onPress={() => setOpenSheetName('example')}
-        />
-        {hasReusableCaption(draft.template) && (
-          <Pill
-            icon="copy-outline"
-            label="Reuse a caption"
-            onPress={() => setOpenSheetName('captions')}
-          />
-        )}
-      </PillRow>
+      )}
       <Sheet title="Rules and notes" isOpen={openSheetName === 'notes'} onClose={closeSheet}>
         <TemplateNotes template={draft.template} onNavigate={closeSheet} />
       </Sheet>
@@ -81,5 +74,5 @@ export function DraftTools({ draft, form }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -sizes.screenMargin },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexWrap: 'wrap',
+    alignContent: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.md,

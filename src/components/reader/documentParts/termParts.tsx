@@ -8,7 +8,7 @@ import type { DocumentParts } from './types';
 
 function TermNotice() {
   return (
-    <Notice isPinned tone="neutral" message="A statute’s definition applies only where it says." />
+    <Notice isPinned tone="neutral" message="A term’s meaning depends on the governing statute." />
   );
 }
 
