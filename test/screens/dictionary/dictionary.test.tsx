@@ -20,6 +20,26 @@ test('labels a written definition as model-written', async () => {
   expect(await screen.findByText('Model-written, not an authority')).toBeOnTheScreen();
 });
 
+test('shows a statutory definition under its Act, with its scope', async () => {
+  await renderApp({ initialUrl: '/library?category=dictionary' });
+
+  fireEvent.press(await screen.findByText('Dawn'));
+
+  expect(await screen.findByText('Section 3, Talking Drums Act 1975')).toBeOnTheScreen();
+  expect(screen.getByText(/means the first crow of the imaginary cockerel/)).toBeOnTheScreen();
+  expect(screen.getByText('“In this Act—”')).toBeOnTheScreen();
+  expect(screen.queryByText('Model-written, not an authority')).toBeNull();
+});
+
+test('opens the section that holds a statutory definition', async () => {
+  const app = await renderApp({ initialUrl: '/reader/term-dawn' });
+
+  fireEvent.press(await screen.findByText('Section 3, Talking Drums Act 1975'));
+
+  await waitFor(() => expect(app.getPathname()).toBe('/reader/talking-drums-act-1975'));
+  expect(app.getSearchParams()).toMatchObject({ sectionId: 'talking-drums-act-1975/s-3' });
+});
+
 test('shows terms in Search', async () => {
   await renderApp({ initialUrl: '/search?query=breeze' });
 
