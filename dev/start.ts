@@ -9,8 +9,10 @@ const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 const BACKEND_PORT = process.env.BACKEND_PORT ?? '8083';
 
 const childProcesses: ChildProcess[] = [];
+let isStopping = false;
 
 function stopProcesses() {
+  isStopping = true;
   for (const childProcess of childProcesses) childProcess.kill();
 }
 
@@ -38,8 +40,14 @@ function startProcess(
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio,
   });
-  childProcess.on('exit', (exitCode) => {
-    process.exitCode ||= exitCode ?? 0;
+  childProcess.on('exit', (exitCode, signal) => {
+    // A terminal's SIGINT can end a child process before this process handles it.
+    if (!isStopping && exitCode !== 0 && signal !== 'SIGINT') {
+      console.error(
+        `Process failed: directory=${directory}, exitCode=${exitCode}, signal=${signal}`,
+      );
+      process.exitCode = exitCode ?? 1;
+    }
     stopProcesses();
   });
   childProcesses.push(childProcess);
