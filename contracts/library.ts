@@ -5,11 +5,11 @@ import type { Jurisdiction } from './jurisdictions';
 /** Stored as `PRAGMA user_version` of library.db. The app opens no other schema version. */
 export const LIBRARY_SCHEMA_VERSION = 1;
 
-export const documentTypeSchema = z.enum(['act', 'rule', 'case', 'note', 'term']);
+const documentTypeSchema = z.enum(['act', 'rule', 'case', 'note', 'term']);
 export type DocumentType = z.infer<typeof documentTypeSchema>;
 
 /** There is no "in force" value, because no text has been compared with the Gazette. */
-export const legalStatusSchema = z.enum(['amended', 'repealed', 'unverified']);
+const legalStatusSchema = z.enum(['amended', 'repealed', 'unverified']);
 export type LegalStatus = z.infer<typeof legalStatusSchema>;
 
 export type InstrumentKind = 'constitution' | 'act' | 'decree' | 'state_law' | 'rules' | 'forms';
@@ -94,3 +94,7 @@ export const libraryManifestSchema = z.object({
   archiveBytes: z.int().positive(),
 });
 export type LibraryManifest = z.infer<typeof libraryManifestSchema>;
+
+/** The two files of a published edition. */
+export const MANIFEST_FILE_NAME = 'library.json';
+export const ARCHIVE_FILE_NAME = 'library.db.gz';

@@ -7,7 +7,7 @@
 import { z } from 'zod';
 
 /** An App Store transaction carries three certificates, and is about 6 KB long. */
-export const MAXIMUM_TOKEN_LENGTH = 16_384;
+const MAXIMUM_TOKEN_LENGTH = 16_384;
 
 /** Google Play's `Purchase.getOriginalJson()` and `Purchase.getSignature()`, unaltered. */
 export const googlePlayTokenSchema = z.object({ signedData: z.string(), signature: z.string() });

@@ -64,4 +64,3 @@ export const authoredQuestionSchema = z
     path: ['options'],
     message: 'Expected distinct options',
   });
-export type AuthoredQuestion = z.infer<typeof authoredQuestionSchema>;

@@ -80,7 +80,7 @@ export const answerRequestSchema = playerRequestSchema.extend({
 });
 export type AnswerRequest = z.infer<typeof answerRequestSchema>;
 
-export const roomPlayerSchema = z.object({
+const roomPlayerSchema = z.object({
   /** Unique within the room, and unrelated to the device id. */
   id: z.string(),
   name: z.string(),
@@ -99,7 +99,7 @@ export const roomPlayerSchema = z.object({
 export type RoomPlayer = z.infer<typeof roomPlayerSchema>;
 
 /** A closed round: the server's copy of the question, and the viewer's answer to it. */
-export const roundResultSchema = z.object({
+const roundResultSchema = z.object({
   index: questionIndexSchema,
   question: questionSchema,
   /** `choice` and `msTaken` are null when the viewer did not answer. */
@@ -109,7 +109,7 @@ export const roundResultSchema = z.object({
 });
 export type RoundResult = z.infer<typeof roundResultSchema>;
 
-export const roundSchema = z.object({
+const roundSchema = z.object({
   index: questionIndexSchema,
   stem: z.string(),
   options: questionSchema.shape.options,

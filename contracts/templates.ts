@@ -11,7 +11,7 @@ const choiceSchema = z.strictObject({
   terms: termsSchema.optional(),
 });
 
-export const simpleFieldSchema = z.strictObject({
+const simpleFieldSchema = z.strictObject({
   key: keySchema,
   label: z.string().min(1),
   type: z.enum(['text', 'multiline', 'date', 'number', 'money', 'choice', 'toggle']),

@@ -18,7 +18,7 @@ export class ApiError extends Error {
   }
 }
 
-export function formatIssues({ issues }: z.ZodError): string {
+function formatIssues({ issues }: z.ZodError): string {
   return issues.map(({ path, message }) => `${path.join('.') || 'value'}: ${message}`).join('; ');
 }
 

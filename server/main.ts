@@ -38,7 +38,10 @@ async function startServer() {
     if (isStopping) return;
     isStopping = true;
     app.log.info({ signal }, 'Server stopping');
-    setTimeout(() => process.exit(), SHUTDOWN_TIMEOUT_MS).unref();
+    setTimeout(() => {
+      app.log.warn({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out');
+      process.exit();
+    }, SHUTDOWN_TIMEOUT_MS).unref();
     await app.close();
     await store.close();
   }

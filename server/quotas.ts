@@ -12,7 +12,7 @@ export const QUOTA_LIMITS = {
   archiveDownload: 6_000,
 };
 
-export type Quota = keyof typeof QUOTA_LIMITS;
+type Quota = keyof typeof QUOTA_LIMITS;
 
 /** Counts one use against the caller's address, and throws `rate_limited` past the limit. */
 export type ConsumeQuota = (quota: Quota) => Promise<void>;

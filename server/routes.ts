@@ -16,7 +16,7 @@ import type { VerifyPurchase } from './premium/purchaseVerifier';
 import type { ConsumeQuota } from './quotas';
 import type { Room } from './rooms/room';
 import type { RoomService } from './rooms/roomService';
-import { joinRoom, leaveRoom, recordAnswer, startGame } from './rooms/rules';
+import { type CommandTimes, joinRoom, leaveRoom, recordAnswer, startGame } from './rooms/rules';
 import type { Store } from './store';
 
 export type RouteRequest = {
@@ -46,7 +46,7 @@ export function createRoutes({ store, rooms, editions, verifyPurchase }: RouteDe
   function createCommandRoute<Body extends { deviceId: string }>(
     action: string,
     bodySchema: z.ZodType<Body>,
-    applyRule: (room: Room, body: Body, nowMs: number) => Room,
+    applyRule: (room: Room, body: Body, times: CommandTimes) => Room,
   ): Route {
     return {
       method: 'POST',
@@ -54,7 +54,7 @@ export function createRoutes({ store, rooms, editions, verifyPurchase }: RouteDe
       async handle({ params: { code = '' }, body: input, consumeQuota }) {
         const body = parseInput(bodySchema, input);
         const caller = { code, deviceId: body.deviceId, consumeQuota };
-        return rooms.runCommand(caller, (room, nowMs) => applyRule(room, body, nowMs));
+        return rooms.runCommand(caller, (room, times) => applyRule(room, body, times));
       },
     };
   }
@@ -85,10 +85,10 @@ export function createRoutes({ store, rooms, editions, verifyPurchase }: RouteDe
     },
     createCommandRoute('join', joinRoomRequestSchema, joinRoom),
     createCommandRoute('answer', answerRequestSchema, recordAnswer),
-    createCommandRoute('start', playerRequestSchema, (room, { deviceId }, nowMs) =>
+    createCommandRoute('start', playerRequestSchema, (room, { deviceId }, { nowMs }) =>
       startGame(room, deviceId, nowMs),
     ),
-    createCommandRoute('leave', playerRequestSchema, (room, { deviceId }, nowMs) =>
+    createCommandRoute('leave', playerRequestSchema, (room, { deviceId }, { nowMs }) =>
       leaveRoom(room, deviceId, nowMs),
     ),
     { method: 'GET', url: '/content/version', handle: async () => editions.getLatestVersion() },

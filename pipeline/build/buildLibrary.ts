@@ -5,14 +5,16 @@ import { gzipSync } from 'node:zlib';
 
 import { editionSchema } from '@contracts/catalogue';
 import {
+  ARCHIVE_FILE_NAME,
   LIBRARY_SCHEMA_VERSION,
   type LibraryManifest,
   libraryManifestSchema,
+  MANIFEST_FILE_NAME,
 } from '@contracts/library';
 import Database from 'better-sqlite3';
 
 import { readContentFile } from './contentFiles';
-import { ARCHIVE_FILE_NAME, DATABASE_FILE_NAME, MANIFEST_FILE_NAME } from './directories';
+import { DATABASE_FILE_NAME } from './directories';
 import { calculateInputFingerprint } from './inputFingerprint';
 import { writeDatabase } from './writeDatabase';
 
@@ -23,7 +25,7 @@ export type BuildOptions = {
   onProgress?(message: string): void;
 };
 
-export type BuildResult = { manifest: LibraryManifest; isRebuilt: boolean };
+type BuildResult = { manifest: LibraryManifest; isRebuilt: boolean };
 
 const OUTPUT_FILE_NAMES = [DATABASE_FILE_NAME, ARCHIVE_FILE_NAME, MANIFEST_FILE_NAME];
 const FINGERPRINT_FILE_NAME = '.fingerprint';

@@ -5,7 +5,7 @@ import type { DigestItem } from '@/lib/digest/digestItems';
 import { parseSectionBody } from '@/lib/reader/sectionBody';
 
 /** `score` orders the candidates of one kind. */
-export type DigestCandidate = DigestItem & { score: number };
+type DigestCandidate = DigestItem & { score: number };
 
 type SectionRow = {
   sectionId: string;

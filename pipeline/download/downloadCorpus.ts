@@ -6,14 +6,14 @@ import type { Copy } from '@contracts/catalogue';
 
 import { calculateSha256 } from '../catalogue/copies';
 
-export type DownloadOptions = {
+type DownloadOptions = {
   copies: Copy[];
   corpusDirectory: string;
   timeoutMs?: number;
   onProgress?(message: string): void;
 };
 
-export type DownloadResult = {
+type DownloadResult = {
   downloadedCount: number;
   alreadyPresentCount: number;
   errorMessages: string[];

@@ -2,7 +2,7 @@ import type { InstrumentKind } from '@contracts/library';
 
 import type { CopyLayout } from '../parse/types';
 
-export type FidelityCopy = {
+type FidelityCopy = {
   path: string;
   layout: CopyLayout;
   text: string;

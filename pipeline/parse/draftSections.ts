@@ -8,7 +8,7 @@ import type { ArrangementEntry, CopyLayout, Provision, SectionDraft, SourceLine 
 
 const MINIMUM_CODE_SECTION_COUNT = 100;
 
-export type DraftedInstrument = { drafts: SectionDraft[]; entries: ArrangementEntry[] };
+type DraftedInstrument = { drafts: SectionDraft[]; entries: ArrangementEntry[] };
 type OrderSegment = { number: number; title: string; lines: SourceLine[] };
 
 export function formatRuleNumber(order: number | null, number: string): string {

@@ -8,7 +8,7 @@ const UNDOTTED_NUMBER_PATTERN = /^(\d{1,3}[A-Z]?)[,:]? ?[—–-]* ?(\( ?[1lI] ?
 const MISREAD_NUMBER_PATTERN =
   /^([\dIl] ?[\dIlO]?(?: ?[\dIlO])?(?: ?[A-H])?) ?\. ?[—–-]* ?([A-Z(].*)$/;
 
-export type NumberedText = {
+type NumberedText = {
   number: string;
   text: string;
   /** False when the full stop is absent or a digit was printed as a letter. */

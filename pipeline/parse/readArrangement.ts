@@ -11,7 +11,7 @@ const MINIMUM_UNTITLED_ENTRY_COUNT = 3;
 /** A few headings read like operative text: "When bail shall be granted". */
 const MAXIMUM_OPERATIVE_SHARE = 0.15;
 
-export type ArrangementSplit = {
+type ArrangementSplit = {
   /** One list for each restart of the numbering: the Act first, then any schedule or Order. */
   entryLists: ArrangementEntry[][];
   /** The copy without its arrangement and cover page. */

@@ -21,7 +21,7 @@ import type { ArrangementEntry, CopyLayout, Provision, SourceLine } from './type
 
 const MARGINAL_NOTE_DISTANCE = 6;
 
-export type ProvisionSplit = {
+type ProvisionSplit = {
   openingLines: SourceLine[];
   provisions: Provision[];
   backMatterLines: SourceLine[];

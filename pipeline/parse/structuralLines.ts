@@ -22,8 +22,8 @@ const SUBSIDIARY_TITLE_PATTERN =
 const SUBSIDIARY_OPENING_PATTERN =
   /^(?:ARRANGEMENT OF|(?:Rules of Court )?under (?:sections?|the)|\[(?:L\. ?N|S\. ?[Il1])\b)|\[ ?Commencement/i;
 
-export type DivisionHeading = { type: 'Part' | 'Chapter'; numeral: string; title: string };
-export type ScheduleHeading = { slug: string; label: string; remainder: string };
+type DivisionHeading = { type: 'Part' | 'Chapter'; numeral: string; title: string };
+type ScheduleHeading = { slug: string; label: string; remainder: string };
 
 export function readDivisionHeading({ text, headingLevel }: SourceLine): DivisionHeading | null {
   const [, keyword, numeral = '', title = ''] = DIVISION_PATTERN.exec(text) ?? [];

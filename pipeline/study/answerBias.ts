@@ -3,7 +3,7 @@ import { OPTION_COUNT, type Question, SUBJECT_IDS } from '@contracts/questions';
 type MeasuredQuestion = Pick<Question, 'subject' | 'options' | 'correctIndex'>;
 
 /** Each array holds `OPTION_COUNT` shares that sum to 1. */
-export type AnswerBias = {
+type AnswerBias = {
   questionCount: number;
   /** How often the correct option is A, B, C and D. */
   positionShares: number[];
@@ -24,7 +24,9 @@ function calculateLengthRankShare({ options, correctIndex }: MeasuredQuestion, r
 }
 
 export function measureAnswerBias(questions: MeasuredQuestion[]): AnswerBias {
-  const averageShares = (getShare: (question: MeasuredQuestion, index: number) => number) =>
+  const calculateAverageShares = (
+    getShare: (question: MeasuredQuestion, index: number) => number,
+  ) =>
     Array.from(
       { length: OPTION_COUNT },
       (_, index) =>
@@ -32,8 +34,10 @@ export function measureAnswerBias(questions: MeasuredQuestion[]): AnswerBias {
     );
   return {
     questionCount: questions.length,
-    positionShares: averageShares((question, index) => Number(question.correctIndex === index)),
-    lengthRankShares: averageShares(calculateLengthRankShare),
+    positionShares: calculateAverageShares((question, index) =>
+      Number(question.correctIndex === index),
+    ),
+    lengthRankShares: calculateAverageShares(calculateLengthRankShare),
   };
 }
 

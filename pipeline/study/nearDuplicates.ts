@@ -3,7 +3,7 @@ import type { Question } from '@contracts/questions';
 import { extractWords } from '@/lib/search/words';
 
 type ComparedQuestion = Pick<Question, 'id' | 'stem' | 'options' | 'correctIndex'>;
-export type SimilarPair = { firstId: string; secondId: string; similarity: number };
+type SimilarPair = { firstId: string; secondId: string; similarity: number };
 
 const NEAR_DUPLICATE_SIMILARITY = 0.8;
 

@@ -9,7 +9,7 @@ const frontMatterSchema = z.strictObject({
 });
 
 /** Each `body` is in the format that `parseSectionBody` reads, and keeps its link markup. */
-export type ParsedNote = z.infer<typeof frontMatterSchema> & {
+type ParsedNote = z.infer<typeof frontMatterSchema> & {
   sections: { heading: string; body: string }[];
 };
 

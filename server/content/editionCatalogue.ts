@@ -2,11 +2,12 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 
 import type { ContentVersion } from '@contracts/contentUpdates';
+import { ARCHIVE_FILE_NAME, MANIFEST_FILE_NAME } from '@contracts/library';
 
 import { ApiError } from '../apiError';
 import type { Logger } from '../logger';
 import type { Store } from '../store';
-import { ARCHIVE_FILE_NAME, type Edition, MANIFEST_FILE_NAME, readEdition } from './readEdition';
+import { type Edition, readEdition } from './readEdition';
 
 export const ARCHIVE_ROUTE = `/content/editions/:version/${ARCHIVE_FILE_NAME}`;
 

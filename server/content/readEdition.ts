@@ -8,11 +8,13 @@ import { createGunzip } from 'node:zlib';
 
 import Database from 'better-sqlite3';
 
-import { type LibraryManifest, libraryManifestSchema } from '@contracts/library';
+import {
+  ARCHIVE_FILE_NAME,
+  type LibraryManifest,
+  libraryManifestSchema,
+  MANIFEST_FILE_NAME,
+} from '@contracts/library';
 import { type Question, questionSchema } from '@contracts/questions';
-
-export const MANIFEST_FILE_NAME = 'library.json';
-export const ARCHIVE_FILE_NAME = 'library.db.gz';
 
 export type Edition = { manifest: LibraryManifest; archivePath: string };
 

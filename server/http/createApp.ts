@@ -17,7 +17,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 
 export type AppOptions = ApiOptions & {
   logLevel: string;
-  /** Addresses and CIDR ranges whose `X-Forwarded-For` header is believed. */
+  /** Addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies?: string[];
 };
 
@@ -47,7 +47,12 @@ function registerArchiveRoute(app: FastifyInstance, api: Api, createConsumer: Cr
 /** Builds the HTTP and WebSocket server over `options.store`. Closing it stops its tasks. */
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: options.logLevel, serializers: { err: serialiseError } },
+    logger: {
+      level: options.logLevel,
+      serializers: { err: serialiseError },
+      // The WebSocket plugin logs the `path` of a refused upgrade, which can hold a room code.
+      redact: ['path'],
+    },
     // The default request log holds the client's address and the room code.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustedProxies ?? false,

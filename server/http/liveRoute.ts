@@ -8,7 +8,7 @@ const MAXIMUM_MESSAGE_BYTES = 1_024;
 const PING_INTERVAL_MS = 8_000;
 
 /** A phone that loses its signal sends no close frame. Its socket ends after one missed ping. */
-function terminateWhenSilent(socket: WebSocket) {
+function terminateOnPongTimeout(socket: WebSocket) {
   let isAwaitingPong = false;
   const pingTimer = setInterval(() => {
     if (isAwaitingPong) return socket.terminate();
@@ -44,7 +44,7 @@ export async function registerLiveRoute(
       });
       socket.on('message', (data) => session.handleMessage(data.toString()));
       socket.on('close', session.handleClose);
-      terminateWhenSilent(socket);
+      terminateOnPongTimeout(socket);
     },
   );
 }

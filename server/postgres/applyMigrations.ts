@@ -7,7 +7,7 @@ import { getClientConfig } from './connection';
 
 const MIGRATION_LOCK_KEY = 1;
 
-/** Applies all pending migrations or none. Instances that start together take turns. */
+/** Applies all pending migrations or none. An advisory lock serialises concurrent instances. */
 export async function applyMigrations(databaseUrl: string): Promise<void> {
   const client = new Client({ ...getClientConfig(databaseUrl), query_timeout: undefined });
   await client.connect();

@@ -23,7 +23,7 @@ export async function listenForRoomChanges(
     client = null;
   }
 
-  /** LISTEN can be repeated, so it also detects a connection that has died without an error. */
+  /** LISTEN can be repeated, so it also detects a half-open connection. */
   async function ensureListening() {
     const isNewConnection = !client;
     try {

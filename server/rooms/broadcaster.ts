@@ -6,12 +6,12 @@ import type { RoomReading, Store } from '../store';
 import { findPlayer, hasVisibleChange, type Room } from './room';
 import { buildEvent } from './snapshot';
 
-/** Leaves room for sockets that died without closing. Past it, the oldest is closed. */
+/** Allows for half-open sockets. Above this count, the oldest is closed. */
 const MAXIMUM_SOCKETS_PER_PLAYER = 3;
 
-export type Subscriber = {
+type Subscriber = {
   deviceId: string;
-  send(message: ServerMessage): void;
+  sendMessage(message: ServerMessage): void;
   closeWithError(error: ErrorCode): void;
 };
 
@@ -27,7 +27,7 @@ function deliverReading(subscription: Subscription, reading: RoomReading | null)
   if (sentRoom && room.revision <= sentRoom.revision) return;
   if (!findPlayer(room, deviceId)) return subscription.closeWithError('not_a_player');
   if (sentRoom && !hasVisibleChange(sentRoom, room)) return;
-  subscription.send(buildEvent(sentRoom, reading, deviceId));
+  subscription.sendMessage(buildEvent(sentRoom, reading, deviceId));
   subscription.sentRoom = room;
 }
 

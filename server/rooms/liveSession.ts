@@ -9,7 +9,8 @@ import type { Broadcaster } from './broadcaster';
 import type { RoomService } from './roomService';
 
 const IDENTIFY_TIMEOUT_MS = 10_000;
-const MAXIMUM_MESSAGES_PER_SECOND = 10;
+const RATE_WINDOW_MS = 1_000;
+const MAXIMUM_MESSAGES_PER_WINDOW = 10;
 
 export type LiveConnection = {
   code: string;
@@ -29,7 +30,7 @@ export function openLiveSession(dependencies: SessionDependencies, connection: L
   let rateWindow = { startMs: 0, messageCount: 0 };
   const identifyTimer = setTimeout(() => closeWithError('invalid_request'), IDENTIFY_TIMEOUT_MS);
 
-  function send(message: ServerMessage) {
+  function sendMessage(message: ServerMessage) {
     if (!isClosed) connection.send(JSON.stringify(message));
   }
 
@@ -40,7 +41,7 @@ export function openLiveSession(dependencies: SessionDependencies, connection: L
   }
 
   function closeWithError(error: ErrorCode) {
-    send({ type: 'error', error });
+    sendMessage({ type: 'error', error });
     handleClose();
     connection.close();
   }
@@ -53,7 +54,7 @@ export function openLiveSession(dependencies: SessionDependencies, connection: L
       const { code, viewer } = await rooms.runCommand(caller, (room) => room);
       if (isClosed) return;
       if (!viewer) return closeWithError('not_a_player');
-      unsubscribe = broadcaster.subscribe(code, { deviceId, send, closeWithError });
+      unsubscribe = broadcaster.subscribe(code, { deviceId, sendMessage, closeWithError });
     } catch (error) {
       if (error instanceof ApiError) return closeWithError(error.code);
       logger.error({ err: error }, 'Socket identification failed');
@@ -63,16 +64,16 @@ export function openLiveSession(dependencies: SessionDependencies, connection: L
 
   function handleMessage(text: string) {
     if (isClosed) return;
-    if (Date.now() - rateWindow.startMs >= 1000) {
+    if (Date.now() - rateWindow.startMs >= RATE_WINDOW_MS) {
       rateWindow = { startMs: Date.now(), messageCount: 0 };
     }
     rateWindow.messageCount += 1;
-    if (rateWindow.messageCount > MAXIMUM_MESSAGES_PER_SECOND) {
+    if (rateWindow.messageCount > MAXIMUM_MESSAGES_PER_WINDOW) {
       return closeWithError('rate_limited');
     }
 
     const message = clientMessageSchema.safeParse(parseJson(text)).data;
-    if (message?.type === 'ping') send({ type: 'pong' });
+    if (message?.type === 'ping') sendMessage({ type: 'pong' });
     else if (message?.type === 'identify' && !isIdentified) void identifyPlayer(message.deviceId);
     else closeWithError('invalid_request');
   }

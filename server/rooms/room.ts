@@ -85,7 +85,7 @@ export function getHostTimeoutMs({ state, timings }: Room): number {
 
 /** An answer to an open round is the only change that other players cannot see. */
 export function hasVisibleChange(previousRoom: Room, room: Room): boolean {
-  const serialise = ({ state, players, currentIndex, closedRoundCount }: Room) =>
+  const serialiseVisibleFields = ({ state, players, currentIndex, closedRoundCount }: Room) =>
     JSON.stringify([state, players, currentIndex, closedRoundCount]);
-  return serialise(previousRoom) !== serialise(room);
+  return serialiseVisibleFields(previousRoom) !== serialiseVisibleFields(room);
 }

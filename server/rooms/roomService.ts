@@ -18,13 +18,13 @@ import {
   type Room,
   type Timings,
 } from './room';
-import { advanceRoom, buildRoom } from './rules';
+import { advanceRoom, buildRoom, type CommandTimes } from './rules';
 import { buildSnapshot } from './snapshot';
 
 const ROOM_CODE_PATTERN = new RegExp(`^[${ROOM_CODE_ALPHABET}]{${ROOM_CODE_LENGTH}}$`);
 
-export type RoomCaller = { code: string; deviceId: string | null; consumeQuota: ConsumeQuota };
-export type RoomCommand = (room: Room, nowMs: number) => Room;
+type RoomCaller = { code: string; deviceId: string | null; consumeQuota: ConsumeQuota };
+type RoomCommand = (room: Room, times: CommandTimes) => Room;
 export type RoomService = ReturnType<typeof createRoomService>;
 
 function generateRoomCode(): string {
@@ -78,13 +78,15 @@ export function createRoomService(store: Store, timings: Timings) {
    */
   async function runCommand(caller: RoomCaller, command: RoomCommand): Promise<RoomSnapshot> {
     let reading = await readCallerRoom(caller);
+    const receivedAtMs = reading.nowMs;
     const { code, hostId } = reading.room;
     if (caller.deviceId === hostId && reading.hostAbsentMs > HEARTBEAT_INTERVAL_MS) {
       await store.markHostsPresent([code]);
     }
     while (true) {
       const { nowMs } = reading;
-      const room = await saveRoom(reading.room, command(advanceRoom(reading), nowMs));
+      const changedRoom = command(advanceRoom(reading), { nowMs, receivedAtMs });
+      const room = await saveRoom(reading.room, changedRoom);
       if (room) return buildSnapshot({ room, nowMs }, caller.deviceId);
       reading = requireUnexpiredRoom(await store.readRoom(code));
     }

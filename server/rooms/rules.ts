@@ -23,6 +23,9 @@ import {
 
 type RoomSetup = { code: string; questions: Question[]; timings: Timings; nowMs: number };
 
+/** `receivedAtMs` precedes `nowMs` when a command is retried after a write conflict. */
+export type CommandTimes = { nowMs: number; receivedAtMs: number };
+
 export function buildRoom(request: CreateRoomRequest, setup: RoomSetup): Room {
   const { code, questions, timings, nowMs } = setup;
   const emptyRoom: Room = {
@@ -46,7 +49,7 @@ export function buildRoom(request: CreateRoomRequest, setup: RoomSetup): Room {
   return joinRoom(emptyRoom, request);
 }
 
-export function requirePlayer(room: Room, deviceId: string): Player {
+function requirePlayer(room: Room, deviceId: string): Player {
   const player = findPlayer(room, deviceId);
   if (!player) throw new ApiError('not_a_player', 'deviceId has not joined the room');
   return player;
@@ -130,7 +133,11 @@ export function startGame(room: Room, deviceId: string, nowMs: number): Room {
 }
 
 /** `room` must have been advanced to `nowMs`, which closes a round whose window has passed. */
-export function recordAnswer(room: Room, request: AnswerRequest, nowMs: number): Room {
+export function recordAnswer(
+  room: Room,
+  request: AnswerRequest,
+  { nowMs, receivedAtMs }: CommandTimes,
+): Room {
   const { deviceId, index, choice } = request;
   const player = requirePlayer(room, deviceId);
   if (findAnswer(room, player.id, index)) return room;
@@ -139,7 +146,7 @@ export function recordAnswer(room: Room, request: AnswerRequest, nowMs: number):
     throw new ApiError('round_closed', `Round is not open: index=${index}`);
   }
   // The store's clock can be stepped backwards.
-  const msTaken = Math.max(0, nowMs - room.questionStartedAt);
+  const msTaken = Math.max(0, receivedAtMs - room.questionStartedAt);
   const playerAnswers = { ...room.answers[player.id], [index]: { choice, msTaken } };
   const answers = { ...room.answers, [player.id]: playerAnswers };
   return closeRoundIfAnswered({ ...room, answers }, nowMs);

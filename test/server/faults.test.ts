@@ -122,6 +122,9 @@ test('logs are JSON and hold no device id, name or room code', async () => {
   const server = await startInstance();
   const { code, host, guest } = await openLobby(server);
   await expect(guest.start()).rejects.toMatchObject({ status: 403 });
+  await new Promise((onClose) =>
+    server.transport.openSocket(`/rooms/${code}`, { onOpen() {}, onMessage() {}, onClose }),
+  );
   await host.start();
   proxy.stop();
   await expect(guest.answer(0, 1)).rejects.toMatchObject({ status: 503 });

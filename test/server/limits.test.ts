@@ -25,8 +25,10 @@ async function requestUnknownRoom({ app }, forwardedAddress = '192.0.2.1') {
   return (await app.inject({ url: '/rooms/ZZZZZZ', headers })).statusCode;
 }
 
-async function exhaustLookups(server) {
-  for (let count = 0; count < QUOTA_LIMITS.roomLookup; count++) await requestUnknownRoom(server);
+async function exhaustLookups(server, forwardedAddress?) {
+  for (let count = 0; count < QUOTA_LIMITS.roomLookup; count++) {
+    await requestUnknownRoom(server, forwardedAddress);
+  }
 }
 
 describe('request bodies', () => {
@@ -108,7 +110,7 @@ describe('rate limits', () => {
     }
   });
 
-  test('refuse a real code and an unknown code alike once lookups are used up', async () => {
+  test('refuse a real code and an unknown code alike once lookups are exhausted', async () => {
     const server = await startServer();
     const { code } = await openLobby(server);
     await exhaustLookups(server);
@@ -116,7 +118,7 @@ describe('rate limits', () => {
     await expect(server.createPlayer('Late').join(code)).rejects.toMatchObject({ status: 429 });
   });
 
-  test('let a game continue on an address whose lookups are used up', async () => {
+  test('let a game continue on an address whose lookups are exhausted', async () => {
     const server = await startServer();
     const { guest } = await openGame(server);
     await exhaustLookups(server);
@@ -131,4 +133,17 @@ describe('rate limits', () => {
     await exhaustLookups(server);
     expect(await requestUnknownRoom(server, '192.0.2.2')).toBe(expectedStatus);
   });
+
+  test.each([
+    ['2001:db8::1', '2001:db8:0:0:a:b:c:d', 429],
+    ['2001:db8::1', '2001:db8:0:1::1', 404],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 404],
+  ])(
+    'count by /64 prefix: after %s, %s gets %d',
+    async (firstAddress, secondAddress, expectedStatus) => {
+      const server = await startServer({ trustedProxies: ['127.0.0.1'] });
+      await exhaustLookups(server, firstAddress);
+      expect(await requestUnknownRoom(server, secondAddress)).toBe(expectedStatus);
+    },
+  );
 });

@@ -6,7 +6,7 @@ import type { SqlDatabase } from '@/services/types';
 
 export const DAY_MS = 86_400_000;
 
-export type AttemptSeed = {
+type AttemptSeed = {
   id?: string;
   mode?: QuizMode;
   title?: string;

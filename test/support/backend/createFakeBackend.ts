@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 
+import type { BackendSocket } from '@/services/backend';
+
 import { createStandInOptions } from '../../../dev/backend/standInOptions';
 import type { Timings } from '../../../server/rooms/room';
 import { startApi } from '../../../server/startApi';
@@ -7,7 +9,7 @@ import { getFixtureLibraryDirectory } from '../fixtureLibrary';
 import { createInProcessTransport } from './createInProcessTransport';
 import { createTestPlayer } from './createTestPlayer';
 import { readQuestions } from './readQuestions';
-import type { BackendSocket, Transport } from './transport';
+import type { Transport } from './transport';
 
 type FakeBackendOptions = { editionDirectories?: string[]; timings?: Partial<Timings> };
 

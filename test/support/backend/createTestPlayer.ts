@@ -9,10 +9,10 @@ import {
   serverMessageSchema,
 } from '@contracts/rooms';
 
-import { selectRoomQuestions } from './readQuestions';
-import type { BackendRequest, BackendSocket, Transport } from './transport';
+import type { BackendRequest, BackendSocket } from '@/services/backend';
 
-export type TestPlayer = ReturnType<typeof createTestPlayer>;
+import { selectRoomQuestions } from './readQuestions';
+import type { Transport } from './transport';
 
 /**
  * A scripted player who knows the answers to `questions`. A refused request rejects with

@@ -9,7 +9,7 @@ import type { Transport } from './transport';
 const RETRY_DELAY_MS = 100;
 const MAXIMUM_ATTEMPT_COUNT = 300;
 
-export type GameOptions = {
+type GameOptions = {
   /** One for each instance. After a failure a player moves to the next. */
   transports: Transport[];
   /** The room's ten questions, all of one subject. */
@@ -32,7 +32,7 @@ function createPlayer(options: GameOptions, playerIndex: number) {
 
   const getTransport = () => transports[(playerIndex + failureCount) % transports.length]!;
 
-  async function waitToRetry() {
+  async function waitForRetry() {
     failureCount += 1;
     if (failureCount > MAXIMUM_ATTEMPT_COUNT) {
       throw new Error(`Server unreachable: failureCount=${failureCount}`);
@@ -51,7 +51,7 @@ function createPlayer(options: GameOptions, playerIndex: number) {
         if ((response.body as { error: string }).error === 'round_closed') return null;
         throw new Error(`Request refused: path=${path}, body=${JSON.stringify(response.body)}`);
       }
-      await waitToRetry();
+      await waitForRetry();
     }
   }
 
@@ -108,15 +108,15 @@ function createPlayer(options: GameOptions, playerIndex: number) {
     };
   }
 
-  async function play(code: string, onConnected: () => void) {
+  async function playUntilFinished(code: string, onConnected: () => void) {
     while (true) {
       const finishedRoom = await playOnSocket(code, onConnected);
       if (finishedRoom) return checkScore(finishedRoom);
-      await waitToRetry();
+      await waitForRetry();
     }
   }
 
-  return { sendCommand, play };
+  return { sendCommand, playUntilFinished };
 }
 
 /** Fills a room with connected players. Returns a function that plays it to the end. */
@@ -127,11 +127,11 @@ export async function prepareGame(options: GameOptions) {
   const roomFields = { subject: questions[0]!.subject, questionIds: questions.map(({ id }) => id) };
   const { code } = (await host.sendCommand('/rooms', roomFields))!;
 
-  const results: ReturnType<typeof host.play>[] = [];
+  const results: ReturnType<typeof host.playUntilFinished>[] = [];
   for (const player of players) {
     await player.sendCommand(`/rooms/${code}/join`);
     await new Promise<void>((resolve, reject) => {
-      const result = player.play(code, resolve);
+      const result = player.playUntilFinished(code, resolve);
       result.catch(reject);
       results.push(result);
     });

@@ -5,14 +5,14 @@ import os from 'node:os';
 import path from 'node:path';
 import readline from 'node:readline';
 
-const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../../..');
+import { PROJECT_DIRECTORY } from '../../../pipeline/build/directories';
 
 export type ServerProcess = Awaited<ReturnType<typeof startListeningProcess>>;
 
 /** Runs a TypeScript file, and resolves once it prints "listening at <url>". */
 export async function startListeningProcess(scriptPath: string, settings: Record<string, string>) {
   const childProcess = spawn(process.execPath, ['--import', 'tsx', scriptPath], {
-    cwd: REPOSITORY_DIRECTORY,
+    cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
