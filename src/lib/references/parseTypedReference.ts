@@ -5,10 +5,11 @@ import {
   parseInstrumentName,
   type InstrumentName,
 } from './instrumentName';
+import { replaceNumberWords } from './numberWords';
 
 /** A search query read as a reference. */
 export type TypedReference = {
-  /** Empty when the query is only a chapter number. */
+  /** Empty when the query names only an instrument. */
   provisions: ProvisionMention[];
   name: InstrumentName;
   /** True for "ACJA 306", where no word says that the number is a provision. */
@@ -21,10 +22,11 @@ const SPACED_LETTER_PATTERN = /(?<=(?<!\d)\d{1,3})[ -]([a-k])(?= ?\(|[ ,]|$)/g;
 const SPACED_PARAGRAPH_PATTERN = /(?<=\d\)) ([a-n])(?=[ ,]|$)/g;
 /** The "'99" of "CFRN '99". A number in quotation marks is left alone. */
 const SHORT_YEAR_PATTERN = /(?<=[a-z] ?)'(\d\d)(?![\w'(])(?!.*')/;
+const FINAL_YEAR_PATTERN = /[a-z)],? (?:18|19|20)\d\d ?$/;
 const BARE_NUMBER_PATTERN = /(?<![a-z\d(]|\d,|\bno\.? )\d{1,3}(?!\d| act\b)/;
 
 function cleanQuery(query: string): string {
-  return joinDottedLetters(cleanReferenceText(query))
+  return joinDottedLetters(replaceNumberWords(cleanReferenceText(query)))
     .replace(/["“”]/g, ' ')
     .replace(SHORT_YEAR_PATTERN, (_, digits) => ` ${Number(digits) < 50 ? 20 : 19}${digits}`)
     .replace(/\[/g, '(')
@@ -37,7 +39,7 @@ function cleanQuery(query: string): string {
     .replace(SPACED_LETTER_PATTERN, '$1');
 }
 
-/** Returns null when `query` names neither a provision nor a chapter. */
+/** Returns null when `query` names no provision, chapter or edition. */
 export function parseTypedReference(query: string): TypedReference | null {
   const cleanedQuery = cleanQuery(query);
   // The chapter is set aside first, because "Cap S6" is not section 6.
@@ -47,7 +49,7 @@ export function parseTypedReference(query: string): TypedReference | null {
   const isBareNumber = findProvisionLists(text).length === 0;
   const markedText = isBareNumber ? text.replace(BARE_NUMBER_PATTERN, 'section $&') : text;
   const lists = findProvisionLists(markedText);
-  if (lists.length === 0 && chapterText === '') return null;
+  if (lists.length === 0 && chapterText === '' && !FINAL_YEAR_PATTERN.test(text)) return null;
 
   const nameText = lists.reduceRight(
     (remainder, { start, end }) => `${remainder.slice(0, start)} ${remainder.slice(end)}`,

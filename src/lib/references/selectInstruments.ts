@@ -36,7 +36,9 @@ function matchEditions(directory: DirectoryEntry[], reference: TypedReference): 
   }
   const wholeMatches = matchWholeName(entries, name);
   // "30 days" must stay a text search, so a bare number needs a whole name or a word such as "Act".
-  const allowsPartialName = !isBareNumber || name.category !== null;
+  // A name with only a year must be whole too.
+  const hasNumber = provision !== undefined || name.chapter !== null;
+  const allowsPartialName = !isBareNumber || (name.category !== null && hasNumber);
   const matches =
     wholeMatches.length > 0 || !allowsPartialName ? wholeMatches : matchPartialName(entries, name);
   return provision ? preferEntries(matches, fitsUnit) : matches;
@@ -49,6 +51,7 @@ function sortByLikelihood(entries: DirectoryEntry[], homeState: Jurisdiction | n
     Number(entry.kind !== 'constitution'),
     Number(!entry.hasAlias),
     entry.hasAlias ? 0 : entry.titleWordCount,
+    isRules(entry) ? -(entry.document.year ?? 0) : 0,
     -entry.document.sectionCount,
   ];
   return entries

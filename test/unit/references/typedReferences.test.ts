@@ -286,7 +286,6 @@ test.each([
   'fair hearing',
   '30 days notice',
   'evidence act',
-  'CAMA 2020',
   'order of mandamus',
   'rule of law',
   's 5 CAMA regulations',
@@ -315,4 +314,8 @@ test('a content update behind the same connection changes the instruments', asyn
   edition = createTestLibrary([{ id: 'kite', title: 'Kite Act', sections: [{}] }], 2);
 
   expect((await resolveTypedReference(connection, 's 1 Kite Act', null)).targets).toHaveLength(1);
+});
+
+test('a name and a year select that edition', async () => {
+  expect(await listTargets('CAMA 2020')).toEqual(['cama']);
 });
