@@ -5,12 +5,10 @@ import type { Jurisdiction } from './jurisdictions';
 /** Stored as `PRAGMA user_version` of library.db. The app opens no other schema version. */
 export const LIBRARY_SCHEMA_VERSION = 1;
 
-const documentTypeSchema = z.enum(['act', 'rule', 'case', 'note', 'term']);
-export type DocumentType = z.infer<typeof documentTypeSchema>;
+export type DocumentType = 'act' | 'rule' | 'case' | 'note' | 'term';
 
 /** There is no "in force" value, because no text has been compared with the Gazette. */
-const legalStatusSchema = z.enum(['amended', 'repealed', 'unverified']);
-export type LegalStatus = z.infer<typeof legalStatusSchema>;
+export type LegalStatus = 'amended' | 'repealed' | 'unverified';
 
 export type InstrumentKind = 'constitution' | 'act' | 'decree' | 'state_law' | 'rules' | 'forms';
 
