@@ -1,27 +1,43 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { SectionPartProps } from '@/components/reader/documentParts/types';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useSettings } from '@/context/SettingsContext';
 import { useGuideSummaryQuery } from '@/hooks/assistant/useAssistantQueries';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
+/** Keeps the first words of the law on the screen. */
+const COLLAPSED_LINE_COUNT = 2;
+
 /** A provision's guide, set in the interface typeface so that it cannot pass for the law. */
 export function InBrief({ section }: SectionPartProps) {
   const styles = useStyles();
   const { fontScale } = useSettings().settings;
+  const [isExpanded, setIsExpanded] = useState(false);
   const summary = useGuideSummaryQuery(section.id).data;
   if (!summary) return null;
   return (
-    <View style={styles.panel}>
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.panel}
+    >
       <View style={styles.labels}>
         <Typography variant="overline">In brief</Typography>
         <Typography variant="caption" color="textSecondary">
           Model-written, not the law
         </Typography>
       </View>
-      <Typography scale={fontScale}>{summary}</Typography>
-    </View>
+      <Typography scale={fontScale} numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
+        {summary}
+      </Typography>
+      <View style={styles.chevron}>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
+      </View>
+    </Touchable>
   );
 }
 
@@ -32,5 +48,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.neutralContainer,
   },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingRight: spacing.xl,
+  },
+  chevron: { position: 'absolute', top: spacing.md, right: spacing.md },
 }));
