@@ -36,7 +36,7 @@ async function updateWithBookmark(documentId) {
 test('a bookmark opens the same provision after an update', async () => {
   const page = await updateWithBookmark('kite-flying-act-2020');
 
-  await page.getByText('Saved Act').click();
+  await page.getByText('Kite Flying Act 2020').click();
 
   await page.waitForURL(/reader/);
   expect(new URL(page.url()).searchParams.get('sectionId')).toBe('kite-flying-act-2020/s-1');
