@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useDraftActions, useDrafts } from '@/hooks/drafts/useDraftQueries';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { containsAllWords } from '@/lib/drafts/containsAllWords';
+import { containsAllWords } from '@/lib/search/containsAllWords';
 import type { DraftSummary } from '@/lib/drafts/drafts';
 import { buildDraftHref } from '@/lib/drafts/openDraft';
 import { formatElapsedTime } from '@/lib/format/formatElapsedTime';

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useTemplates } from '@/hooks/drafts/useDraftQueries';
-import { containsAllWords } from '@/lib/drafts/containsAllWords';
+import { containsAllWords } from '@/lib/search/containsAllWords';
 import { buildDraftHref } from '@/lib/drafts/openDraft';
 import { groupRows } from '@/lib/library/groupRows';
 

@@ -1,4 +1,4 @@
-import { containsAllWords } from '@/lib/drafts/containsAllWords';
+import { containsAllWords } from '@/lib/search/containsAllWords';
 import { formatWallClockDate, getNigerianDate } from '@/lib/format/wallClock';
 
 import { getDayRange } from './dates';

@@ -1,4 +1,4 @@
-import { parseReadableRows } from '@/lib/study/storedRows';
+import { parseReadableRows } from '@/lib/userData/storedRows';
 import type { SqlDatabase, SqlValue } from '@/services/types';
 
 import type { TimeRange } from './dates';

@@ -6,7 +6,7 @@ import {
 } from '@contracts/templates';
 import { z } from 'zod';
 
-import { jsonColumnSchema, parseReadableRows } from '@/lib/study/storedRows';
+import { jsonColumnSchema, parseReadableRows } from '@/lib/userData/storedRows';
 import type { SqlDatabase } from '@/services/types';
 
 import type { Draft } from './drafts';

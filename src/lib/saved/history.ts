@@ -5,7 +5,6 @@ import type { SqlDatabase } from '@/services/types';
 import { listTargetValues, type NewRecord, type SavedTarget } from './savedItems';
 
 const resumePointSchema = z.object({ sectionId: z.string().nullable(), rowIndex: z.int() });
-export type ResumePoint = z.infer<typeof resumePointSchema>;
 
 /** Keeps one entry per document. `rowIndex` is the Reader's row within the section. */
 export async function recordHistory(

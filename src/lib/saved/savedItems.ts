@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { LibraryDocument, LegalStatus, Section } from '@contracts/library';
 
-import { parseReadableRows } from '@/lib/study/storedRows';
+import { parseReadableRows } from '@/lib/userData/storedRows';
 import type { SqlDatabase, SqlValue } from '@/services/types';
 
 /** Each kind is also the name of its table in user.db. */

@@ -2,6 +2,7 @@ import { optionIndexSchema, type Question, questionSchema } from '@contracts/que
 import { z } from 'zod';
 
 import { UserFacingError } from '@/lib/errors/UserFacingError';
+import { jsonColumnSchema, parseReadableRows } from '@/lib/userData/storedRows';
 import type { SqlDatabase } from '@/services/types';
 
 import {
@@ -13,7 +14,6 @@ import {
   type QuizMode,
 } from './attempt';
 import { buildReviewStatements } from './reviewSchedule';
-import { jsonColumnSchema, parseReadableRows } from './storedRows';
 
 export type NewAttempt = { mode: QuizMode; title: string; questions: Question[] };
 

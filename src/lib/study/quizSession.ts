@@ -1,3 +1,4 @@
+import { createStore } from '@/lib/createStore';
 import type { SqlDatabase } from '@/services/types';
 
 import { type Attempt, isAnswered, isExpired, isTimed, type QuizItem } from './attempt';
@@ -25,14 +26,11 @@ const DEADLINE_POLL_INTERVAL_MS = 250;
 
 /** Writes run one at a time in order of arrival, and an answer is shown only after it is stored. */
 export function createQuizSession({ userDatabase, attempt, onError }: Options) {
-  let state: QuizState = { attempt, status: attempt.finishedAt === null ? 'active' : 'finished' };
+  const { getState, setState, subscribe } = createStore<QuizState>({
+    attempt,
+    status: attempt.finishedAt === null ? 'active' : 'finished',
+  });
   let lastWrite = Promise.resolve();
-  const listeners = new Set<() => void>();
-
-  function setState(nextState: QuizState) {
-    state = nextState;
-    listeners.forEach((listener) => listener());
-  }
 
   function enqueueWrite(write: () => Promise<void>): Promise<void> {
     lastWrite = lastWrite.then(write).catch(onError);
@@ -40,34 +38,36 @@ export function createQuizSession({ userDatabase, attempt, onError }: Options) {
   }
 
   function acceptsInput(): boolean {
-    return state.status === 'active' && !isExpired(attempt, Date.now());
+    return getState().status === 'active' && !isExpired(attempt, Date.now());
   }
 
   async function updateCurrentItem(getNextItem: (item: QuizItem) => QuizItem) {
     if (!acceptsInput()) return;
-    const position = state.attempt.currentIndex;
+    const position = getState().attempt.currentIndex;
     await enqueueWrite(async () => {
-      const previousItem = state.attempt.items[position];
+      const previousItem = getState().attempt.items[position];
       if (!previousItem) return;
       const item = getNextItem(previousItem);
       await saveItem(userDatabase, { attemptId: attempt.id, position, item }, Date.now());
-      const items = state.attempt.items.map((other, index) => (index === position ? item : other));
-      setState({ ...state, attempt: { ...state.attempt, items } });
+      const items = getState().attempt.items.map((other, index) =>
+        index === position ? item : other,
+      );
+      setState({ ...getState(), attempt: { ...getState().attempt, items } });
     });
   }
 
   async function submitAttempt() {
-    if (state.status === 'submitting' || state.status === 'finished') return;
-    setState({ status: 'submitting', attempt: state.attempt });
+    if (getState().status === 'submitting' || getState().status === 'finished') return;
+    setState({ status: 'submitting', attempt: getState().attempt });
     await enqueueWrite(async () => {
       try {
         const finishedAttempt = await finishAttempt(userDatabase, attempt.id, Date.now());
         setState({ status: 'finished', attempt: finishedAttempt });
       } catch (error) {
         if (isExpired(attempt, Date.now())) {
-          setState({ status: 'failed', attempt: state.attempt, error });
+          setState({ status: 'failed', attempt: getState().attempt, error });
         } else {
-          setState({ status: 'active', attempt: state.attempt });
+          setState({ status: 'active', attempt: getState().attempt });
           onError(error);
         }
       }
@@ -75,16 +75,13 @@ export function createQuizSession({ userDatabase, attempt, onError }: Options) {
   }
 
   function submitIfExpired() {
-    if (state.status === 'active' && isExpired(attempt, Date.now())) void submitAttempt();
+    if (getState().status === 'active' && isExpired(attempt, Date.now())) void submitAttempt();
   }
 
   return {
-    getState: () => state,
+    getState,
 
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
 
     /** Submits at the deadline, or at once if it has passed. Returns a function that stops it. */
     watchDeadline() {
@@ -103,8 +100,8 @@ export function createQuizSession({ userDatabase, attempt, onError }: Options) {
 
     async showQuestion(currentIndex: number) {
       if (!acceptsInput() || !attempt.items[currentIndex]) return;
-      setState({ ...state, attempt: { ...state.attempt, currentIndex } });
-      await enqueueWrite(() => saveCurrentIndex(userDatabase, state.attempt, Date.now()));
+      setState({ ...getState(), attempt: { ...getState().attempt, currentIndex } });
+      await enqueueWrite(() => saveCurrentIndex(userDatabase, getState().attempt, Date.now()));
     },
 
     submitAttempt,

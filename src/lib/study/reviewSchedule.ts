@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { shiftDays } from '@/lib/diary/dates';
 import { getNigerianDate, parseNigerianDateTime } from '@/lib/format/wallClock';
+import { jsonColumnSchema, parseReadableRows } from '@/lib/userData/storedRows';
 import type { SqlDatabase, SqlStatement } from '@/services/types';
 
 import { isAnswered, isCorrect, type QuizItem, type StudyDatabases } from './attempt';
-import { jsonColumnSchema, parseReadableRows } from './storedRows';
 
 /** Without short-term steps every interval is a whole number of days, and at least one. */
 const scheduler = fsrs({ enable_short_term: false });

@@ -1,6 +1,7 @@
 import { SUBJECT_IDS, type SubjectId, subjectIdSchema } from '@contracts/questions';
 import { z } from 'zod';
 
+import { jsonColumnSchema, parseReadableRows } from '@/lib/userData/storedRows';
 import type { SqlDatabase } from '@/services/types';
 
 import {
@@ -12,7 +13,6 @@ import {
   sumScores,
 } from './attempt';
 import { ATTEMPT_COLUMNS } from './attemptStore';
-import { jsonColumnSchema, parseReadableRows } from './storedRows';
 import { filterBySubject, listTopics, type Topic } from './topics';
 
 const pastAttemptSchema = attemptHeaderSchema.extend({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The column's CHECK constraint guarantees that the text is JSON. */
+/** A CHECK constraint or the query's `json_valid` must guarantee that the text is JSON. */
 export const jsonColumnSchema = z.string().transform((text): unknown => JSON.parse(text));
 
 /** Leaves out the rows that do not match `schema`. They stay in the database. */

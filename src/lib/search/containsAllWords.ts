@@ -1,4 +1,4 @@
-import { foldText } from '@/lib/search/foldText';
+import { foldText } from './foldText';
 
 /** Ignores case and tone marks, and matches parts of words. */
 export function containsAllWords(texts: string[], searchText: string): boolean {
