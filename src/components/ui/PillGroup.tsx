@@ -18,13 +18,25 @@ type Props<Value> = {
   isScrollable?: boolean;
 };
 
+/** How far from the screen's left edge a scrolling group puts its selected pill. */
 const SELECTED_PILL_OFFSET = 80;
 
-export function PillGroup<Value>({ label, options, value, onChange, isScrollable }: Props<Value>) {
+export function PillGroup<Value>({ isScrollable, ...props }: Props<Value>) {
+  if (isScrollable) return <ScrollingPillGroup {...props} />;
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.wrappingRow}>
+      {props.options.map((option) => (
+        <OptionPill key={option.label} option={option} {...props} />
+      ))}
+    </View>
+  );
+}
+
+function ScrollingPillGroup<Value>(props: Props<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
-  const [offsetsByLabel, setOffsetsByLabel] = useState<Record<string, number>>({});
+  const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>({});
   const selectedOffset =
-    offsetsByLabel[options.find((option) => option.value === value)?.label ?? ''];
+    offsetsByIndex[props.options.findIndex((option) => option.value === props.value)];
 
   useEffect(() => {
     if (selectedOffset === undefined) return;
@@ -34,31 +46,33 @@ export function PillGroup<Value>({ label, options, value, onChange, isScrollable
     });
   }, [selectedOffset]);
 
-  const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={isScrollable ? styles.row : styles.wrappingRow}
-    >
-      {options.map((option) => (
-        <View
-          key={option.label}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsetsByLabel((offsets) => ({ ...offsets, [option.label]: layout.x }))
-          }
-        >
-          <Pill
-            role="radio"
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        </View>
-      ))}
-    </View>
+  return (
+    <PillRow ref={scrollViewRef}>
+      <View role="radiogroup" aria-label={props.label} style={styles.row}>
+        {props.options.map((option, index) => (
+          <View
+            key={option.label}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetsByIndex((offsets) => ({ ...offsets, [index]: layout.x }))
+            }
+          >
+            <OptionPill option={option} {...props} />
+          </View>
+        ))}
+      </View>
+    </PillRow>
   );
+}
 
-  return isScrollable ? <PillRow ref={scrollViewRef}>{group}</PillRow> : group;
+function OptionPill<Value>({ option, value, onChange }: Props<Value> & { option: Option<Value> }) {
+  return (
+    <Pill
+      role="radio"
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
