@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 
 import {
   loadSettings,
@@ -22,24 +22,29 @@ type SettingsValue = {
 
 const SettingsContext = createContext<SettingsValue | null>(null);
 
-type Props = { initial: StoredSettings; children: ReactNode };
+type Props = { storedSettings: StoredSettings; children: ReactNode };
 
-export function SettingsProvider({ initial, children }: Props) {
+export function SettingsProvider({ storedSettings, children }: Props) {
   const userDatabase = useUserDatabase();
   const showToast = useToast();
-  const [settings, setSettings] = useState(initial.settings);
+  const [settings, setSettings] = useState(storedSettings.settings);
 
   useEffect(() => {
-    if (initial.unreadableKeys.length === 0) return;
+    if (storedSettings.unreadableKeys.length === 0) return;
     showToast({
       message: 'A saved setting couldn’t be read, so its default is in use. Check Settings.',
       isError: true,
     });
-  }, [initial, showToast]);
+  }, [storedSettings, showToast]);
+
+  const reloadSettings = useCallback(
+    async () => setSettings((await loadSettings(userDatabase)).settings),
+    [userDatabase],
+  );
 
   const { mutate: persistChanges } = useMutation({
     mutationFn: (changes: Partial<Settings>) => saveSettings(userDatabase, changes),
-    onError: async () => setSettings((await loadSettings(userDatabase)).settings),
+    onError: reloadSettings,
   });
 
   const value = useMemo<SettingsValue>(
@@ -49,9 +54,9 @@ export function SettingsProvider({ initial, children }: Props) {
         setSettings((current) => ({ ...current, ...changes }));
         persistChanges(changes);
       },
-      reloadSettings: async () => setSettings((await loadSettings(userDatabase)).settings),
+      reloadSettings,
     }),
-    [settings, persistChanges, userDatabase],
+    [settings, persistChanges, reloadSettings],
   );
 
   return <SettingsContext value={value}>{children}</SettingsContext>;

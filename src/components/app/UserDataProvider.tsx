@@ -56,7 +56,7 @@ export function UserDataProvider({ children }: Props) {
   }
   return (
     <UserDatabaseContext value={startup.data.userDatabase}>
-      <SettingsProvider initial={startup.data.storedSettings}>{children}</SettingsProvider>
+      <SettingsProvider storedSettings={startup.data.storedSettings}>{children}</SettingsProvider>
     </UserDatabaseContext>
   );
 }
