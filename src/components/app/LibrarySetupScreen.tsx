@@ -9,7 +9,7 @@ import type { InstallStep } from '@/lib/library/openCurrentLibrary';
 import { spacing } from '@/theme';
 
 import { BrandHeader } from './BrandHeader';
-import { CentredScreen } from './CentredScreen';
+import { CenteredScreen } from './CenteredScreen';
 
 const STEPS: Record<InstallStep, { label: string; ratio: number }> = {
   copying: { label: 'Step 1 of 2: copying it to this phone', ratio: 1 / 3 },
@@ -21,7 +21,7 @@ type Props = { state: LibraryState };
 export function LibrarySetupScreen({ state }: Props) {
   const { openLibrary } = useLibraryStore();
   return (
-    <CentredScreen>
+    <CenteredScreen>
       {state.status === 'failed' && (
         <ErrorState
           title="The library isn’t set up yet"
@@ -43,7 +43,7 @@ export function LibrarySetupScreen({ state }: Props) {
           </View>
         </>
       )}
-    </CentredScreen>
+    </CenteredScreen>
   );
 }
 

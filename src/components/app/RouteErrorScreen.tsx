@@ -2,12 +2,12 @@ import type { ErrorBoundaryProps } from 'expo-router';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 
-import { CentredScreen } from './CentredScreen';
+import { CenteredScreen } from './CenteredScreen';
 
 export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps) {
   return (
-    <CentredScreen>
+    <CenteredScreen>
       <ErrorState title="This screen stopped working" error={error} onRetry={() => void retry()} />
-    </CentredScreen>
+    </CenteredScreen>
   );
 }

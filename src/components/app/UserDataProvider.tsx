@@ -13,7 +13,7 @@ import { loadSettings } from '@/lib/settings/settings';
 import { openUserDatabase } from '@/lib/userData/openUserDatabase';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
-import { CentredScreen } from './CentredScreen';
+import { CenteredScreen } from './CenteredScreen';
 import { DamagedDataState } from './DamagedDataState';
 
 type Props = { children: ReactNode };
@@ -40,7 +40,7 @@ export function UserDataProvider({ children }: Props) {
   if (startup.isError) {
     return (
       <AppearanceProvider theme="system">
-        <CentredScreen>
+        <CenteredScreen>
           {isDamagedDatabaseError(startup.error) ? (
             <DamagedDataState onRecovered={startup.refetch} />
           ) : (
@@ -50,7 +50,7 @@ export function UserDataProvider({ children }: Props) {
               onRetry={() => void startup.refetch()}
             />
           )}
-        </CentredScreen>
+        </CenteredScreen>
       </AppearanceProvider>
     );
   }

@@ -6,7 +6,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 
 type Props = { children: ReactNode };
 
-export function CentredScreen({ children }: Props) {
+export function CenteredScreen({ children }: Props) {
   return (
     <ScreenFrame>
       <ScrollContent contentContainerStyle={styles.content}>{children}</ScrollContent>
