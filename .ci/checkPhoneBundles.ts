@@ -13,8 +13,6 @@ const EXPECTED_FONT_NAMES = [
   'Inter_600SemiBold',
   'Ionicons',
   'LeagueSpartan_700Bold',
-  // expo-router imports this font on Android for its native tabs, and has no option to omit it.
-  'MaterialSymbols_400Regular',
   'NotoSerif_400Regular',
   'NotoSerif_400Regular_Italic',
   'NotoSerif_600SemiBold',
