@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 export default function AssistantRoute() {
   return (
     <ScreenFrame>
-      <StackHeader title="Assistant" subtitle="Answers from the library, offline">
+      <StackHeader title="Assistant" subtitle="From the library, offline">
         <View style={styles.badge}>
           <Badge label="Premium" tone="warning" />
         </View>

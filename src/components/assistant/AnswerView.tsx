@@ -36,7 +36,7 @@ export function AnswerView({ passages }: Props) {
 
   return (
     <View style={styles.answer}>
-      <Card>
+      <Card style={styles.card}>
         {visibleGroups.map((group, index) => (
           <View key={group[0].number} style={index > 0 && styles.laterQuotation}>
             <Quotation passages={group} />
@@ -79,9 +79,10 @@ export function AnswerView({ passages }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   answer: { gap: spacing.xs },
+  card: { paddingTop: spacing.xs },
   laterQuotation: {
     marginTop: spacing.xs,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

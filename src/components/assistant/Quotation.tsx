@@ -20,26 +20,12 @@ const TEXT_SCALE = 0.92;
 /** All of `passages` have the same words. */
 type Props = { passages: [Passage, ...Passage[]] };
 
+/** The citations come first, so that a long extract is read knowing whose words it holds. */
 export function Quotation({ passages }: Props) {
   const scale = useSettings().settings.fontScale * TEXT_SCALE;
   const [{ document, extract }] = passages;
   return (
     <View>
-      <View style={styles.text}>
-        {document.status === 'repealed' && (
-          <Typography variant="captionStrong" color="error">
-            This law has been repealed. It read:
-          </Typography>
-        )}
-        {extract.runs.map((blocks, runIndex) => (
-          <Fragment key={runIndex}>
-            {runIndex > 0 && <Typography color="textSecondary">…</Typography>}
-            {blocks.map((block, blockIndex) => (
-              <BodyBlockView key={blockIndex} block={block} scale={scale} />
-            ))}
-          </Fragment>
-        ))}
-      </View>
       {passages.map((passage) => {
         const { label } = describePassage(passage);
         return (
@@ -59,12 +45,27 @@ export function Quotation({ passages }: Props) {
           </View>
         );
       })}
+      <View style={styles.text}>
+        {document.status === 'repealed' && (
+          <Typography variant="captionStrong" color="error">
+            This law has been repealed. It read:
+          </Typography>
+        )}
+        {extract.runs.map((blocks, runIndex) => (
+          <Fragment key={runIndex}>
+            {runIndex > 0 && <Typography color="textSecondary">…</Typography>}
+            {blocks.map((block, blockIndex) => (
+              <BodyBlockView key={blockIndex} block={block} scale={scale} />
+            ))}
+          </Fragment>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { gap: spacing.xs },
+  text: { gap: spacing.xs, paddingVertical: spacing.xs },
   attribution: {
     flexDirection: 'row',
     flexWrap: 'wrap',

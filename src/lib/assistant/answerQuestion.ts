@@ -6,10 +6,10 @@ import { describeGap } from '@/lib/references/describeGap';
 import type { ReferenceAnswer } from '@/lib/references/resolveTypedReference';
 import type { SqlDatabase } from '@/services/types';
 
-import { analyseQuestion } from './analyseQuestion';
+import { analyzeQuestion } from './analyzeQuestion';
 import { findTypedReference } from './findTypedReference';
-
 import { groupDuplicates } from './groupDuplicates';
+import { findNamedCase, listLeadingPrinciples, type NamedCase } from './namedCase';
 import { rankCandidates } from './rankCandidates';
 import { retrieveCandidates } from './retrieveCandidates';
 import { scoreClauses } from './scoreClauses';
@@ -74,6 +74,24 @@ function answerReference({ targets, gaps }: ReferenceAnswer): Answer {
   return { passages: numberPassages(passages), notices };
 }
 
+async function answerNamedCase(library: SqlDatabase, namedCase: NamedCase): Promise<Answer> {
+  const passages = (await listLeadingPrinciples(library, namedCase.documents))
+    .slice(0, MAXIMUM_PASSAGE_COUNT)
+    .map(({ document, section }) => ({
+      document,
+      section,
+      score: 1,
+      extract: selectWholeExtract(section.body),
+    }));
+  return { passages: numberPassages(passages), notices: namedCase.notices };
+}
+
+/** A question that names a case is never answered from a different case. */
+function isOtherCase(document: LibraryDocument, namedCase: NamedCase | null): boolean {
+  if (namedCase === null || document.type !== 'case') return false;
+  return !namedCase.documents.some(({ id }) => id === document.id);
+}
+
 export async function answerQuestion(
   library: SqlDatabase,
   questionText: string,
@@ -86,15 +104,17 @@ export async function answerQuestion(
       notices: [`A question can have at most ${MAXIMUM_QUESTION_LENGTH} characters.`],
     };
   }
-  const question = await analyseQuestion(library, text);
+  const question = await analyzeQuestion(library, text);
   if (question.isAboutForeignLaw) {
     return { passages: [], notices: ['This library holds Nigerian law only.'] };
   }
   const reference = await findTypedReference(library, text, homeState);
   if (reference) return answerReference(reference);
+  const namedCase = await findNamedCase(library, text);
+  if (namedCase?.isWholeSubject) return answerNamedCase(library, namedCase);
 
   const passages = rankCandidates(question, await retrieveCandidates(library, question), homeState)
-    .filter(({ score }) => score >= MINIMUM_SCORE)
+    .filter(({ score, document }) => score >= MINIMUM_SCORE && !isOtherCase(document, namedCase))
     .slice(0, MAXIMUM_PASSAGE_COUNT)
     .map(({ document, section, summary, score }) => ({
       document,
@@ -104,6 +124,7 @@ export async function answerQuestion(
     }));
 
   const notices = [
+    ...(namedCase?.notices ?? []),
     ...question.notices,
     ...listStateNotices(question.state ?? homeState, passages[0]?.document),
   ];

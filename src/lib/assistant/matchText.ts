@@ -1,4 +1,4 @@
-import type { Concept } from './analyseQuestion';
+import type { Concept } from './analyzeQuestion';
 import { extractTerms } from './terms';
 
 export type TextMatch = {

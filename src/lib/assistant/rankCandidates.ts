@@ -1,6 +1,6 @@
 import type { Jurisdiction } from '@contracts/jurisdictions';
 
-import type { Question } from './analyseQuestion';
+import type { Question } from './analyzeQuestion';
 import { listDefinedTerms } from './definedTerms';
 import { calculateCoverage, createTextMatcher, type TextMatcher } from './matchText';
 import type { Candidate } from './retrieveCandidates';
@@ -17,7 +17,7 @@ const CLAUSE_BOUNDARY = /\n(?!\t)/;
 
 /** Every feature is between 0 and 1. */
 function calculateFeatures(
-  { concepts, answerPattern, seeksDefinition }: Question,
+  { concepts, answerPattern, isDefinitionRequest }: Question,
   matchText: TextMatcher,
   { section, summary, keywords, frequency, coverage }: Candidate,
 ): Omit<Features, 'instrument'> {
@@ -26,7 +26,7 @@ function calculateFeatures(
   const phrases = [
     section.heading,
     ...keywords,
-    ...(seeksDefinition ? listDefinedTerms(section.body) : []),
+    ...(isDefinitionRequest ? listDefinedTerms(section.body) : []),
   ];
   const phraseMatches = phrases.map(matchText);
   const clauseMatches = [summary, ...body.split(CLAUSE_BOUNDARY)].map(matchText);

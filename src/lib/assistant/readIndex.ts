@@ -8,13 +8,12 @@ export type IndexedTerm = {
   passageCount: number;
   /** How many passages have the term in their heading or guide. */
   topicCount: number;
-
   postings: Uint8Array;
 };
 
 export async function readTerms(library: SqlDatabase, terms: string[]) {
   const rows = await library.getAll<IndexedTerm>(
-    `SELECT term, passage_count AS passageCount, topic_count AS topicCount,  postings
+    `SELECT term, passage_count AS passageCount, topic_count AS topicCount, postings
      FROM assistant_terms WHERE term IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(terms)],
   );

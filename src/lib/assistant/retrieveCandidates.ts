@@ -3,7 +3,7 @@ import type { LibraryDocument, Section } from '@contracts/library';
 import { DOCUMENT_COLUMNS, SECTION_COLUMNS } from '@/lib/library/documents';
 import type { SqlDatabase } from '@/services/types';
 
-import type { Question } from './analyseQuestion';
+import type { Question } from './analyzeQuestion';
 import { decodePostings, MAXIMUM_IMPACT, MAXIMUM_PRIOR, type RowRange } from './indexFormat';
 import { getPriors } from './readIndex';
 import { WEIGHTS } from './weights';

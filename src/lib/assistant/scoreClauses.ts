@@ -1,4 +1,4 @@
-import type { Question } from './analyseQuestion';
+import type { Question } from './analyzeQuestion';
 import { listDefinedTerms } from './definedTerms';
 import { calculateCoverage, createTextMatcher } from './matchText';
 import type { Clause } from './splitClauses';
@@ -12,12 +12,12 @@ const DEFINED_TERM_BONUS = 0.5;
 const FIRST_CLAUSE_BONUS = 0.1;
 /** A long clause matches more words by chance. The penalty applies for each 1,000 characters. */
 const LENGTH_PENALTY = 0.12;
-const MAXIMUM_PENALISED_LENGTH = 4_000;
+const MAXIMUM_PENALIZED_LENGTH = 4_000;
 const SUMMARY_PART_BOUNDARY = /[.;]\s|, (?:and|but) /;
 
 /** Rates how well each clause of one provision answers `question`. */
 export function scoreClauses(question: Question, summary: string, clauses: Clause[]): number[] {
-  const { concepts, answerPattern, seeksDefinition } = question;
+  const { concepts, answerPattern, isDefinitionRequest } = question;
   const matchText = createTextMatcher(concepts);
   const matches = clauses.map((clause) => matchText(clause.text));
   // A word that every clause has cannot tell them apart.
@@ -37,7 +37,7 @@ export function scoreClauses(question: Question, summary: string, clauses: Claus
     const terms = new Set(extractTerms(text));
     const summaryOverlap =
       summaryTerms.filter((term) => terms.has(term)).length / Math.max(1, summaryTerms.length);
-    const [definedTerm = ''] = seeksDefinition ? listDefinedTerms(text) : [];
+    const [definedTerm = ''] = isDefinitionRequest ? listDefinedTerms(text) : [];
     return (
       calculateCoverage(
         concepts,
@@ -48,7 +48,7 @@ export function scoreClauses(question: Question, summary: string, clauses: Claus
       DEFINED_TERM_BONUS * matchText(definedTerm).precision +
       (answerPattern?.test(text) ? ANSWER_KIND_BONUS : 0) +
       (clauseIndex === 0 ? FIRST_CLAUSE_BONUS : 0) -
-      (LENGTH_PENALTY * Math.min(text.length, MAXIMUM_PENALISED_LENGTH)) / 1_000
+      (LENGTH_PENALTY * Math.min(text.length, MAXIMUM_PENALIZED_LENGTH)) / 1_000
     );
   });
 }

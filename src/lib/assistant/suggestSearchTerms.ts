@@ -2,14 +2,14 @@ import { searchLibrary } from '@/lib/search/searchLibrary';
 import { NO_FILTERS } from '@/lib/search/types';
 import type { SqlDatabase } from '@/services/types';
 
-import { analyseQuestion } from './analyseQuestion';
+import { analyzeQuestion } from './analyzeQuestion';
 
 const SUGGESTION_COUNT = 4;
 const GENERAL_TERMS = ['fundamental rights', 'fair hearing', 'bail', 'tenancy'];
 
 /** Returns the question's most specific words, then general topics, that Search has results for. */
 export async function suggestSearchTerms(library: SqlDatabase, text: string): Promise<string[]> {
-  const { concepts } = await analyseQuestion(library, text);
+  const { concepts } = await analyzeQuestion(library, text);
   const words = concepts
     .filter(({ word, alternatives }) => /^[a-z]{4,}$/.test(word) && alternatives.length > 0)
     .sort((first, second) => second.weight - first.weight)

@@ -2,13 +2,14 @@ import { stem } from 'porter2';
 
 import { extractWords, singularizeWord } from '@/lib/search/words';
 
-const toSet = (words: string) => new Set(words.split(/\s+/));
+const createWordSet = (words: string) => new Set(words.split(/\s+/));
 
 /** Dropped before phrases are matched, so "lock him up" matches "lock up". */
-const DETERMINERS = toSet(`a an the my our your his her their its me us him them it any some
+const DETERMINERS = createWordSet(`a an the my our your his her their its me us him them it any some
   someone someones somebody somebodys`);
 
-const STOP_WORDS = toSet(`about abeg actually after again all also am and anybody anyone anything
+const STOP_WORDS =
+  createWordSet(`about abeg actually after again all also am and anybody anyone anything
   are arent as at be because been before being both but by can cannot cant could dey did didnt do
   does doesnt doing done dont each either else etc even ever every exactly explain fit for from go
   goes going gone got had happen happened happens has hasnt have havent having he hello here hi how
@@ -38,7 +39,8 @@ const IRREGULAR_FORMS = new Map(
 );
 
 /** The stemmer would merge each of these with a word of another meaning, so its term is in capitals. */
-const UNSTEMMED_WORDS = toSet(`adultery arms authority committee customs damages executive general
+const UNSTEMMED_WORDS =
+  createWordSet(`adultery arms authority committee customs damages executive general
   goods government importance important information interpreter liquid organ personal premises principal
   probation proceeds public secure university witness will`);
 

@@ -26,7 +26,7 @@ export type Question = {
   concepts: Concept[];
   topicFactor: number;
   answerPattern: RegExp | null;
-  seeksDefinition: boolean;
+  isDefinitionRequest: boolean;
   instrumentRanges: RowRange[];
   notices: string[];
   state: Jurisdiction | null;
@@ -115,7 +115,7 @@ async function readCorrectedTokens(library: SqlDatabase, text: string) {
   };
 }
 
-export async function analyseQuestion(library: SqlDatabase, text: string): Promise<Question> {
+export async function analyzeQuestion(library: SqlDatabase, text: string): Promise<Question> {
   const { tokens, phrases, isCorrected } = await readCorrectedTokens(library, text);
   const words = listQuestionWords(tokens, phrases);
   const terms = await readTerms(
@@ -130,18 +130,18 @@ export async function analyseQuestion(library: SqlDatabase, text: string): Promi
   for (const concept of concepts) concept.weight /= totalWeight;
 
   const statePhrase = phrases.find((phrase) => phrase.state);
-  const namesForeignPlace =
+  const hasForeignJurisdiction =
     phrases.some((phrase) => phrase.isForeign) || UNITED_STATES_PATTERN.test(text);
   return {
     concepts,
     topicFactor:
       calculateTopicFactor(text, concepts, phrases) * (isCorrected ? WEIGHTS.unknownWord : 1),
     answerPattern: findAnswerPattern(text),
-    seeksDefinition: isDefinitionQuestion(text),
+    isDefinitionRequest: isDefinitionQuestion(text),
     instrumentRanges: phrases.flatMap((phrase) => phrase.instrumentRanges ?? []),
     notices: [...new Set(phrases.flatMap((phrase) => phrase.notice ?? []))],
     state: statePhrase?.state ?? null,
     stateRanges: statePhrase?.stateRanges ?? [],
-    isAboutForeignLaw: namesForeignPlace && !statePhrase && !NIGERIA_PATTERN.test(text),
+    isAboutForeignLaw: hasForeignJurisdiction && !statePhrase && !NIGERIA_PATTERN.test(text),
   };
 }
