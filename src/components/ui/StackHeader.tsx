@@ -14,7 +14,7 @@ export function StackHeader({ title, subtitle, onBack, children }: Props) {
     <View style={styles.header}>
       <BackButton onPress={onBack} />
       <View style={styles.titles}>
-        <Typography variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Typography variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {title}
         </Typography>
         {subtitle ? (
@@ -22,7 +22,7 @@ export function StackHeader({ title, subtitle, onBack, children }: Props) {
             variant="caption"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.1}
           >
             {subtitle}
           </Typography>
