@@ -13,6 +13,8 @@ export const settingsSchema = z.object({
   homeState: jurisdictionSchema.exclude(['Federal']).nullable(),
   /** Shown to other players in multiplayer. */
   displayName: z.string().nullable(),
+  /** True once the user has agreed to reminders in a calendar that is copied off the device. */
+  isSyncedCalendarAllowed: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -23,6 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
   disclaimerAccepted: false,
   homeState: null,
   displayName: null,
+  isSyncedCalendarAllowed: false,
 };
 
 export type StoredSettings = { settings: Settings; unreadableKeys: string[] };
