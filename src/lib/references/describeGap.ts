@@ -60,6 +60,13 @@ export function describeGap(gap: ReferenceGap): GapDescription {
         message: 'In this library, that citation belongs to the case below.',
         documents: [],
       };
+    case 'caseCitation':
+      return {
+        title: 'We can’t confirm that citation',
+        message:
+          'We hold a case of that name, but the same parties can have several decisions. Check the court and the date.',
+        documents: [],
+      };
     case 'casePage':
       return {
         title: 'We can match the Part, but not the page',

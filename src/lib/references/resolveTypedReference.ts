@@ -29,6 +29,8 @@ export type ReferenceGap =
   | { kind: 'case' }
   /** The typed citation is that of a case with a different name. */
   | { kind: 'caseName' }
+  /** The name is that of a held case, whose record does not show the typed citation. */
+  | { kind: 'caseCitation' }
   /** Only the NWLR Part could be compared. */
   | { kind: 'casePage' };
 
