@@ -9,8 +9,8 @@ import { useSettings } from '@/context/SettingsContext';
 import { useGuideSummaryQuery } from '@/hooks/assistant/useAssistantQueries';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
-/** Keeps the first words of the law on the screen. */
-const COLLAPSED_LINE_COUNT = 2;
+/** Above this text size the collapsed guide takes one line, so that the law stays on the screen. */
+const LARGE_FONT_SCALE = 1.2;
 
 /** A provision's guide, set in the interface typeface so that it cannot pass for the law. */
 export function InBrief({ section }: SectionPartProps) {
@@ -19,6 +19,7 @@ export function InBrief({ section }: SectionPartProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const summary = useGuideSummaryQuery(section.id).data;
   if (!summary) return null;
+  const collapsedLineCount = fontScale > LARGE_FONT_SCALE ? 1 : 2;
   return (
     <Touchable
       aria-expanded={isExpanded}
@@ -26,12 +27,14 @@ export function InBrief({ section }: SectionPartProps) {
       style={styles.panel}
     >
       <View style={styles.labels}>
-        <Typography variant="overline">In brief</Typography>
-        <Typography variant="caption" color="textSecondary">
+        <Typography variant="overline" maxFontSizeMultiplier={1.1}>
+          In brief
+        </Typography>
+        <Typography variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
           Model-written, not the law
         </Typography>
       </View>
-      <Typography scale={fontScale} numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
+      <Typography scale={fontScale} numberOfLines={isExpanded ? undefined : collapsedLineCount}>
         {summary}
       </Typography>
       <View style={styles.chevron}>

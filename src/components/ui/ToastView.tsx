@@ -34,7 +34,7 @@ export function ToastView({ toast: { message, isError, action }, onDismiss }: Pr
     : { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE };
 
   return (
-    <View role="alert" style={[styles.toast, position]}>
+    <View role="alert" style={[styles.toast, position, !action && styles.passiveToast]}>
       {isError && <Icon name="alert-circle-outline" size={20} color="onInverseSurface" />}
       <Typography color="onInverseSurface" maxFontSizeMultiplier={1.3} style={styles.message}>
         {message}
@@ -70,6 +70,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
+  // Touches reach the controls beneath it.
+  passiveToast: { pointerEvents: 'none' },
   message: { flexGrow: 1, flexBasis: 160, paddingVertical: 14 },
   action: { marginLeft: 'auto', alignItems: 'flex-end', justifyContent: 'center' },
 }));
