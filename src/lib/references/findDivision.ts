@@ -12,7 +12,7 @@ import { selectInstruments } from './selectInstruments';
 
 const ORDINALS =
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
-const DIVISION_PATTERN = new RegExp(
+export const DIVISION_PATTERN = new RegExp(
   `\\b(?:(${ORDINALS.join('|')}|\\d\\d?(?:st|nd|rd|th)) sch(?:edule)?` +
     `|(chapter|part|schedule) (\\d\\d?|${ROMAN_NUMERAL_SOURCE}))\\b`,
 );
@@ -21,7 +21,12 @@ const DIVISION_PATTERN = new RegExp(
 const SCHEDULE_ITEM_PATTERN = /\b(?:paragraph|para|item)\.? ?\d+(?: ?\(\w+\))*/;
 
 /** Returns the ways in which a division may be printed: "chapter 4", "chapter iv". */
-function listPrintedNames([, ordinal, noun = 'schedule', numeral = '']: RegExpExecArray): string[] {
+export function listPrintedNames([
+  ,
+  ordinal,
+  noun = 'schedule',
+  numeral = '',
+]: RegExpExecArray): string[] {
   const value =
     parseInt(ordinal ?? numeral, 10) ||
     (ordinal ? ORDINALS.indexOf(ordinal) + 1 : parseRomanNumeral(numeral));
