@@ -17,7 +17,7 @@ function getTopRowText(page: Page): Promise<string> {
 }
 
 /** Waits until the page that holds the section has been added to the list. */
-function waitForSection(page: Page, sectionNumber: number) {
+function waitForSectionRow(page: Page, sectionNumber: number) {
   return page.getByText(`Waypoint ${sectionNumber}`, { exact: true }).waitFor();
 }
 
@@ -37,13 +37,13 @@ test.each([
     settings: { fontScale },
     viewport: { width: 320, height: 640 },
   });
-  await waitForSection(page, number - 3);
+  await waitForSectionRow(page, number - 3);
   expect(await getTopRowText(page)).toBe(`Section ${number}Waypoint ${number}`);
 });
 
 test('stays on a requested subsection after earlier rows load', async () => {
   const { page } = await openApp({ initialUrl: buildSectionUrl(647, '&pinpoint=(3)') });
-  await waitForSection(page, 644);
+  await waitForSectionRow(page, 644);
   expect(await getTopRowText(page)).toContain('ring the bell 3 times');
 });
 
@@ -52,7 +52,7 @@ test('keeps the top row when the text size changes', async () => {
   await page.getByRole('button', { name: 'Text size' }).click();
   for (let step = 0; step < 6; step++) await page.getByLabel('Larger text').click();
   await page.getByText('160%').waitFor();
-  await waitForSection(page, 644);
+  await waitForSectionRow(page, 644);
   expect(await getTopRowText(page)).toBe('Section 647Waypoint 647');
 });
 
@@ -72,13 +72,13 @@ test.each([
       await scrollToSection(page, number);
     }
     // A row can reach the top of the screen only after the rows beyond it have loaded.
-    await waitForSection(page, lastNumber + 2 * step);
+    await waitForSectionRow(page, lastNumber + 2 * step);
     await scrollToSection(page, lastNumber);
     await historyWrite;
     expect(await page.getByTestId('reader-row').count()).toBeLessThanOrEqual(240);
 
     await restartApp(`/reader/${LONG_ACT_ID}`);
-    await waitForSection(page, lastNumber - 3);
+    await waitForSectionRow(page, lastNumber - 3);
     expect(await getTopRowText(page)).toBe(`Section ${lastNumber}Waypoint ${lastNumber}`);
   },
 );

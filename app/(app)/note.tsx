@@ -8,7 +8,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useEditableNote } from '@/hooks/saved/useNoteEditing';
 import { noteLocationSchema } from '@/lib/saved/notes';
 
-export default function NoteScreen() {
+export default function NoteRoute() {
   const location = noteLocationSchema.catch({ documentId: '' }).parse(useLocalSearchParams());
   const query = useEditableNote(location);
   return (

@@ -14,7 +14,7 @@ const TAB_OPTIONS = [
   { value: 'history', label: 'History' },
 ] as const;
 
-export default function SavedScreen() {
+export default function SavedRoute() {
   const kind = savedKindSchema.catch('favourites').parse(useLocalSearchParams().tab);
   return (
     <ScreenFrame>

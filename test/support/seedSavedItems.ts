@@ -1,9 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { recordHistory } from '@/lib/saved/history';
 import { addNote } from '@/lib/saved/notes';
-import { addBookmark, addFavourite, type SavedTarget } from '@/lib/saved/savedItems';
+import { addBookmark, addFavorite, type SavedTarget } from '@/lib/saved/savedItems';
 import type { SqlDatabase } from '@/services/types';
-
-const HOUR_MS = 3_600_000;
 
 /** Saves each target as a favourite, a bookmark, a note and a history entry, the first as newest. */
 export async function seedSavedItems(
@@ -15,8 +15,11 @@ export async function seedSavedItems(
       document: { id: documentId, type: 'act', shortTitle },
       section: { id: `${documentId}/s-${sectionNumber}`, label: `Section ${sectionNumber}` },
     };
-    const record = { id: `record-${index}`, nowEpochMs: Date.now() - (index + 1) * HOUR_MS };
-    await addFavourite(userDatabase, target, record);
+    const record = {
+      id: `record-${index}`,
+      nowEpochMs: Date.now() - (index + 1) * millisecondsInHour,
+    };
+    await addFavorite(userDatabase, target, record);
     await addBookmark(userDatabase, target, record);
     await addNote(userDatabase, { ...target, body: 'Raise this before the next hearing.' }, record);
     await recordHistory(userDatabase, { ...target, rowIndex: 0 }, record);

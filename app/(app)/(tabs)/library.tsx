@@ -13,7 +13,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { LIBRARY_CATEGORIES, type LibraryCategory } from '@/constants/libraryCategories';
 
-const LISTS: Record<LibraryCategory, ComponentType> = {
+const LISTS_BY_CATEGORY: Record<LibraryCategory, ComponentType> = {
   acts: ActList,
   rules: CourtRuleList,
   cases: CaseList,
@@ -26,7 +26,7 @@ export default function LibraryRoute() {
   const parameters = useLocalSearchParams<{ category?: string }>();
   const category =
     LIBRARY_CATEGORIES.find(({ value }) => value === parameters.category)?.value ?? 'acts';
-  const CategoryList = LISTS[category];
+  const CategoryList = LISTS_BY_CATEGORY[category];
 
   return (
     <ScreenFrame hasBottomBar>

@@ -7,12 +7,12 @@ import { UnavailableItem } from '@/components/saved/UnavailableItem';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useReaderOpening } from '@/hooks/reader/useReaderQueries';
+import { useReaderOpeningQuery } from '@/hooks/reader/useReaderQueries';
 import { parseReaderParameters } from '@/lib/reader/readerParameters';
 
-export default function ReaderScreen() {
+export default function ReaderRoute() {
   const location = parseReaderParameters(useLocalSearchParams());
-  const query = useReaderOpening(location);
+  const query = useReaderOpeningQuery(location);
 
   if (!query.data) {
     return (

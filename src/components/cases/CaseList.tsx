@@ -10,14 +10,13 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useCasesQuery, useCaseYearsQuery, useSubjectsQuery } from '@/hooks/cases/useCaseQueries';
-import type { CaseFilter } from '@/lib/cases/findCases';
-import { formatCount } from '@/lib/format/numbers';
+import type { CaseFilter } from '@/lib/cases/filterCases';
 import { MAXIMUM_TITLE_FILTER_LENGTH } from '@/lib/library/instrumentLists';
 import { COURT_TYPE_LABELS } from '@/lib/library/labels';
 import { sizes, spacing } from '@/theme';
 
+import { CaseListHeader } from './CaseListHeader';
 import { CaseListRow } from './CaseListRow';
-import { ListCaption } from './ListCaption';
 
 const NO_FILTER: CaseFilter = { text: '', court: null, year: null, subjectId: null };
 const COURT_OPTIONS = CASE_COURTS.map((value) => ({ value, label: COURT_TYPE_LABELS[value] }));
@@ -64,7 +63,7 @@ export function CaseList() {
         />
       </PillRow>
       <QueryView query={casesQuery}>
-        {(cases) => (
+        {({ cases, gap }) => (
           <VirtualList
             key={JSON.stringify(filter)}
             data={cases}
@@ -72,11 +71,7 @@ export function CaseList() {
             renderItem={({ item, index }) => (
               <CaseListRow listedCase={item} {...getRowEdges(index, cases.length)} />
             )}
-            ListHeaderComponent={
-              cases.length > 0 ? (
-                <ListCaption text={`${formatCount(cases.length, 'case')}, newest first`} />
-              ) : null
-            }
+            ListHeaderComponent={<CaseListHeader cases={cases} gap={gap} />}
             ListEmptyComponent={
               <EmptyState
                 icon="briefcase-outline"

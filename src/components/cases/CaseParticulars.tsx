@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DocumentTitle } from '@/components/reader/DocumentTitle';
 import { Card } from '@/components/ui/Card';
@@ -8,19 +8,20 @@ import { formatDecisionDate, getTreatmentTone, OUTCOME_LABELS } from '@/lib/case
 import { COURT_TYPE_LABELS } from '@/lib/library/labels';
 import { spacing } from '@/theme';
 
-const LABEL_WIDTH = 84;
-/** A value moves below its label when less than this width remains. */
-const VALUE_WIDTH = 160;
+/** Below this screen width, in points at 100% text, each value sits under its label. */
+const MINIMUM_TWO_COLUMN_WIDTH = 350;
 
 type Props = { record: CaseRecord };
 
-/** The name and caption of a case. A row is omitted when the source does not give it. */
+/** The name and caption of a case. A missing value omits its row, except for the citation. */
 export function CaseParticulars({ record }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MINIMUM_TWO_COLUMN_WIDTH;
   const subtitle = `${COURT_TYPE_LABELS[record.court]} · ${formatDecisionDate(record)}`;
   const valuesByLabel = {
     Outcome: OUTCOME_LABELS[record.outcome],
     'Appeal no.': record.appealNumber,
-    Reported: record.citations.join('\n'),
+    Reported: record.citations.join('\n') || 'Our source gives no citation',
     Coram: record.panel.join(', '),
     Lead: record.leadJudge,
     Dissenting: record.dissentingJudges.join(', '),
@@ -43,11 +44,15 @@ export function CaseParticulars({ record }: Props) {
       <Card style={styles.card}>
         {Object.entries(valuesByLabel).map(([label, value]) =>
           value ? (
-            <View key={label} style={styles.row}>
-              <Typography variant="caption" color="textSecondary" style={styles.label}>
+            <View key={label} style={hasTwoColumns && styles.row}>
+              <Typography
+                variant="caption"
+                color="textSecondary"
+                style={hasTwoColumns && styles.label}
+              >
                 {label}
               </Typography>
-              <Typography selectable variant="captionStrong" style={styles.value}>
+              <Typography selectable variant="captionStrong" style={hasTwoColumns && styles.value}>
                 {value}
               </Typography>
             </View>
@@ -60,7 +65,7 @@ export function CaseParticulars({ record }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  label: { minWidth: LABEL_WIDTH },
-  value: { flexGrow: 1, flexBasis: VALUE_WIDTH },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  label: { width: '27%' },
+  value: { flex: 1 },
 });

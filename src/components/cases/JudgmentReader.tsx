@@ -6,6 +6,7 @@ import { AnchoredList } from '@/components/reader/AnchoredList';
 import { FindBar } from '@/components/reader/FindBar';
 import { TextSizeControl } from '@/components/settings/TextSizeControl';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Sheet } from '@/components/ui/Sheet';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -16,8 +17,8 @@ import { buildJudgmentRows, findJudgmentMatches, type LineRange } from '@/lib/ca
 import { createFindMatcher } from '@/lib/reader/rowMatches';
 import { sizes, spacing } from '@/theme';
 
-import { LaterHistoryNotice } from './CaseNotice';
 import { JudgmentRowView } from './JudgmentRowView';
+import { LaterHistoryNotice } from './LaterHistoryNotice';
 
 type Props = { record: CaseRecord; paragraphs: JudgmentParagraph[]; passage: LineRange | null };
 
@@ -33,7 +34,7 @@ export function JudgmentReader({ record, paragraphs, passage }: Props) {
   const find = useFind({
     queryKey: ['library', 'cases', 'find', record.id],
     findMatches: async (query) => findJudgmentMatches(rows, query),
-    isAhead: ({ rowIndex }) => rowIndex >= topIndex,
+    isAtOrAfterViewport: ({ rowIndex }) => rowIndex >= topIndex,
     onShowMatch: (match) => jumpToRow(match.rowIndex, match.offsetRatio),
   });
   const matchPhrases = createFindMatcher(find.query);
@@ -55,6 +56,13 @@ export function JudgmentReader({ record, paragraphs, passage }: Props) {
       )}
       <View style={styles.notices}>
         <LaterHistoryNotice record={record} />
+        {record.dissentingJudges.length > 0 && (
+          <Notice
+            isPinned
+            tone="neutral"
+            message={`${record.dissentingJudges.join(' and ')} dissented. Check whose opinion you are reading.`}
+          />
+        )}
       </View>
       <View
         style={styles.body}
@@ -87,6 +95,6 @@ export function JudgmentReader({ record, paragraphs, passage }: Props) {
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
+  notices: { gap: spacing.xs, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
   body: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { QueryView } from '@/components/ui/QueryView';
 import { useSubjectsQuery } from '@/hooks/cases/useCaseQueries';
 
+import { SubjectIcon } from './SubjectIcon';
 import { TaxonomyList } from './TaxonomyList';
 
 export function PrincipleBrowser() {
@@ -11,6 +12,7 @@ export function PrincipleBrowser() {
       {(subjects) => (
         <TaxonomyList
           entries={subjects.filter(({ principleCount }) => principleCount > 0)}
+          renderIcon={(subjectId) => <SubjectIcon subjectId={subjectId} />}
           onOpen={(subjectId) =>
             router.push({ pathname: '/principles/[subjectId]', params: { subjectId } })
           }

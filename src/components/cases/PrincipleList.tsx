@@ -11,8 +11,8 @@ import { groupRows } from '@/lib/library/groupRows';
 import { COURT_TYPE_LABELS } from '@/lib/library/labels';
 import { buildReaderHref } from '@/lib/library/readerLocation';
 
+import { NoPrinciples } from './NoPrinciples';
 import { StandingBadgeList } from './StandingBadges';
-import { NoPrinciples } from './TaxonomyList';
 
 function PrincipleRow({ principle, ...edges }: RowEdges & { principle: ListedPrinciple }) {
   const { fontScale } = useSettings().settings;
@@ -50,7 +50,7 @@ export function PrincipleList({ principles }: Props) {
         )
       }
       ListHeaderComponent={
-        <Notice tone="neutral" message="Model-written, not the court’s words." />
+        <Notice isPinned tone="neutral" message="Model-written, not the court’s words." />
       }
     />
   );

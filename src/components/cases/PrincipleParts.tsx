@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import type { SectionPartProps } from '@/components/reader/documentParts/types';
-import { Pill } from '@/components/ui/Pill';
+import { Button } from '@/components/ui/Button';
 import { useCaseQuery, usePrincipleSourceQuery } from '@/hooks/cases/useCaseQueries';
 import { buildJudgmentHref, buildTopicHref } from '@/lib/cases/caseRoutes';
 import { spacing } from '@/theme';
@@ -22,14 +22,16 @@ export function PrincipleActions({ document, section }: SectionPartProps) {
   return (
     <View style={styles.actions}>
       {hasJudgment && (
-        <Pill
-          isSelected
+        <Button
+          variant="text"
           icon="document-text-outline"
           label="Read in judgment"
           onPress={() => router.push(buildJudgmentHref(document.id, source))}
         />
       )}
-      <Pill
+      <Button
+        variant="text"
+        icon="bulb-outline"
         label="More on this topic"
         onPress={() => router.push(buildTopicHref(source.topicId))}
       />
@@ -38,5 +40,5 @@ export function PrincipleActions({ document, section }: SectionPartProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
 });

@@ -1,28 +1,21 @@
-import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { getRowEdges, ListRow } from '@/components/ui/ListRow';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { Subject } from '@/lib/cases/principles';
 import { formatCount } from '@/lib/format/numbers';
 
 import { ListCaption } from './ListCaption';
+import { NoPrinciples } from './NoPrinciples';
 
-export function NoPrinciples() {
-  return (
-    <EmptyState
-      icon="bulb-outline"
-      title="No principles here"
-      message="No case in this library states a principle under this heading."
-      action={{ label: 'Search the library', onPress: () => router.push('/search') }}
-    />
-  );
-}
-
-type Props = { entries: Subject[]; onOpen: (id: string) => void };
+type Props = {
+  entries: Subject[];
+  onOpen: (id: string) => void;
+  renderIcon?: (id: string) => ReactNode;
+};
 
 /** Lists subjects or topics with their numbers of principles. */
-export function TaxonomyList({ entries, onOpen }: Props) {
+export function TaxonomyList({ entries, onOpen, renderIcon }: Props) {
   const totalCount = entries.reduce((sum, { principleCount }) => sum + principleCount, 0);
   return (
     <VirtualList
@@ -33,6 +26,7 @@ export function TaxonomyList({ entries, onOpen }: Props) {
           {...getRowEdges(index, entries.length)}
           title={item.title}
           subtitle={formatCount(item.principleCount, 'principle')}
+          leading={renderIcon?.(item.id)}
           hasChevron
           onPress={() => onOpen(item.id)}
         />

@@ -42,7 +42,7 @@ export function LetterBar({ letters, selectedLetter, onSelect }: Props) {
   }
 
   function handleTouchStart(event: GestureResponderEvent) {
-    // On Android `locationY` changes origin once the finger leaves the bar, so a drag uses `pageY`.
+    // On Android `locationY` changes origin once the touch leaves the bar, so a drag uses `pageY`.
     barTopRef.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
     touchedLetterRef.current = null;
     handleTouchMove(event);

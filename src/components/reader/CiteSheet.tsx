@@ -10,7 +10,7 @@ import { Sheet, type SheetState } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-import { useCitation } from '@/hooks/reader/useReaderQueries';
+import { useCitationQuery } from '@/hooks/reader/useReaderQueries';
 import { type CitationTarget, formatFullCitation } from '@/lib/reader/citation';
 import { listPinpoints } from '@/lib/reader/excerpt';
 import { sizes, spacing } from '@/theme';
@@ -36,7 +36,10 @@ function CitationOptions({ target, onClose }: Omit<Props, 'isOpen'>) {
   const [pinpoint, setPinpoint] = useState(
     pinpoints.includes(target.pinpoint) ? target.pinpoint : '',
   );
-  const query = useCitation(DOCUMENT_PARTS[document.type].buildCitation, { ...target, pinpoint });
+  const query = useCitationQuery(DOCUMENT_PARTS[document.type].buildCitation, {
+    ...target,
+    pinpoint,
+  });
 
   const { mutate: copyText } = useMutation({
     mutationFn: (text: string) => device.copyText(text),

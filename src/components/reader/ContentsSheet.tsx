@@ -10,16 +10,20 @@ import { Sheet, type SheetState } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { useContents } from '@/hooks/reader/useReaderQueries';
+import { useContentsQuery } from '@/hooks/reader/useReaderQueries';
 import type { ContentsEntry } from '@/lib/reader/contents';
 import { MAXIMUM_QUERY_LENGTH } from '@/lib/search/parseQuery';
 import { createThemedStyles, radius, sizes, spacing } from '@/theme';
 
 type ContentsProps = {
   document: LibraryDocument;
-  currentSectionId: string | undefined;
+  /** The `position` of the section at the top of the Reader. */
+  currentPosition: number;
   onSelect: (entry: ContentsEntry) => void;
 };
+
+/** The number of entries shown above the current one when the sheet opens. */
+const PRECEDING_ENTRY_COUNT = 2;
 
 const PLACEHOLDERS: Partial<Record<LibraryDocument['type'], string>> = {
   act: 'Section or heading',
@@ -34,10 +38,14 @@ export function ContentsSheet({ isOpen, onClose, ...contentsProps }: SheetState 
   );
 }
 
-function Contents({ document, currentSectionId, onSelect }: ContentsProps) {
+function Contents({ document, currentPosition, onSelect }: ContentsProps) {
   const styles = useStyles();
   const [input, setInput] = useState('');
-  const query = useContents(document, input);
+  const query = useContentsQuery(document, input);
+  const outline = useContentsQuery(document, '').data?.entries ?? [];
+  // A continuation has no entry, so it marks the entry that it continues.
+  const currentIndex = outline.filter(({ position }) => position <= currentPosition).length - 1;
+  const currentSectionId = outline[currentIndex]?.id;
 
   function selectOnlyEntry() {
     const [entry, ...otherEntries] = query.data?.entries ?? [];
@@ -92,13 +100,11 @@ function Contents({ document, currentSectionId, onSelect }: ContentsProps) {
           ) : (
             <VirtualList
               // A different result starts from its own first row.
-              key={entries.length}
+              key={`${entries.length}:${entries[0]?.id}`}
               data={entries}
               keyExtractor={({ id }) => id}
               initialScrollIndex={
-                input === ''
-                  ? Math.max(0, entries.findIndex(({ id }) => id === currentSectionId) - 2)
-                  : 0
+                entries === outline ? Math.max(0, currentIndex - PRECEDING_ENTRY_COUNT) : 0
               }
               renderItem={({ item, index }) => renderEntry(item, entries[index - 1])}
             />

@@ -51,7 +51,7 @@ export function DocumentReader({ document, location, openingAnchor }: Props) {
   const find = useFind({
     queryKey: ['library', 'reader', 'find', document.id],
     findMatches: (query, signal) => findDocumentMatches(library, document, query, signal),
-    isAhead: (match) => compareAddresses(match, currentRow ?? TITLE_ADDRESS) >= 0,
+    isAtOrAfterViewport: (match) => compareAddresses(match, currentRow ?? TITLE_ADDRESS) >= 0,
     onShowMatch: jumpToAnchor,
   });
 

@@ -4,9 +4,8 @@ import type { LibraryDocument } from '@contracts/library';
 
 import { Typography } from '@/components/ui/Typography';
 import { useSettings } from '@/context/SettingsContext';
+import { getHeadingScale } from '@/lib/reader/headingScale';
 import { spacing } from '@/theme';
-
-import { getHeadingScale } from './SectionHeading';
 
 const TITLE_SCALE = 1.15;
 

@@ -8,11 +8,11 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Typography } from '@/components/ui/Typography';
 import type { FindState } from '@/hooks/reader/useFind';
 import { describeError } from '@/lib/errors/describeError';
-import { MAXIMUM_QUERY_LENGTH } from '@/lib/search/parseQuery';
+import { MAXIMUM_QUERY_LENGTH, MINIMUM_QUERY_LENGTH } from '@/lib/search/parseQuery';
 import { sizes, spacing } from '@/theme';
 
 function describeProgress({ query, error, isLoading, activeIndex, matchCount }: FindState): string {
-  if (query === '') return 'Type at least 2 characters';
+  if (query === '') return `Type at least ${MINIMUM_QUERY_LENGTH} characters`;
   if (error) return describeError(error);
   if (isLoading) return 'Finding…';
   return activeIndex === null ? 'No matches' : `${activeIndex + 1} of ${matchCount}`;
@@ -25,7 +25,7 @@ type Props = {
   context?: string;
 };
 
-/** Takes the place of a screen's header while `find.isOpen`. Android's back button closes it. */
+/** Replaces a screen's header while `find.isOpen`. Android's back button closes it. */
 export function FindBar({ find, label = 'Find in document', context }: Props) {
   const { closeFind } = find;
   useFocusEffect(

@@ -6,12 +6,12 @@ import type { LibraryDocument } from '@contracts/library';
 import { StatusBadge } from '@/components/library/StatusBadge';
 import { Card } from '@/components/ui/Card';
 import { GroupTitle } from '@/components/ui/GroupTitle';
+import { Icon } from '@/components/ui/Icon';
 import { getRowEdges, ListRow } from '@/components/ui/ListRow';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Typography } from '@/components/ui/Typography';
-import { useInstrument } from '@/hooks/reader/useReaderQueries';
+import { useInstrumentQuery } from '@/hooks/reader/useReaderQueries';
 import type { Instrument } from '@/lib/library/documents';
 import {
   buildReaderHref,
@@ -20,7 +20,7 @@ import {
 } from '@/lib/library/readerLocation';
 import { listCopyWarnings } from '@/lib/reader/instrumentStatus';
 
-import { VerifyFooter } from './VerifyFooter';
+import { OfficialSource } from './OfficialSource';
 
 const RELATIONS = [
   ['replacedBy', 'Replaced by'],
@@ -36,7 +36,7 @@ type Props = {
 };
 
 export function InstrumentDetails({ document, onNavigate }: Props) {
-  const query = useInstrument(document.id);
+  const query = useInstrumentQuery(document.id);
 
   function openLocation(location: ReaderLocation) {
     onNavigate?.();
@@ -52,11 +52,9 @@ export function InstrumentDetails({ document, onNavigate }: Props) {
               <StatusBadge status={document.status} />
               <Typography selectable>{instrument.statusNote}</Typography>
             </Card>
-            {listCopyWarnings(instrument.copy).map((warning) => (
-              <Notice key={warning} icon="warning-outline" message={warning} />
-            ))}
             <RelatedInstruments instrument={instrument} onOpen={openLocation} />
             {instrument.copy && <CopyDetails copy={instrument.copy} />}
+            <CopyWarnings warnings={listCopyWarnings(instrument.copy)} />
             <OfficialSource document={document} />
           </>
         )
@@ -116,11 +114,22 @@ function CopyDetails({ copy }: { copy: NonNullable<Instrument['copy']> }) {
   );
 }
 
-export function OfficialSource({ document }: Pick<Props, 'document'>) {
-  const { data: instrument } = useInstrument(document.id);
-  const message =
-    document.sectionCount > 0
-      ? 'Our copy is unofficial and hasn’t been compared with the Gazette. Check it before you rely on it.'
-      : 'The official publisher’s site needs a connection.';
-  return <VerifyFooter message={message} source={instrument?.officialSource} />;
+function CopyWarnings({ warnings }: { warnings: string[] }) {
+  if (warnings.length === 0) return null;
+  return (
+    <View>
+      <GroupTitle title="Known faults" />
+      {warnings.map((warning, index) => (
+        <ListRow
+          key={warning}
+          {...getRowEdges(index, warnings.length)}
+          leading={<Icon name="warning-outline" size={18} color="warning" />}
+        >
+          <Typography selectable variant="caption">
+            {warning}
+          </Typography>
+        </ListRow>
+      ))}
+    </View>
+  );
 }

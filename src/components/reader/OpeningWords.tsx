@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import { useSettings } from '@/context/SettingsContext';
 import { selectExcerptBlocks } from '@/lib/reader/excerpt';
+import { getHeadingScale } from '@/lib/reader/headingScale';
 import { createThemedStyles, spacing } from '@/theme';
-
-import { getHeadingScale } from './SectionHeading';
 
 function formatOpeningWords(body: string, pinpoint: string): string {
   const blocks = selectExcerptBlocks(body, pinpoint);

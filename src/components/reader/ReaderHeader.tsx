@@ -63,7 +63,7 @@ export function ReaderHeader({ document, currentRow, pinpoint, onOpenFind, onJum
         isOpen={isContentsOpen}
         onClose={() => setIsContentsOpen(false)}
         document={document}
-        currentSectionId={currentRow?.section.id}
+        currentPosition={currentRow?.position ?? 0}
         onSelect={jumpToEntry}
       />
     </StackHeader>

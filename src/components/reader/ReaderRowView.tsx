@@ -5,7 +5,7 @@ import type { LibraryDocument } from '@contracts/library';
 import { Notice } from '@/components/ui/Notice';
 import { useSettings } from '@/context/SettingsContext';
 import { useRequiredContext } from '@/context/useRequiredContext';
-import { useRowLinks } from '@/hooks/reader/useReaderQueries';
+import { useRowLinksQuery } from '@/hooks/reader/useReaderQueries';
 import { compareAddresses, type ReaderRow } from '@/lib/reader/readerRows';
 import { createThemedStyles, sizes, spacing } from '@/theme';
 
@@ -14,6 +14,7 @@ import { DOCUMENT_PARTS } from './documentParts';
 import { InlineNotes } from './InlineNotes';
 import { MarkedText } from './MarkedText';
 import { OpeningWords } from './OpeningWords';
+import { ProvisionWarnings } from './ProvisionWarnings';
 import { ReaderTextContext } from './ReaderTextContext';
 import { SectionHeading } from './SectionHeading';
 
@@ -39,6 +40,7 @@ export function ReaderRowView({ document, row, isPinpoint }: Props) {
           {section.kind === 'provision' && section.body === '' && (
             <Notice tone="neutral" message="Our copy has no text under this heading." />
           )}
+          <ProvisionWarnings section={section} />
           {SectionIntro && <SectionIntro document={document} section={section} />}
         </View>
       );
@@ -46,7 +48,10 @@ export function ReaderRowView({ document, row, isPinpoint }: Props) {
       return (
         <View style={[styles.row, isPinpoint && styles.pinpointRow]}>
           {isPinpoint && row.block.type === 'paragraph' && (
-            <OpeningWords body={section.body} pinpoint={row.block.pinpoint} />
+            <>
+              <ProvisionWarnings section={section} />
+              <OpeningWords body={section.body} pinpoint={row.block.pinpoint} />
+            </>
           )}
           <RowText row={row} hasHeaderRow={document.type === 'note'} />
         </View>
@@ -78,7 +83,7 @@ function RowText({ row, hasHeaderRow }: RowTextProps) {
     ReaderTextContext,
     'DocumentReader',
   );
-  const { data: linksByText } = useRowLinks(row);
+  const { data: linksByText } = useRowLinksQuery(row);
   const rowMatch = activeMatch && compareAddresses(activeMatch, row) === 0 ? activeMatch : null;
 
   const renderText = (text: string, textIndex: number) => (

@@ -28,29 +28,29 @@ export function ReaderToolbar({ document, currentRow, pinpoint = '' }: Props) {
   const insets = useSafeAreaInsets();
   const [openSheet, setOpenSheet] = useState<'cite' | 'textSize' | null>(null);
   const section = currentRow?.section ?? null;
-  const favourite = useSavedToggle('favourites', { document, section: null });
+  const favorite = useSavedToggle('favourites', { document, section: null });
   const bookmark = useSavedToggle('bookmarks', { document, section });
   const closeSheet = () => setOpenSheet(null);
 
   function openNoteEditor() {
-    const isOnSection = section !== null && currentRow?.type !== 'title';
+    const isWithinSection = section !== null && currentRow?.type !== 'title';
     router.push(
-      buildNoteHref({ documentId: document.id, ...(isOnSection && { sectionId: section.id }) }),
+      buildNoteHref({ documentId: document.id, ...(isWithinSection && { sectionId: section.id }) }),
     );
   }
 
   return (
     <View style={[styles.toolbar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
       <ToolbarButton
-        icon={favourite.isSaved ? 'heart' : 'heart-outline'}
+        icon={favorite.isSaved ? 'heart' : 'heart-outline'}
         label="Favourite"
-        isOn={favourite.isSaved}
-        onPress={favourite.toggleSaved}
+        isChecked={favorite.isSaved}
+        onPress={favorite.toggleSaved}
       />
       <ToolbarButton
         icon={bookmark.isSaved ? 'bookmark' : 'bookmark-outline'}
         label="Bookmark"
-        isOn={bookmark.isSaved}
+        isChecked={bookmark.isSaved}
         isDisabled={section === null}
         onPress={bookmark.toggleSaved}
       />

@@ -2,18 +2,20 @@ import { router } from 'expo-router';
 
 import { StandingBadges } from '@/components/cases/StandingBadges';
 import { STATUS_TONES } from '@/components/library/StatusBadge';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet, type SheetState } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { useSettings } from '@/context/SettingsContext';
-import { useReferencePreview } from '@/hooks/reader/useReaderQueries';
+import { useReferencePreviewQuery } from '@/hooks/reader/useReaderQueries';
 import { buildReaderHref, type ReaderLocation } from '@/lib/library/readerLocation';
 import { selectExcerptBlocks } from '@/lib/reader/excerpt';
-import { summariseStatus } from '@/lib/reader/instrumentStatus';
+import { summarizeStatus } from '@/lib/reader/instrumentStatus';
 
 import { BodyBlockView } from './BodyBlockView';
+import { ProvisionWarnings } from './ProvisionWarnings';
 import { ReaderSkeleton } from './ReaderSkeleton';
 import { SectionHeading } from './SectionHeading';
 
@@ -24,7 +26,7 @@ type Props = SheetState & { location: ReaderLocation };
 
 export function ReferencePreviewSheet({ isOpen, onClose, location }: Props) {
   const scale = useSettings().settings.fontScale * PREVIEW_SCALE;
-  const query = useReferencePreview(location);
+  const query = useReferencePreviewQuery(location);
   const { document, instrument, section } = query.data ?? {};
   const pinpoint = location.pinpoint ?? '';
   const blocks = selectExcerptBlocks(section?.body ?? '', pinpoint);
@@ -41,11 +43,14 @@ export function ReferencePreviewSheet({ isOpen, onClose, location }: Props) {
         {() =>
           document ? (
             <>
+              {(document.type === 'case' || document.type === 'note') && (
+                <Badge label="Model-written, not an authority" tone="neutral" />
+              )}
               <StandingBadges caseId={document.id} sectionId={section?.id} />
               {document.status && (
                 <Notice
                   tone={STATUS_TONES[document.status]}
-                  message={summariseStatus(document.status, instrument?.copy ?? null)}
+                  message={summarizeStatus(document.status, instrument?.copy ?? null)}
                 />
               )}
               {section && (
@@ -54,6 +59,7 @@ export function ReferencePreviewSheet({ isOpen, onClose, location }: Props) {
                   scale={scale}
                 />
               )}
+              {section && <ProvisionWarnings section={section} />}
               {blocks.slice(0, PREVIEW_BLOCK_COUNT).map((block, index) => (
                 <BodyBlockView key={index} block={block} scale={scale} />
               ))}

@@ -4,12 +4,8 @@ import { View } from 'react-native';
 import type { Section } from '@contracts/library';
 
 import { Typography } from '@/components/ui/Typography';
+import { getHeadingScale } from '@/lib/reader/headingScale';
 import { createThemedStyles, fonts, spacing } from '@/theme';
-
-/** Headings grow half as fast as the text, so that a long word still fits a narrow screen. */
-export function getHeadingScale(scale: number): number {
-  return scale > 1 ? (1 + scale) / 2 : scale;
-}
 
 type Props = {
   section: Pick<Section, 'label' | 'heading'>;

@@ -10,17 +10,17 @@ type Props = {
   label: string;
   onPress: () => void;
   /** Set for a toggle. */
-  isOn?: boolean;
+  isChecked?: boolean;
   isDisabled?: boolean;
 };
 
-export function ToolbarButton({ icon, label, onPress, isOn, isDisabled }: Props) {
-  const color = isOn ? 'primary' : 'textSecondary';
+export function ToolbarButton({ icon, label, onPress, isChecked, isDisabled }: Props) {
+  const color = isChecked ? 'primary' : 'textSecondary';
   return (
     <Touchable
-      role={isOn === undefined ? 'button' : 'switch'}
+      role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
-      aria-checked={isOn}
+      aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}
       style={styles.button}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +15,7 @@ import { useConfirm } from '@/context/ConfirmContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { useNoteSaving } from '@/hooks/saved/useNoteEditing';
+import { useSavedItemRemoval } from '@/hooks/saved/useSavedItems';
 import { formatCount } from '@/lib/format/numbers';
 import {
   countNoteCharacters,
@@ -31,6 +32,9 @@ export function NoteEditor({ note }: Props) {
   const showToast = useToast();
   const { device } = useServices();
   const { mutate: saveNote, isPending, isSuccess } = useNoteSaving(note);
+  const removeNote = useSavedItemRemoval('notes');
+  const [isDeleted, setIsDeleted] = useState(false);
+  const { noteId } = note;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { body: note.body },
@@ -38,7 +42,7 @@ export function NoteEditor({ note }: Props) {
   const body = useWatch({ control, name: 'body' });
   const characterCount = countNoteCharacters(body);
 
-  usePreventRemove(body.trim() !== note.body && !isSuccess, async ({ data }) => {
+  usePreventRemove(body.trim() !== note.body && !isSuccess && !isDeleted, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
       title: 'Discard your changes?',
       message: 'What you have typed in this note hasn’t been saved.',
@@ -55,6 +59,10 @@ export function NoteEditor({ note }: Props) {
     showToast({ message: 'Note saved' });
     navigateBack();
   }, [isSuccess, device, showToast]);
+
+  useEffect(() => {
+    if (isDeleted) navigateBack();
+  }, [isDeleted]);
 
   return (
     <>
@@ -80,6 +88,13 @@ export function NoteEditor({ note }: Props) {
         </Typography>
       </ScrollContent>
       <ActionBar>
+        {noteId !== null && (
+          <Button
+            variant="destructive"
+            label="Delete"
+            onPress={() => removeNote(noteId, { onSuccess: () => setIsDeleted(true) })}
+          />
+        )}
         <Button
           label="Save note"
           isBusy={isPending || isSuccess}

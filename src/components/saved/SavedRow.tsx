@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { StandingBadgeList } from '@/components/cases/StandingBadges';
 import { StatusBadge } from '@/components/library/StatusBadge';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow, type RowEdges } from '@/components/ui/ListRow';
@@ -16,7 +17,7 @@ export function SavedRow({ kind, item, ...rowProps }: Props) {
   // Without a section the Reader resumes from history, at the exact paragraph.
   const sectionId = kind === 'history' ? null : item.sectionId;
   const isAvailable = isDocumentAvailable && (sectionId === null || isSectionAvailable);
-  const detail = kind === 'bookmarks' ? item.sectionHeading : item.body;
+  const detailText = kind === 'bookmarks' ? item.sectionHeading : item.body;
 
   return (
     <ListRow
@@ -27,7 +28,10 @@ export function SavedRow({ kind, item, ...rowProps }: Props) {
         .join(' · ')}
       badge={
         isAvailable ? (
-          <StatusBadge status={item.status} />
+          <>
+            <StatusBadge status={item.status} />
+            <StandingBadgeList standing={item} />
+          </>
         ) : (
           <Badge label="Item no longer available" tone="neutral" />
         )
@@ -38,7 +42,7 @@ export function SavedRow({ kind, item, ...rowProps }: Props) {
           : undefined
       }
     >
-      {detail ? <Typography numberOfLines={4}>{detail}</Typography> : null}
+      {detailText ? <Typography numberOfLines={4}>{detailText}</Typography> : null}
     </ListRow>
   );
 }

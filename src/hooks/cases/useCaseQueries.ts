@@ -4,7 +4,7 @@ import { useLibrary } from '@/context/LibraryContext';
 import { listCases } from '@/lib/cases/caseDirectory';
 import { getCase, getStanding } from '@/lib/cases/caseRecords';
 import { type CitationRequest, countCitingCases, listLinkedCases } from '@/lib/cases/citator';
-import { type CaseFilter, filterCases } from '@/lib/cases/findCases';
+import { type CaseFilter, filterCases } from '@/lib/cases/filterCases';
 import { readJudgment } from '@/lib/cases/judgments';
 import {
   getPrincipleSource,

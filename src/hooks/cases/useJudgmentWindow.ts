@@ -7,20 +7,20 @@ const PAGE_ROW_COUNT = 15;
 /** Bounds the mounted rows. A further page drops the one at the opposite end. */
 const MAXIMUM_ROW_COUNT = 10 * PAGE_ROW_COUNT;
 
-/** `jumpId` differs for every jump. `end` is exclusive. */
+/** `jumpId` differs for every jump. `endIndex` is exclusive. */
 type RowWindow = {
   jumpId: number;
-  start: number;
-  end: number;
+  startIndex: number;
+  endIndex: number;
   topIndex: number;
   offsetRatio: number;
 };
 
-function openWindow(jumpId: number, rowIndex: number, offsetRatio = 0): RowWindow {
+function createRowWindow(jumpId: number, rowIndex: number, offsetRatio = 0): RowWindow {
   return {
     jumpId,
-    start: rowIndex,
-    end: rowIndex + PAGE_ROW_COUNT,
+    startIndex: rowIndex,
+    endIndex: rowIndex + PAGE_ROW_COUNT,
     topIndex: rowIndex,
     offsetRatio,
   };
@@ -29,11 +29,11 @@ function openWindow(jumpId: number, rowIndex: number, offsetRatio = 0): RowWindo
 /** Owns the mounted slice of `rows`. After each jump, its first row is the target. */
 export function useJudgmentWindow(rows: JudgmentRow[], openingIndex: number) {
   const { fontScale } = useSettings().settings;
-  const [rowWindow, setRowWindow] = useState(() => openWindow(0, openingIndex));
+  const [rowWindow, setRowWindow] = useState(() => createRowWindow(0, openingIndex));
   const [anchoredFontScale, setAnchoredFontScale] = useState(fontScale);
 
   function jumpToRow(rowIndex: number, offsetRatio?: number) {
-    setRowWindow(({ jumpId }) => openWindow(jumpId + 1, rowIndex, offsetRatio));
+    setRowWindow(({ jumpId }) => createRowWindow(jumpId + 1, rowIndex, offsetRatio));
   }
 
   // A new text size changes every row height, so the list restarts at the top row.
@@ -44,13 +44,22 @@ export function useJudgmentWindow(rows: JudgmentRow[], openingIndex: number) {
 
   function extendWindow(edge: 'start' | 'end') {
     setRowWindow((current) => {
-      if (edge === 'start' ? current.start === 0 : current.end >= rows.length) return current;
+      if (edge === 'start' ? current.startIndex === 0 : current.endIndex >= rows.length)
+        return current;
       if (edge === 'start') {
-        const start = Math.max(0, current.start - PAGE_ROW_COUNT);
-        return { ...current, start, end: Math.min(current.end, start + MAXIMUM_ROW_COUNT) };
+        const startIndex = Math.max(0, current.startIndex - PAGE_ROW_COUNT);
+        return {
+          ...current,
+          startIndex,
+          endIndex: Math.min(current.endIndex, startIndex + MAXIMUM_ROW_COUNT),
+        };
       }
-      const end = current.end + PAGE_ROW_COUNT;
-      return { ...current, end, start: Math.max(current.start, end - MAXIMUM_ROW_COUNT) };
+      const endIndex = current.endIndex + PAGE_ROW_COUNT;
+      return {
+        ...current,
+        endIndex,
+        startIndex: Math.max(current.startIndex, endIndex - MAXIMUM_ROW_COUNT),
+      };
     });
   }
 
@@ -60,10 +69,10 @@ export function useJudgmentWindow(rows: JudgmentRow[], openingIndex: number) {
     );
   }
 
-  const { start, end, ...position } = rowWindow;
+  const { startIndex, endIndex, ...position } = rowWindow;
   return {
     ...position,
-    mountedRows: rows.slice(start, end),
+    mountedRows: rows.slice(startIndex, endIndex),
     jumpToRow,
     extendWindow,
     reportTopRow,

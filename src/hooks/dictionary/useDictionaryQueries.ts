@@ -3,7 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useLibrary } from '@/context/LibraryContext';
 import { getDefinitionSource, listTerms, TERM_PAGE_SIZE } from '@/lib/dictionary/terms';
 import { getDocument, getInstrument } from '@/lib/library/documents';
-import { summariseStatus } from '@/lib/reader/instrumentStatus';
+import { summarizeStatus } from '@/lib/reader/instrumentStatus';
 
 export const dictionaryQueryKeys = {
   terms: (prefix: string) => ['library', 'terms', prefix] as const,
@@ -33,7 +33,7 @@ export function useDefinitionSourceQuery(sectionId: string) {
       const instrument = await getInstrument(library, source.documentId);
       return {
         ...source,
-        statusSummary: summariseStatus(document?.status ?? null, instrument?.copy ?? null),
+        statusSummary: summarizeStatus(document?.status ?? null, instrument?.copy ?? null),
       };
     },
   });

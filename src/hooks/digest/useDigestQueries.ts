@@ -4,7 +4,7 @@ import { useLibrary } from '@/context/LibraryContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getLocalDate, listRecentDigestItems } from '@/lib/digest/digestItems';
 
-/** Today's item comes first. The date is in the query key, so the list moves on at midnight. */
+/** Today's item comes first. The date is in the query key, so the query reruns at midnight. */
 export function useDigestQuery() {
   const library = useLibrary();
   const date = getLocalDate(useCurrentTime());

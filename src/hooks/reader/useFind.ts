@@ -11,17 +11,22 @@ type Options<Match> = {
   queryKey: QueryKey;
   findMatches: (query: string, signal: AbortSignal) => Promise<Match[]>;
   /** Whether a match is at or after the reading position. The first such match is shown first. */
-  isAhead: (match: Match) => boolean;
+  isAtOrAfterViewport: (match: Match) => boolean;
   onShowMatch: (match: Match) => void;
 };
 
 export type FindState = Omit<ReturnType<typeof useFind>, 'activeMatch'>;
 
 /** The state behind a `FindBar`, for any text and any representation of a match. */
-export function useFind<Match>({ queryKey, findMatches, isAhead, onShowMatch }: Options<Match>) {
+export function useFind<Match>({
+  queryKey,
+  findMatches,
+  isAtOrAfterViewport,
+  onShowMatch,
+}: Options<Match>) {
   const [isOpen, setIsOpen] = useState(false);
   const [input, setInput] = useState('');
-  const [steps, setSteps] = useState({ query: '', count: 0 });
+  const [stepState, setStepState] = useState({ query: '', count: 0 });
   const debouncedInput = useDebouncedValue(input.trim(), DEBOUNCE_MS);
   const query = isOpen && debouncedInput.length >= MINIMUM_QUERY_LENGTH ? debouncedInput : '';
 
@@ -29,13 +34,13 @@ export function useFind<Match>({ queryKey, findMatches, isAhead, onShowMatch }: 
     queryKey: [...queryKey, query],
     queryFn: async ({ signal }) => {
       const matches = await findMatches(query, signal);
-      return { matches, firstIndex: Math.max(0, matches.findIndex(isAhead)) };
+      return { matches, firstIndex: Math.max(0, matches.findIndex(isAtOrAfterViewport)) };
     },
     enabled: query !== '',
     gcTime: 0,
   });
 
-  const stepCount = steps.query === query ? steps.count : 0;
+  const stepCount = stepState.query === query ? stepState.count : 0;
   const matchCount = data?.matches.length ?? 0;
   const activeIndex = data && matchCount > 0 ? (data.firstIndex + stepCount) % matchCount : null;
   const activeMatch = activeIndex === null ? undefined : data?.matches[activeIndex];
@@ -56,14 +61,14 @@ export function useFind<Match>({ queryKey, findMatches, isAhead, onShowMatch }: 
     activeIndex,
     activeMatch,
     changeInput: setInput,
-    showNextMatch: () => setSteps({ query, count: stepCount + 1 }),
+    showNextMatch: () => setStepState({ query, count: stepCount + 1 }),
     // Stepping forward by all but one wraps backwards without a negative remainder.
-    showPreviousMatch: () => setSteps({ query, count: stepCount + matchCount - 1 }),
+    showPreviousMatch: () => setStepState({ query, count: stepCount + matchCount - 1 }),
     openFind: () => setIsOpen(true),
     closeFind() {
       setIsOpen(false);
       setInput('');
-      setSteps({ query: '', count: 0 });
+      setStepState({ query: '', count: 0 });
     },
   };
 }

@@ -10,7 +10,7 @@ import { type ReaderJump, useRowWindow } from './useRowWindow';
 export function useReaderPosition(documentId: string, openingAnchor: ReaderAnchor) {
   const { fontScale } = useSettings().settings;
   const [jump, setJump] = useState<ReaderJump>({ id: 0, anchor: openingAnchor });
-  const [scrolled, setScrolled] = useState<{ jumpId: number; row: ReaderRow } | null>(null);
+  const [scrollState, setScrollState] = useState<{ jumpId: number; row: ReaderRow } | null>(null);
   const [anchoredFontScale, setAnchoredFontScale] = useState(fontScale);
   const windowQuery = useRowWindow(documentId, jump);
 
@@ -19,8 +19,8 @@ export function useReaderPosition(documentId: string, openingAnchor: ReaderAncho
   /** Lags behind `jump` until the rows of that jump have loaded. */
   const displayedJump = pages?.[0]?.jump ?? jump;
   const currentRow =
-    scrolled?.jumpId === displayedJump.id
-      ? scrolled.row
+    scrollState?.jumpId === displayedJump.id
+      ? scrollState.row
       : rows.find((row) => compareAddresses(row, displayedJump.anchor) === 0);
 
   function jumpToAnchor(anchor: ReaderAnchor) {
@@ -38,7 +38,7 @@ export function useReaderPosition(documentId: string, openingAnchor: ReaderAncho
   }
 
   function reportTopRow(row: ReaderRow) {
-    if (row !== currentRow) setScrolled({ jumpId: displayedJump.id, row });
+    if (row !== currentRow) setScrollState({ jumpId: displayedJump.id, row });
   }
 
   function loadPage(edge: 'start' | 'end') {

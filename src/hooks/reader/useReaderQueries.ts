@@ -14,7 +14,7 @@ import type { ReaderRow } from '@/lib/reader/readerRows';
 import { listRowLinks } from '@/lib/reader/rowLinks';
 
 /** Resolves once per mount, because the resume point changes while the user reads. */
-export function useReaderOpening(location: ReaderLocation) {
+export function useReaderOpeningQuery(location: ReaderLocation) {
   const library = useLibrary();
   const userDatabase = useUserDatabase();
   const mountId = useId();
@@ -31,7 +31,7 @@ export function useReaderOpening(location: ReaderLocation) {
   });
 }
 
-export function useInstrument(documentId: string) {
+export function useInstrumentQuery(documentId: string) {
   const library = useLibrary();
   return useQuery({
     queryKey: ['library', 'reader', 'instrument', documentId],
@@ -40,7 +40,7 @@ export function useInstrument(documentId: string) {
 }
 
 /** Returns the links in each of the row's texts. */
-export function useRowLinks(row: ReaderRow) {
+export function useRowLinksQuery(row: ReaderRow) {
   const library = useLibrary();
   return useQuery({
     queryKey: ['library', 'reader', 'links', row.section.id, row.rowIndex],
@@ -49,7 +49,7 @@ export function useRowLinks(row: ReaderRow) {
   });
 }
 
-export function useContents(document: LibraryDocument, input: string) {
+export function useContentsQuery(document: LibraryDocument, input: string) {
   const library = useLibrary();
   return useQuery({
     queryKey: ['library', 'reader', 'contents', document.id, input],
@@ -58,7 +58,7 @@ export function useContents(document: LibraryDocument, input: string) {
   });
 }
 
-export function useReferencePreview({ documentId, sectionId }: ReaderLocation) {
+export function useReferencePreviewQuery({ documentId, sectionId }: ReaderLocation) {
   const library = useLibrary();
   return useQuery({
     queryKey: ['library', 'reader', 'preview', documentId, sectionId],
@@ -70,7 +70,7 @@ export function useReferencePreview({ documentId, sectionId }: ReaderLocation) {
   });
 }
 
-export function useCitation(buildCitation: CitationBuilder, target: CitationTarget) {
+export function useCitationQuery(buildCitation: CitationBuilder, target: CitationTarget) {
   const library = useLibrary();
   const { document, section, pinpoint } = target;
   return useQuery({

@@ -23,13 +23,13 @@ const REMOVAL_MESSAGES: Record<SavedKind, string> = {
   history: 'Removed from history',
 };
 
-export const getSavedKey = (kind: SavedKind) => ['user', 'saved', kind] as const;
+const getSavedQueryKey = (kind: SavedKind) => ['user', 'saved', kind] as const;
 
 export function useSavedItems(kind: SavedKind, filter: SavedFilter = {}) {
   const library = useLibrary();
   const userDatabase = useUserDatabase();
   return useQuery({
-    queryKey: [...getSavedKey(kind), filter],
+    queryKey: [...getSavedQueryKey(kind), filter],
     queryFn: async () =>
       resolveSavedItems(library, await listSavedItems(userDatabase, kind, filter)),
   });
@@ -46,7 +46,7 @@ export function useSavedMutation<Input = void, Result = void>(
   return useMutation({
     mutationFn: (input: Input) =>
       writeRecord(userDatabase, input, { id: device.createUuid(), nowEpochMs: Date.now() }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: getSavedKey(kind) }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: getSavedQueryKey(kind) }),
   });
 }
 

@@ -1,10 +1,10 @@
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-import { addBookmark, addFavourite, type SavedTarget } from '@/lib/saved/savedItems';
+import { addBookmark, addFavorite, type SavedTarget } from '@/lib/saved/savedItems';
 
 import { useSavedItemRemoval, useSavedItems, useSavedMutation } from './useSavedItems';
 
-const INSERT_FUNCTIONS = { favourites: addFavourite, bookmarks: addBookmark };
+const INSERT_FUNCTIONS = { favourites: addFavorite, bookmarks: addBookmark };
 
 export function useSavedToggle(kind: keyof typeof INSERT_FUNCTIONS, target: SavedTarget) {
   const { device } = useServices();

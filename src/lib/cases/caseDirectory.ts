@@ -21,7 +21,7 @@ export type CaseRow = Omit<ListedCase, 'citations' | 'subjectIds'> & {
   subjectIds: string;
 };
 
-/** The forms that a case answers to. `name` is null for a title without two sides: "Re Adadevoh". */
+/** The lookup keys of a case. `name` is null for a title without two sides: "Re Adadevoh". */
 export type CaseKeys = { name: CaseName | null; words: string[]; identifiers: CaseIdentifier[] };
 
 /** Selects a `CaseRow` from `cases` joined with `documents`. */
@@ -62,7 +62,7 @@ export const listCases = cacheByContentVersion(async (library): Promise<ListedCa
   return rows.map(parseCaseRow);
 });
 
-/** Reads the keys that the pipeline stored, since parsing every name takes a phone too long. */
+/** Reads the keys that the pipeline stored, because parsing every name at run time is slow. */
 export const getCaseDirectory = cacheByContentVersion(async (library) => {
   const rows = await library.getAll<CaseRow & { keys: string }>(
     `SELECT ${CASE_COLUMNS}, keys FROM cases

@@ -16,9 +16,9 @@ export const APPEAL_NUMBER_SERIES = 'appeal-number';
 /** Allows the full stops and spaces of "N.W.L.R." and "All N. L. R.". */
 const buildSeriesSource = (series: string) => [...series].join('\\.? ?');
 
-const YEAR = '(?:[([]? ?((?:19|20)\\d\\d) ?[)\\]]?[ ,]{0,2})';
-const PART = '[([]? ?(?:part|pt|p)?[. ]{0,2}(\\d{1,4})[a-z]? ?[)\\]]?';
-const PAGE = '[ ,.]{0,3}(?:(?:at )?(?:page|pg|pp?)[. ]{0,2})?(\\d{1,4})\\b';
+const YEAR_SOURCE = '(?:[([]? ?((?:19|20)\\d\\d) ?[)\\]]?[ ,]{0,2})';
+const PART_SOURCE = '[([]? ?(?:part|pt|p)?[. ]{0,2}(\\d{1,4})[a-z]? ?[)\\]]?';
+const PAGE_SOURCE = '[ ,.]{0,3}(?:(?:at )?(?:page|pg|pp?)[. ]{0,2})?(\\d{1,4})\\b';
 const OTHER_SERIES = [
   'allnlr',
   'anlr',
@@ -36,13 +36,16 @@ const OTHER_SERIES = [
 ];
 
 const NWLR_PATTERN = new RegExp(
-  `${YEAR}?(?:\\d{1,2} ?)?${buildSeriesSource('nwlr')}[., ]{0,3}(?:${PART}(?!\\d)(?:${PAGE})?)?`,
+  `${YEAR_SOURCE}?(?:\\d{1,2} ?)?${buildSeriesSource('nwlr')}[., ]{0,3}(?:${PART_SOURCE}(?!\\d)(?:${PAGE_SOURCE})?)?`,
   'gi',
 );
-const LPELR_PATTERN = new RegExp(`${YEAR}?lpelr[ –—-]{0,3}(\\d{1,6})?(?: ?\\((?:sc|ca)\\))?`, 'gi');
+const LPELR_PATTERN = new RegExp(
+  `${YEAR_SOURCE}?lpelr[ –—-]{0,3}(\\d{1,6})?(?: ?\\((?:sc|ca)\\))?`,
+  'gi',
+);
 const OTHER_REPORT_PATTERN = new RegExp(
-  `${YEAR}(\\d{1,2}(?: ?[–/-] ?\\d{1,2})?)? ?(${OTHER_SERIES.map(buildSeriesSource).join('|')})\\.? ?` +
-    `(\\(reprint\\) ?)?(?:\\((?:part|pt)[. ]{0,2}(\\w{1,4})\\))?${PAGE}(?!/)`,
+  `${YEAR_SOURCE}(\\d{1,2}(?: ?[–/-] ?\\d{1,2})?)? ?(${OTHER_SERIES.map(buildSeriesSource).join('|')})\\.? ?` +
+    `(\\(reprint\\) ?)?(?:\\((?:part|pt)[. ]{0,2}(\\w{1,4})\\))?${PAGE_SOURCE}(?!/)`,
   'gi',
 );
 const APPEAL_NUMBER_PATTERN =
@@ -51,12 +54,12 @@ const APPEAL_NUMBER_PATTERN =
 const listTokens = (text: string) => text.toLowerCase().match(/[a-z]+|[1-9]\d*/g) ?? [];
 const removePunctuation = (text = '') => text.toLowerCase().replace(/\W/g, '');
 
-type Reader = (
+type GroupParser = (
   groups: (string | undefined)[],
 ) => Pick<CaseIdentifier, 'series' | 'year' | 'key' | 'nwlrPart'>;
 const parseYear = (year: string | undefined) => (year ? Number(year) : null);
 
-const READERS: [RegExp, Reader][] = [
+const IDENTIFIER_PARSERS: [RegExp, GroupParser][] = [
   // NWLR Parts are numbered continuously, so the Part and page identify a report without its year.
   [
     NWLR_PATTERN,
@@ -91,13 +94,18 @@ const READERS: [RegExp, Reader][] = [
 
 /** Finds the report citations and appeal numbers in `text`, in order. */
 export function findCaseIdentifiers(text: string): CaseIdentifier[] {
-  return READERS.flatMap(([pattern, readGroups]) =>
+  return IDENTIFIER_PARSERS.flatMap(([pattern, parseGroups]) =>
     [...text.matchAll(pattern)].map((match) => ({
-      ...readGroups(match.slice(1)),
+      ...parseGroups(match.slice(1)),
       start: match.index,
       end: match.index + match[0].length,
     })),
   ).sort((first, second) => first.start - second.start);
+}
+
+/** False for a citation that names only its series: "(2008) LPELR". */
+export function hasLocation({ key, nwlrPart }: CaseIdentifier): boolean {
+  return key !== null || nwlrPart !== undefined;
 }
 
 function isSameIdentifier(first: CaseIdentifier, second: CaseIdentifier): boolean {
@@ -126,6 +134,6 @@ export function sharesNwlrPart(first: CaseIdentifier[], second: CaseIdentifier[]
 /** True when both lists give a location in one series, and so would agree on it if they meant one case. */
 export function sharesSeries(first: CaseIdentifier[], second: CaseIdentifier[]): boolean {
   const listSeries = (identifiers: CaseIdentifier[]) =>
-    identifiers.filter(({ key, nwlrPart }) => key ?? nwlrPart).map(({ series }) => series);
+    identifiers.filter(hasLocation).map(({ series }) => series);
   return listSeries(first).some((series) => listSeries(second).includes(series));
 }

@@ -1,52 +1,34 @@
-import type { CaseCourt } from '@contracts/cases';
-
 import type { ReferenceAnswer, ReferenceGap } from '@/lib/references/resolveTypedReference';
 import type { SqlDatabase } from '@/services/types';
 
+import { type CaseDirectoryEntry, getCaseDirectory } from './caseDirectory';
 import {
-  type CaseDirectoryEntry,
-  getCaseDirectory,
-  listCases,
-  type ListedCase,
-} from './caseDirectory';
-import {
+  APPEAL_NUMBER_SERIES,
   type CaseIdentifier,
   findCaseIdentifiers,
+  hasLocation,
   sharesIdentifier,
   sharesNwlrPart,
   sharesSeries,
 } from './caseIdentifiers';
-import {
-  type CaseName,
-  isInitialsOf,
-  isProsecutor,
-  isSameCaseName,
-  parseCaseName,
-  parsePartyName,
-  VERSUS_PATTERN,
-} from './caseNames';
+import { type CaseName, isProsecutor, isSameCaseName, parseCaseName } from './caseNames';
 
 type TypedCase = { name: CaseName | null; year: number | null; identifiers: CaseIdentifier[] };
-
-export type CaseFilter = {
-  text: string;
-  court: CaseCourt | null;
-  year: number | null;
-  subjectId: string | null;
-};
 
 const YEAR_PATTERN = /\b(?:19|20)\d\d\b/;
 /** Ends the name: a year, or the "Suit No." before an appeal number. */
 const NAME_END_PATTERN = /\b(?:19|20)\d\d\b|\b(?:suit|appeal) no\b|\(supra\)/i;
 
 /** Returns null when `query` has neither the form "A v B" nor a citation or appeal number. */
-function parseTypedCase(query: string): TypedCase | null {
+export function parseTypedCase(query: string): TypedCase | null {
   const text = query.replace(/\s+/g, ' ');
   const identifiers = findCaseIdentifiers(text);
   const leadingText = text.slice(0, identifiers[0]?.start);
   const name = parseCaseName(leadingText.split(NAME_END_PATTERN)[0] ?? '');
-  if (name === null && identifiers.every(({ key, nwlrPart }) => !(key ?? nwlrPart))) return null;
-  const year = identifiers[0]?.year ?? (Number(YEAR_PATTERN.exec(leadingText)?.[0]) || null);
+  if (name === null && !identifiers.some(hasLocation)) return null;
+  const trailingText = text.slice(identifiers.at(-1)?.end);
+  const typedYear = YEAR_PATTERN.exec(`${leadingText} ${trailingText}`)?.[0];
+  const year = identifiers[0]?.year ?? (typedYear ? Number(typedYear) : null);
   return { name, year, identifiers };
 }
 
@@ -84,30 +66,47 @@ function matchIdentifiers(
   return { entries: partEntries, gap: { kind: partEntries.length > 0 ? 'casePage' : 'case' } };
 }
 
-function matchTypedCase(
-  directory: CaseDirectoryEntry[],
-  { name, year, identifiers }: TypedCase,
-): CaseMatch {
-  const identified = matchIdentifiers(directory, identifiers);
-  if (name === null) return identified;
+function matchesYear({ listedCase, identifiers }: CaseDirectoryEntry, year: number | null) {
+  return (
+    year === null ||
+    isReportYear(year, listedCase.year) ||
+    identifiers.some((identifier) => identifier.year === year)
+  );
+}
+
+/** One appeal number can cover a ruling and a judgment, so it confirms a case only with the year. */
+function isCitationConfirmed(entry: CaseDirectoryEntry, { year, identifiers }: TypedCase): boolean {
+  const reports = identifiers.filter(({ series }) => series !== APPEAL_NUMBER_SERIES);
+  if (!reports.some(hasLocation)) return matchesYear(entry, year);
+  return sharesIdentifier(entry.identifiers, reports) || sharesNwlrPart(entry.identifiers, reports);
+}
+
+export function matchTypedCase(directory: CaseDirectoryEntry[], typedCase: TypedCase): CaseMatch {
+  const { name, year, identifiers } = typedCase;
+  const identifierMatch = matchIdentifiers(directory, identifiers);
+  if (name === null) return identifierMatch;
   const typedName = removeTrailingWords(directory, name);
-  const named = directory.filter(
+  const namedEntries = directory.filter(
     (entry) => entry.name !== null && isSameCaseName(typedName, entry.name),
   );
-  const confirmed = named.filter(
-    (entry) => identified.entries.includes(entry) || sharesNwlrPart(entry.identifiers, identifiers),
-  );
-  if (confirmed.length > 0) return { entries: confirmed };
-  if (!identified.gap) return { entries: identified.entries, gap: { kind: 'caseName' } };
 
-  const entries = named.filter(
+  const identifiedEntries = namedEntries.filter(
     (entry) =>
-      !sharesSeries(entry.identifiers, identifiers) &&
-      (year === null ||
-        isReportYear(year, entry.listedCase.year) ||
-        entry.identifiers.some((identifier) => identifier.year === year)),
+      identifierMatch.entries.includes(entry) || sharesNwlrPart(entry.identifiers, identifiers),
   );
-  return entries.length > 0 ? { entries } : { entries, gap: { kind: 'case' } };
+  const confirmedEntries = identifiedEntries.filter((entry) =>
+    isCitationConfirmed(entry, typedCase),
+  );
+  if (confirmedEntries.length > 0) return { entries: confirmedEntries };
+  if (identifiedEntries.length > 0)
+    return { entries: identifiedEntries, gap: { kind: 'caseCitation' } };
+  if (!identifierMatch.gap) return { entries: identifierMatch.entries, gap: { kind: 'caseName' } };
+
+  const entries = namedEntries.filter(
+    (entry) => !sharesSeries(entry.identifiers, identifiers) && matchesYear(entry, year),
+  );
+  if (entries.length === 0) return { entries, gap: { kind: 'case' } };
+  return identifiers.some(hasLocation) ? { entries, gap: { kind: 'caseCitation' } } : { entries };
 }
 
 /**
@@ -138,39 +137,4 @@ export async function resolveTypedCase(
     },
     hidesCases: entries.length > 0 || typedCase.identifiers.length > 0 || namesParty,
   };
-}
-
-/** A list narrows while the user types, so each typed word is a prefix. */
-function matchesWords({ name, words, listedCase }: CaseDirectoryEntry, typedWords: string[]) {
-  const parties = name ? [name.firstParty, name.secondParty] : [];
-  return typedWords.every(
-    (typedWord) =>
-      [...words, String(listedCase.year)].some((word) => word.startsWith(typedWord)) ||
-      parties.some((party) => isInitialsOf(typedWord, party)),
-  );
-}
-
-async function filterCasesByText(library: SqlDatabase, text: string): Promise<ListedCase[]> {
-  if (text.trim() === '') return listCases(library);
-  const directory = await getCaseDirectory(library);
-  const typedCase = parseTypedCase(text);
-  const match = typedCase && matchTypedCase(directory, typedCase);
-  if (match && !match.gap) return match.entries.map(({ listedCase }) => listedCase);
-  const typedWords = `${text} `.split(VERSUS_PATTERN).flatMap(parsePartyName);
-  return directory
-    .filter((entry) => matchesWords(entry, typedWords))
-    .map(({ listedCase }) => listedCase);
-}
-
-/** Lists the cases that pass `filter`, newest first. */
-export async function filterCases(
-  library: SqlDatabase,
-  { text, court, year, subjectId }: CaseFilter,
-) {
-  return (await filterCasesByText(library, text)).filter(
-    (listedCase) =>
-      (court === null || listedCase.court === court) &&
-      (year === null || listedCase.year === year) &&
-      (subjectId === null || listedCase.subjectIds.includes(subjectId)),
-  );
 }

@@ -61,7 +61,7 @@ export function formatDecisionDate({ date, year }: { date: string | null; year: 
   return date === null ? String(year) : format(parseISO(date), 'd MMMM yyyy');
 }
 
-/** Lists the limits on an authority, the gravest first. */
+/** Lists the limits on an authority, the most severe first. */
 export function listStandingLabels({ laterTreatment, formerLaw, isObiter }: Standing) {
   const labels: { label: string; tone: 'error' | 'warning' | 'neutral' }[] = [];
   if (laterTreatment)

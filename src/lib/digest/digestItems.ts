@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -46,7 +47,7 @@ export async function getDigestItem(
 
 /** Lists the items of `lastDate` and of the seven days before it, newest first. */
 export async function listRecentDigestItems(library: SqlDatabase, lastDate: string) {
-  const dates = Array.from({ length: 8 }, (_, dayCount) =>
+  const dates = Array.from({ length: 1 + daysInWeek }, (_, dayCount) =>
     getLocalDate(addDays(parseISO(lastDate), -dayCount).getTime()),
   );
   const items = await Promise.all(dates.map((date) => getDigestItem(library, date)));

@@ -8,8 +8,8 @@ export function cacheByContentVersion<Value>(readValue: (library: SqlDatabase) =
   const cache = new WeakMap<SqlDatabase, { version: number | undefined; value: Promise<Value> }>();
   return async (library: SqlDatabase): Promise<Value> => {
     const meta = await library.getFirst<{ version: number }>('SELECT version FROM content_meta');
-    const cached = cache.get(library);
-    if (cached && cached.version === meta?.version) return cached.value;
+    const cacheEntry = cache.get(library);
+    if (cacheEntry && cacheEntry.version === meta?.version) return cacheEntry.value;
     const value = readValue(library);
     cache.set(library, { version: meta?.version, value });
     value.catch(() => cache.delete(library));

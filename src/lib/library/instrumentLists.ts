@@ -1,7 +1,9 @@
 import type { CourtType, Jurisdiction } from '@contracts/jurisdictions';
 import type { LibraryDocument } from '@contracts/library';
 
+import { joinDottedLetters } from '@/lib/references/instrumentName';
 import { foldText } from '@/lib/search/foldText';
+import { extractWords } from '@/lib/search/words';
 import type { SqlDatabase } from '@/services/types';
 
 import { DOCUMENT_COLUMNS } from './documents';
@@ -11,19 +13,31 @@ export const MAXIMUM_TITLE_FILTER_LENGTH = 200;
 export type ListedAct = LibraryDocument & { letter: string };
 export type CourtRuleFilter = { jurisdiction: Jurisdiction | null; courtType: CourtType | null };
 
+/** A shorter word must start a word of the title, so that "EA" does not match "Research". */
+const MINIMUM_INFIX_LENGTH = 4;
+
+/** Returns the substrings that a title must contain. A leading space marks the start of a word. */
+function parseTitleFilter(titleFilter: string): string[] {
+  return extractWords(
+    joinDottedLetters(foldText(titleFilter.slice(0, MAXIMUM_TITLE_FILTER_LENGTH))),
+  )
+    .filter((word) => word !== 'the')
+    .map((word) => (word.length < MINIMUM_INFIX_LENGTH ? ` ${word}` : word));
+}
+
 /** Lists A–Z the Acts in whose title, short names, year or chapter every word of `titleFilter` occurs. */
 export function listActs(library: SqlDatabase, titleFilter: string): Promise<ListedAct[]> {
-  const words =
-    foldText(titleFilter.slice(0, MAXIMUM_TITLE_FILTER_LENGTH)).match(/[\p{L}\p{N}]+/gu) ?? [];
   return library.getAll<ListedAct>(
     `SELECT ${DOCUMENT_COLUMNS}, upper(substr(sort_key, 1, 1)) AS letter
      FROM documents JOIN instruments ON instruments.document_id = documents.id
      WHERE type = 'act' AND NOT EXISTS (
        SELECT 1 FROM json_each(?) AS word
-       WHERE instr(sort_key || ' ' || lower(aliases || ' ' || subtitle), word.value) = 0
+       WHERE instr(
+         replace(replace(replace(' ' || sort_key || lower(aliases || ' ' || subtitle), '"', ' '), '(', ' '), '-', ' '),
+         word.value) = 0
      )
      ORDER BY sort_key, year DESC`,
-    [JSON.stringify(words)],
+    [JSON.stringify(parseTitleFilter(titleFilter))],
   );
 }
 

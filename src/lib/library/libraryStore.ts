@@ -29,36 +29,36 @@ export function createLibraryStore(
   { onLibraryReplaced }: Options,
 ): LibraryStore {
   const { getState, setState, subscribe } = createStore<LibraryState>({ status: 'closed' });
-  let current: OpenedLibrary | null = null;
+  let currentLibrary: OpenedLibrary | null = null;
   let hasOpenedBefore = false;
   let hasReinstalled = false;
 
   async function openLibrary() {
     if (['opening', 'installing'].includes(getState().status)) return;
-    const previous = current;
-    if (previous === null) setState({ status: 'opening' });
+    const previousLibrary = currentLibrary;
+    if (previousLibrary === null) setState({ status: 'opening' });
     try {
-      current = await openCurrentLibrary(services, (step) =>
+      currentLibrary = await openCurrentLibrary(services, (step) =>
         setState({ status: 'installing', step }),
       );
-      await previous?.database.close();
-      await deleteOtherLibraryFiles(services.contentFiles, current.fileName);
+      await previousLibrary?.database.close();
+      await deleteOtherLibraryFiles(services.contentFiles, currentLibrary.fileName);
       if (hasOpenedBefore) onLibraryReplaced();
       hasOpenedBefore = true;
-      setState({ status: 'ready', version: current.version });
+      setState({ status: 'ready', version: currentLibrary.version });
     } catch (error) {
       setState({ status: 'failed', error });
     }
   }
 
-  async function reinstallLibrary(damaged: OpenedLibrary) {
+  async function reinstallLibrary(damagedLibrary: OpenedLibrary) {
     // One attempt per launch, so that a fault in the bundled file cannot cause a loop.
     hasReinstalled = true;
-    current = null;
+    currentLibrary = null;
     setState({ status: 'opening' });
     try {
-      await damaged.database.close();
-      await services.contentFiles.deleteFile(damaged.fileName);
+      await damagedLibrary.database.close();
+      await services.contentFiles.deleteFile(damagedLibrary.fileName);
     } catch (error) {
       setState({ status: 'failed', error });
       return;
@@ -67,28 +67,30 @@ export function createLibraryStore(
     await openLibrary();
   }
 
-  async function runOnCurrent<Result>(
+  async function runOnCurrentLibrary<Result>(
     operation: (database: SqlDatabase) => Promise<Result>,
   ): Promise<Result> {
-    const opened = current;
-    if (opened === null) throw new Error(`Library is not open: status=${getState().status}`);
+    const openedLibrary = currentLibrary;
+    if (openedLibrary === null) throw new Error(`Library is not open: status=${getState().status}`);
     try {
-      return await operation(opened.database);
+      return await operation(openedLibrary.database);
     } catch (error) {
-      if (isDamagedDatabaseError(error) && opened === current && !hasReinstalled)
-        void reinstallLibrary(opened);
+      if (isDamagedDatabaseError(error) && openedLibrary === currentLibrary && !hasReinstalled)
+        void reinstallLibrary(openedLibrary);
       throw error;
     }
   }
 
   return {
     library: {
-      getAll: (sql, parameters) => runOnCurrent((database) => database.getAll(sql, parameters)),
-      getFirst: (sql, parameters) => runOnCurrent((database) => database.getFirst(sql, parameters)),
-      run: (sql, parameters) => runOnCurrent((database) => database.run(sql, parameters)),
+      getAll: (sql, parameters) =>
+        runOnCurrentLibrary((database) => database.getAll(sql, parameters)),
+      getFirst: (sql, parameters) =>
+        runOnCurrentLibrary((database) => database.getFirst(sql, parameters)),
+      run: (sql, parameters) => runOnCurrentLibrary((database) => database.run(sql, parameters)),
       runTransaction: (statements) =>
-        runOnCurrent((database) => database.runTransaction(statements)),
-      close: () => runOnCurrent((database) => database.close()),
+        runOnCurrentLibrary((database) => database.runTransaction(statements)),
+      close: () => runOnCurrentLibrary((database) => database.close()),
     },
     getState,
     subscribe,

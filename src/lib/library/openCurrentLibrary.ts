@@ -31,10 +31,11 @@ export async function openCurrentLibrary(
 ): Promise<OpenedLibrary> {
   const { contentFiles } = services;
   const manifest = await contentFiles.getBundledManifest();
-  const bundled = { ...manifest, fileName: getInstalledFileName(manifest) };
+  const bundledLibrary = { ...manifest, fileName: getInstalledFileName(manifest) };
 
   const candidates = (await listInstalledLibraries(contentFiles)).filter(
-    ({ fileName, version }) => version > bundled.version || fileName === bundled.fileName,
+    ({ fileName, version }) =>
+      version > bundledLibrary.version || fileName === bundledLibrary.fileName,
   );
   for (const candidate of candidates) {
     try {
@@ -46,7 +47,7 @@ export async function openCurrentLibrary(
   }
 
   await installBundledLibrary(services, manifest, onInstallStep);
-  return { ...bundled, database: await openLibraryFile(services, bundled) };
+  return { ...bundledLibrary, database: await openLibraryFile(services, bundledLibrary) };
 }
 
 async function installBundledLibrary(
@@ -56,7 +57,7 @@ async function installBundledLibrary(
 ) {
   const { contentFiles } = services;
   onInstallStep('copying');
-  // Whatever remains is partial or superseded, and deleting it first makes room for the copy.
+  // Every remaining file is partial or superseded, and deleting them first frees storage for the copy.
   await deleteOtherLibraryFiles(contentFiles, null);
   await assertStorageAvailable(contentFiles, manifest.databaseBytes);
   try {

@@ -5,7 +5,9 @@ import { formatJurisdiction } from '@/lib/library/labels';
 import type { SqlDatabase } from '@/services/types';
 
 import { formatExcerpt } from './excerpt';
-import { summariseStatus } from './instrumentStatus';
+import { summarizeStatus } from './instrumentStatus';
+import { listProvisionWarnings } from './provisionWarnings';
+import { removeContinuationSuffix } from './sectionLabels';
 
 /** `section` is null for a document without text. `pinpoint` is empty for a whole section. */
 export type CitationTarget = {
@@ -25,41 +27,45 @@ export type CitationBuilder = (library: SqlDatabase, target: CitationTarget) => 
 
 /** Only the 2004 edition of the Laws of the Federation numbers its chapters with a letter. */
 const LFN_2004_CHAPTER_PATTERN = /^[A-Z]\d+$/;
-const CONTINUATION_SUFFIX_PATTERN = / \(continued\)$/;
+const LFN_YEAR = 2004;
+/** The label of an instrument's text that the build could not split into provisions. */
+const UNDIVIDED_TEXT_LABEL = 'Text';
 
 export function formatFullCitation({ passage, reference }: Citation): string {
   return passage === null ? reference : `${passage}\n\n${reference}`;
 }
 
+function formatTitle({ title, year, jurisdiction }: LibraryDocument): string {
+  const datedTitle = year === null || title.endsWith(String(year)) ? title : `${title} ${year}`;
+  if (jurisdiction === null || jurisdiction === 'Federal') return datedTitle;
+  const namesJurisdiction = title.replace('Federal Capital', 'FCT').includes(jurisdiction);
+  return namesJurisdiction ? datedTitle : `${datedTitle} (${formatJurisdiction(jurisdiction)})`;
+}
+
 function formatInstrumentName(document: LibraryDocument, chapter: string | null): string {
-  const { title, year, jurisdiction } = document;
-  const isFederal = jurisdiction === 'Federal';
-  const name = [
-    title,
-    year !== null && !title.endsWith(String(year)) && year,
-    jurisdiction &&
-      !isFederal &&
-      !title.includes(jurisdiction === 'FCT' ? 'Federal Capital' : jurisdiction) &&
-      `(${formatJurisdiction(jurisdiction)})`,
-  ]
-    .filter(Boolean)
-    .join(' ');
-  if (chapter === null) return name;
-  const isLfn2004 = isFederal && LFN_2004_CHAPTER_PATTERN.test(chapter);
-  return `${name}, Cap. ${chapter}${isLfn2004 ? ', Laws of the Federation of Nigeria 2004' : ''}`;
+  const title = formatTitle(document);
+  if (chapter === null) return title;
+  if (document.jurisdiction !== 'Federal' || !LFN_2004_CHAPTER_PATTERN.test(chapter)) {
+    return `${title}, Cap. ${chapter}`;
+  }
+  // A later Act took its chapter in a supplement, and is not in the 2004 edition.
+  if ((document.year ?? LFN_YEAR) > LFN_YEAR) return title;
+  return `${title}, Cap. ${chapter}, Laws of the Federation of Nigeria ${LFN_YEAR}`;
 }
 
 function formatProvisionReference({ section, pinpoint }: CitationTarget, name: string): string {
-  const label = section?.label.replace(CONTINUATION_SUFFIX_PATTERN, '');
+  const label = removeContinuationSuffix(section?.label ?? '');
   switch (section?.kind) {
     case 'provision':
       return `${label}${pinpoint} of the ${name}`;
     case 'schedule':
       return `${label} to the ${name}`;
     case 'subsidiary':
-      return `${section.heading || label} (subsidiary legislation printed with the ${name})`;
+      return section.heading
+        ? `${section.heading} (subsidiary legislation printed with the ${name})`
+        : `Subsidiary legislation printed with the ${name}`;
     case 'text':
-      return `${name} (${label})`;
+      return label === UNDIVIDED_TEXT_LABEL ? name : `${name} (${label})`;
     default:
       return name;
   }
@@ -69,9 +75,11 @@ export const buildInstrumentCitation: CitationBuilder = async (library, target) 
   const { document, section, pinpoint } = target;
   const instrument = await getInstrument(library, document.id);
   const name = formatInstrumentName(document, instrument?.chapter ?? null);
-  const status = summariseStatus(document.status, instrument?.copy ?? null);
+  const status = summarizeStatus(document.status, instrument?.copy ?? null);
+  const warnings = section ? listProvisionWarnings(instrument?.copy?.warnings ?? [], section) : [];
+  const caveat = warnings.length > 0 ? ' Check this provision against the Gazette.' : '';
   return {
-    reference: `${formatProvisionReference(target, name)} [${status}]`,
+    reference: `${formatProvisionReference(target, name)} [${status}${caveat}]`,
     passage: section?.body ? `“${formatExcerpt(section.body, pinpoint)}”` : null,
   };
 };

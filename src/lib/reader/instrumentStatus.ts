@@ -9,7 +9,7 @@ const STATUS_SENTENCES: Record<LegalStatus, string> = {
 };
 
 /** One short line for the Reader's notice, a preview and a citation. */
-export function summariseStatus(status: LegalStatus | null, copy: Copy): string {
+export function summarizeStatus(status: LegalStatus | null, copy: Copy): string {
   return [
     status && STATUS_SENTENCES[status],
     copy && (copy.textAsAt ? `This text is as at ${copy.textAsAt}.` : 'This text is undated.'),
@@ -26,7 +26,7 @@ export function listCopyWarnings(copy: Copy): string[] {
   return [
     copy.isBill && 'This text is taken from a bill. The Act as passed may differ from it.',
     copy.isIncomplete && 'This copy is incomplete. Some of the text is missing.',
-    copy.isNoisy && 'This copy has scanning errors. We have not corrected its wording.',
+    copy.isNoisy && 'This copy has scanning errors.',
     ...copy.warnings,
   ].filter((warning) => typeof warning === 'string');
 }

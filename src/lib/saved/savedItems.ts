@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { LaterTreatment } from '@contracts/cases';
 import type { LibraryDocument, LegalStatus, Section } from '@contracts/library';
 
 import { parseReadableRows } from '@/lib/userData/storedRows';
@@ -25,6 +26,7 @@ export type ResolvedSavedItem = SavedItem & {
   isDocumentAvailable: boolean;
   isSectionAvailable: boolean;
   status: LegalStatus | null;
+  laterTreatment: LaterTreatment | null;
   sectionHeading: string | null;
 };
 
@@ -70,21 +72,30 @@ export async function resolveSavedItems(
   const targets = await library.getAll<{
     title: string | null;
     status: LegalStatus | null;
+    laterTreatment: LaterTreatment | null;
     sectionHeading: string | null;
   }>(
-    `SELECT documents.short_title AS title, documents.status, sections.heading AS sectionHeading
+    `SELECT documents.short_title AS title, documents.status, sections.heading AS sectionHeading,
+       cases.later_treatment AS laterTreatment
      FROM json_each(?) AS item
      LEFT JOIN documents ON documents.id = item.value ->> 0
+     LEFT JOIN cases ON cases.document_id = documents.id
      LEFT JOIN sections ON sections.id = item.value ->> 1
      ORDER BY item.key`,
     [JSON.stringify(items.map(({ documentId, sectionId }) => [documentId, sectionId]))],
   );
   return items.map((item, index) => {
-    const { title = null, status = null, sectionHeading = null } = targets[index] ?? {};
+    const {
+      title = null,
+      status = null,
+      laterTreatment = null,
+      sectionHeading = null,
+    } = targets[index] ?? {};
     return {
       ...item,
       title: title ?? item.title,
       status,
+      laterTreatment,
       sectionHeading,
       isDocumentAvailable: title !== null,
       isSectionAvailable: item.sectionId === null || sectionHeading !== null,
@@ -104,7 +115,7 @@ export function listTargetValues(id: string, { document, section }: SavedTarget)
   ];
 }
 
-export async function addFavourite(
+export async function addFavorite(
   userDatabase: SqlDatabase,
   { document }: SavedTarget,
   { id, nowEpochMs }: NewRecord,

@@ -28,6 +28,12 @@ test('shows a statutory definition under its Act, with its scope', async () => {
   expect(await screen.findByText('Section 3, Talking Drums Act 1975')).toBeOnTheScreen();
   expect(screen.getByText(/means the first crow of the imaginary cockerel/)).toBeOnTheScreen();
   expect(screen.getByText('“In this Act—”')).toBeOnTheScreen();
+});
+
+test('does not label a statutory definition as model-written', async () => {
+  await renderApp({ initialUrl: '/reader/term-dawn' });
+  await screen.findByText('Section 3, Talking Drums Act 1975');
+
   expect(screen.queryByText('Model-written, not an authority')).toBeNull();
 });
 

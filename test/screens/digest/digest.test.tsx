@@ -1,9 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
 import { advanceTime, renderApp } from '../../support/renderApp';
-
-const MINUTE_MS = 60_000;
 
 test('opens the source of today’s item in the Reader', async () => {
   const app = await renderApp();
@@ -13,7 +12,7 @@ test('opens the source of today’s item in the Reader', async () => {
   expect(app.getPathname()).toMatch(/^\/reader\//);
 });
 
-test('lists today’s item and the seven before it', async () => {
+test('Past week starts with today’s item', async () => {
   await renderApp();
   const [todayText] = within(await screen.findByTestId('digest-item')).getAllByText(/\w/);
   const expectedText = todayText.props.children;
@@ -23,10 +22,17 @@ test('lists today’s item and the seven before it', async () => {
   expect(await screen.findByRole('button', { name: /^Today/ })).toHaveTextContent(expectedText, {
     exact: false,
   });
-  expect(screen.getAllByRole('button', { name: /^(Today|Yesterday|\w+day, )/ })).toHaveLength(8);
 });
 
-test('moves on at midnight while it is open', async () => {
+test('Past week lists today and the seven days before it', async () => {
+  await renderApp({ initialUrl: '/digest' });
+
+  expect(
+    await screen.findAllByRole('button', { name: /^(Today|Yesterday|\w+day, )/ }),
+  ).toHaveLength(8);
+});
+
+test('advances by one day at midnight while it is open', async () => {
   await renderApp({ initialUrl: '/digest' });
   await screen.findByText('Yesterday');
   const yesterday = new Date();
@@ -35,7 +41,7 @@ test('moves on at midnight while it is open', async () => {
   expect(screen.queryByText(expectedLabel)).toBeNull();
 
   jest.setSystemTime(new Date().setHours(23, 59, 30));
-  await advanceTime(MINUTE_MS * 2);
+  await advanceTime(2 * millisecondsInMinute);
 
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });

@@ -47,3 +47,19 @@ test('explains a full disk, and finishes set-up once there is space', async () =
 
   expect(await screen.findByText('Recently read')).toBeOnTheScreen();
 });
+
+test('an unknown route says so and offers Home', async () => {
+  await renderApp({ initialUrl: '/unknown' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Go to Home' }));
+
+  expect(await screen.findByText('Recently read')).toBeOnTheScreen();
+});
+
+test('an unknown route does not bypass the disclaimer', async () => {
+  await renderApp({ isFirstRun: true, initialUrl: '/unknown' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Go to Home' }));
+
+  expect(await screen.findByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { COLORS_BY_SCHEME } from '@/theme';
 
 import { advanceTime, renderApp } from '../../support/renderApp';
+import { seedSavedItems } from '../../support/seedSavedItems';
 
 const AIRSHIP_ID = 'airship-passengers-act-2001';
 const LONG_ACT_ID = 'long-voyages-act-2015';
@@ -10,7 +11,7 @@ const LONG_ACT_ID = 'long-voyages-act-2015';
 const buildUrl = (documentId: string, slug: string, query = '') =>
   `/reader/${documentId}?sectionId=${documentId}/${slug}${query}`;
 
-async function getFirstRow() {
+async function findFirstRow() {
   const [firstRow] = await screen.findAllByTestId('reader-row');
   return firstRow;
 }
@@ -28,28 +29,32 @@ async function typeText(label: string, text: string) {
 
 test('opens on the requested section of an 870-section Act', async () => {
   await renderApp({ initialUrl: buildUrl(LONG_ACT_ID, 's-647') });
-  expect(await getFirstRow()).toHaveTextContent('Section 647Waypoint 647');
+  expect(await findFirstRow()).toHaveTextContent('Section 647Waypoint 647');
 });
 
 test('opens on the requested subsection', async () => {
   await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-1', '&pinpoint=(2)(b)') });
-  expect(await getFirstRow()).toHaveTextContent(/a fair hearing/);
+  expect(await findFirstRow()).toHaveTextContent(/a fair hearing/);
 });
 
 test('shows the opening words of the subsection above a requested paragraph', async () => {
   await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-1', '&pinpoint=(2)(b)') });
-  expect(await getFirstRow()).toHaveTextContent(/^Opening words.*\(2\).+…\(b\)/);
+  expect(await findFirstRow()).toHaveTextContent(/^Opening words.*\(2\).+…\(b\)/);
 });
 
 test('shows no opening words above a requested subsection that has none', async () => {
   await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-1', '&pinpoint=(2)') });
-  expect(await getFirstRow()).toHaveTextContent(/^\(2\)/);
+  expect(await findFirstRow()).toHaveTextContent(/^\(2\)/);
 });
 
 test('opens on a search match that is far from the heading', async () => {
   await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-1', '&highlight=thunderstorm') });
-  expect(await getFirstRow()).toHaveTextContent(/^Provided that/);
-  expect(screen.getByText('thunderstorm')).toHaveStyle({
+  expect(await findFirstRow()).toHaveTextContent(/^Provided that/);
+});
+
+test('highlights a search match', async () => {
+  await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-1', '&highlight=thunderstorm') });
+  expect(await screen.findByText('thunderstorm')).toHaveStyle({
     backgroundColor: COLORS_BY_SCHEME.light.warningContainer,
   });
 });
@@ -65,6 +70,18 @@ test.each([
 ])('%s states the gap', async (initialUrl, expectedMessage) => {
   await renderApp({ initialUrl });
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('shows a known fault at the section that it names, and at no other', async () => {
+  await renderApp({ initialUrl: buildUrl('talking-drums-act-1975', 's-1') });
+  expect(await screen.findByText('Section 1 may have lost a word.')).toBeOnTheScreen();
+  expect(await findFirstRow()).toHaveTextContent(/^Section 1.*may have lost a word/);
+});
+
+test('Details lists the known faults of the copy', async () => {
+  await renderApp({ initialUrl: '/reader/talking-drums-act-1975' });
+  await pressControl('Details');
+  expect(await screen.findByText('The Schedule is missing from this copy.')).toBeOnTheScreen();
 });
 
 test('links a repealed Act to its repealing section', async () => {
@@ -90,7 +107,7 @@ test.each([
   await pressControl('Contents');
   await typeText('Go to section', input);
   await pressControl(entryName);
-  expect(await getFirstRow()).toHaveTextContent(expectedText);
+  expect(await findFirstRow()).toHaveTextContent(expectedText);
 });
 
 test('Contents reports a section number that does not exist', async () => {
@@ -107,7 +124,7 @@ test('Find counts the matches and wraps from the first to the last', async () =>
   await screen.findByText(/^1 of 870/);
   await pressControl('Previous match');
   expect(await screen.findByText('870 of 870 · Section 870')).toBeOnTheScreen();
-  expect(await getFirstRow()).toHaveTextContent(/waypoint 870/);
+  expect(await findFirstRow()).toHaveTextContent(/waypoint 870/);
 });
 
 test('Find starts at the reading position', async () => {
@@ -116,7 +133,7 @@ test('Find starts at the reading position', async () => {
   await typeText('Find in document', 'logbook');
   await screen.findByText(/^400 of 870/);
   await pressControl('Next match');
-  expect(await getFirstRow()).toHaveTextContent(/waypoint 401/);
+  expect(await findFirstRow()).toHaveTextContent(/waypoint 401/);
 });
 
 test('previews a cross-reference and opens its target', async () => {
@@ -141,15 +158,15 @@ test('copies a subsection with its opening words, citation and status', async ()
 
 test('resumes at the last section after a restart', async () => {
   const app = await renderApp({ initialUrl: buildUrl(LONG_ACT_ID, 's-512') });
-  await getFirstRow();
+  await findFirstRow();
   await advanceTime(1000);
   await app.restartApp(`/reader/${LONG_ACT_ID}`);
-  expect(await getFirstRow()).toHaveTextContent('Section 512Waypoint 512');
+  expect(await findFirstRow()).toHaveTextContent('Section 512Waypoint 512');
 });
 
 test('a bookmark on the current section appears in Saved', async () => {
   const app = await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-2a') });
-  await getFirstRow();
+  await findFirstRow();
   await pressControl('Bookmark', 'switch');
   await app.restartApp('/saved?tab=bookmarks');
   expect(await screen.findByText('Electronic tickets')).toBeOnTheScreen();
@@ -165,11 +182,23 @@ test('Favourite toggles on and off', async () => {
 
 test('a saved note appears below its section', async () => {
   await renderApp({ initialUrl: buildUrl(AIRSHIP_ID, 's-2a') });
-  await getFirstRow();
+  await findFirstRow();
   await pressControl('Note');
   await typeText('Your note', 'Ask for the ticket.');
   await pressControl('Save note');
   expect(await screen.findByText('Ask for the ticket.')).toBeOnTheScreen();
+});
+
+test('a note can be deleted from its editor', async () => {
+  await renderApp({
+    initialUrl: buildUrl(AIRSHIP_ID, 's-2'),
+    seed: (userDatabase) => seedSavedItems(userDatabase, [[AIRSHIP_ID, 'Airship Act', '2']]),
+  });
+  await pressControl(/Your note/);
+  await pressControl('Delete');
+  await screen.findByText('Note deleted');
+  await findFirstRow();
+  expect(screen.queryByText('Your note')).toBeNull();
 });
 
 test('acceptance check 12: dark theme and 140% text persist after a restart', async () => {

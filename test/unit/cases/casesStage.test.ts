@@ -9,7 +9,7 @@ import { createBuildOptions, readOutputFile } from '../pipeline/buildInputs';
 
 const CASE_ID = 'hare-v-attorney-general-of-cloud-state-2022';
 
-const openFixture = () =>
+const openFixtureLibrary = () =>
   new Database(readFileSync(path.join(getFixtureLibraryDirectory(), 'library.db')));
 const listValues = (database, sql) => database.prepare(sql).pluck().all();
 
@@ -68,7 +68,7 @@ test('keeps the summary and principles when the judgment files are absent', () =
 });
 
 test('stores no words of a judgment that identifies a protected person', () => {
-  const database = openFixture();
+  const database = openFixtureLibrary();
   expect(listValues(database, 'SELECT case_id FROM judgments')).not.toContain(
     'fox-v-the-state-2023',
   );
@@ -78,7 +78,7 @@ test('stores no words of a judgment that identifies a protected person', () => {
 test('keeps reversed, obiter and former-law principles out of the digest', () => {
   expect(
     listValues(
-      openFixture(),
+      openFixtureLibrary(),
       "SELECT DISTINCT section_id FROM digest_items WHERE kind = 'principle' ORDER BY 1",
     ),
   ).toEqual([

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { filterCases, resolveTypedCase } from '@/lib/cases/findCases';
+import { filterCases } from '@/lib/cases/filterCases';
+import { resolveTypedCase } from '@/lib/cases/findCases';
 import { searchLibrary } from '@/lib/search/searchLibrary';
 import { NO_FILTERS } from '@/lib/search/types';
 
@@ -51,7 +52,7 @@ test.each([
   ['Obo v U.B.A. (No.2)', ['bank']],
   ['Moth v R', ['moth']],
   ['owl v state', ['owl-2006', 'owl-1989']],
-  ['Owl v State (2006) 14 NWLR (Pt. 9500) 717', ['owl-2006']],
+  ['Hare v AG Cloud, SC.104/1985 (1986)', ['hare']],
   ['Owl v State (1989) 5 NWLR (Pt. 9123) 505', ['owl-1989']],
   ['Owl v State alibi', ['owl-2006', 'owl-1989']],
   ['SC 104/1985', ['hare']],
@@ -87,6 +88,16 @@ test('warns when the citation belongs to a case of another name', async () => {
   ]);
 });
 
+test.each([
+  ['Owl v State (2006) 14 NWLR (Pt. 9500) 717', 'owl-2006'],
+  ['Owl v State (2006) SC.9/2004', 'owl-2006'],
+  ['Hare v AG Cloud (1999) SC.104/1985', 'hare'],
+  ['Hare v AG Cloud, SC.104/1985 (1999)', 'hare'],
+  ['Hare v AG Cloud (1999) 4 NWLR (Pt. 9600) 1, SC.104/1985', 'hare'],
+])('warns that the citation in %s is unconfirmed', async (query, expectedId) => {
+  expect(await resolveQuery(query)).toEqual(['gap:caseCitation', expectedId]);
+});
+
 test('warns when only the NWLR Part can be compared', async () => {
   expect(await resolveQuery('(1989) 5 NWLR (Pt. 9123) 505')).toEqual(['gap:casePage', 'owl-1989']);
 });
@@ -117,7 +128,7 @@ test.each([
   [{ text: 'owl', year: 1989 }, ['owl-1989']],
   [{ court: 'appeal' }, ['fox']],
 ])('filters the list by %j', async (filter, expectedIds) => {
-  const cases = await filterCases(library, {
+  const { cases } = await filterCases(library, {
     text: '',
     court: null,
     year: null,

@@ -3,8 +3,8 @@ import { CitingCasesLink } from '@/components/cases/CitingCasesLink';
 import { buildInstrumentCitation } from '@/lib/reader/citation';
 
 import { DocumentTitle } from '../DocumentTitle';
-import { OfficialSource } from '../InstrumentDetails';
 import { InstrumentNotice } from '../InstrumentNotice';
+import { OfficialSource } from '../OfficialSource';
 import type { DocumentParts } from './types';
 
 export const INSTRUMENT_PARTS: DocumentParts = {
