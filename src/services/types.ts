@@ -62,6 +62,8 @@ export type SharingService = {
 export type DeviceService = {
   appVersion: string;
   createUuid(): string;
+  /** Returns the lowercase hex digest of the UTF-8 bytes of `text`. */
+  calculateSha256(text: string): Promise<string>;
   copyText(text: string): Promise<void>;
   openUrl(url: string): Promise<void>;
   playHaptic(feedback: 'selection' | 'success' | 'error'): void;

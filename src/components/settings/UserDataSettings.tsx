@@ -9,6 +9,13 @@ import {
   useImportUserDataMutation,
 } from '@/hooks/settings/useUserDataMutations';
 
+import { TransferRow } from './TransferRow';
+
+function describeProgress(ratio: number | null, activeLabel: string, finalLabel: string) {
+  if (ratio === null) return null;
+  return { ratio, label: ratio < 1 ? `${activeLabel} · ${Math.floor(ratio * 100)}%` : finalLabel };
+}
+
 export function UserDataSettings() {
   const requestConfirmation = useConfirm();
   const exportMutation = useExportUserDataMutation();
@@ -30,23 +37,27 @@ export function UserDataSettings() {
   return (
     <View>
       <GroupTitle title="Your data" />
-      <ListRow
+      <TransferRow
         isFirst
         icon="share-outline"
         title="Export my data"
-        subtitle={
-          exportMutation.isPending
-            ? 'Preparing the file…'
-            : 'Your phone’s backups leave Coram out, so keep a copy.'
-        }
+        subtitle="Your phone’s backups leave Coram out, so keep a copy."
+        progress={describeProgress(
+          exportMutation.progressRatio,
+          'Preparing the file',
+          'Finishing…',
+        )}
         onPress={isBusy ? undefined : () => exportMutation.mutate()}
       />
-      <ListRow
+      <TransferRow
         icon="download-outline"
         title="Import my data"
-        subtitle={
-          importMutation.isPending ? 'Importing…' : 'Adds the contents of an export to this phone.'
-        }
+        subtitle="Adds the contents of an export to this phone."
+        progress={describeProgress(
+          importMutation.progressRatio,
+          'Checking the file',
+          'Saving your records…',
+        )}
         onPress={isBusy ? undefined : () => importMutation.mutate()}
       />
       <ListRow

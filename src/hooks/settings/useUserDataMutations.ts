@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
@@ -14,25 +15,40 @@ import { exportUserData } from '@/lib/userData/exportUserData';
 import { importUserData } from '@/lib/userData/importUserData';
 import { deleteUserDatabaseCopies } from '@/lib/userData/safetyCopy';
 
+/** `progressRatio` is null unless the file is being prepared. */
 export function useExportUserDataMutation() {
-  const { sharing } = useServices();
+  const { device, sharing } = useServices();
   const userDatabase = useUserDatabase();
-  return useMutation({
-    mutationFn: async () => sharing.shareFile(await exportUserData(userDatabase)),
+  const [progressRatio, setProgressRatio] = useState<number | null>(null);
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      setProgressRatio(0);
+      const file = await exportUserData({ userDatabase, device, reportProgress: setProgressRatio });
+      setProgressRatio(null);
+      await sharing.shareFile(file);
+    },
+    onError: () => setProgressRatio(null),
   });
+  return { mutate, isPending, progressRatio };
 }
 
+/** `progressRatio` is null until the user has picked a file. */
 export function useImportUserDataMutation() {
-  const { sharing } = useServices();
+  const { device, sharing } = useServices();
   const userDatabase = useUserDatabase();
   const showToast = useToast();
   const refreshUserData = useRefreshUserData();
   const runReminderSync = useReminderSync();
-  return useMutation({
+  const [progressRatio, setProgressRatio] = useState<number | null>(null);
+  const { mutate, isPending } = useMutation({
     async mutationFn() {
       const text = await sharing.pickTextFile(MAXIMUM_EXPORT_BYTES);
       if (text === null) return;
-      const recordCount = await importUserData(userDatabase, text);
+      setProgressRatio(0);
+      const recordCount = await importUserData(
+        { userDatabase, device, reportProgress: setProgressRatio },
+        text,
+      );
       await refreshUserData();
       const { status } = await runReminderSync();
       const confirmation = `Imported ${formatCount(recordCount, 'record')}.`;
@@ -45,7 +61,9 @@ export function useImportUserDataMutation() {
             },
       );
     },
+    onSettled: () => setProgressRatio(null),
   });
+  return { mutate, isPending, progressRatio };
 }
 
 export function useDeleteUserDataMutation() {

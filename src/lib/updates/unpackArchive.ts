@@ -2,6 +2,7 @@ import type { ContentVersion } from '@contracts/contentUpdates';
 import { Gunzip } from 'fflate';
 
 import { LibraryIntegrityError } from '@/lib/library/LibraryIntegrityError';
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 import type { ContentFileService } from '@/services/types';
 
 import { getArchiveFileName, type ProgressReporter } from './downloadArchive';
@@ -43,7 +44,7 @@ export async function unpackArchive(
       }
       await contentFiles.appendBytes(targetFileName, chunk);
     }
-    // The phone's file calls are synchronous, so only a timer lets touches and rendering run.
-    await new Promise((resolve) => setTimeout(resolve));
+    // The phone's file calls are synchronous, so awaiting them does not yield.
+    await yieldToEventLoop();
   }
 }

@@ -1,11 +1,18 @@
 import { UserFacingError } from '@/lib/errors/UserFacingError';
-import type { SqlDatabase, SqlStatement } from '@/services/types';
+import type { SqlStatement } from '@/services/types';
 
 import {
-  calculateTablesChecksum,
+  calculateFnvChecksum,
+  createExportHasher,
+  ROWS_PER_BATCH,
+  SHA256_PREFIX,
+  type TableRows,
+} from './exportChecksum';
+import {
   EXPORT_FORMAT,
   type ExportFile,
   exportFileSchema,
+  type TransferDependencies,
 } from './exportFile';
 import { USER_MIGRATIONS } from './migrations';
 import { listUserTables, type UserTable } from './userTables';
@@ -15,17 +22,33 @@ const DAMAGED_FILE_MESSAGE = 'That export is damaged, so nothing was imported.';
 /**
  * Adds an export's records to user.db, all or none, and returns how many the file holds. Where both
  * have a record, the later `updated_at` wins; without that column the phone's record is kept.
+ * Progress covers the check of the file, and is 1 while the records are written.
  */
-export async function importUserData(userDatabase: SqlDatabase, text: string): Promise<number> {
-  const { tables } = parseExportFile(text);
-  const userTables = await listUserTables(userDatabase);
+export async function importUserData(
+  { userDatabase, device, reportProgress = () => {} }: TransferDependencies,
+  text: string,
+): Promise<number> {
+  const file = parseExportFile(text);
+  const tables = matchTables(file, await listUserTables(userDatabase));
+  const batches = tables.flatMap(splitIntoBatches);
+  const hasSha256 = file.checksum.startsWith(SHA256_PREFIX);
 
-  const statements = Object.entries(tables).map(([name, rows]): SqlStatement => {
-    const table = userTables.find((userTable) => userTable.name === name);
-    if (table === undefined)
-      throw new UserFacingError(`Export has an unknown table: name=${name}`, DAMAGED_FILE_MESSAGE);
-    return { sql: buildMergeSql(table), parameters: [JSON.stringify(rows)] };
-  });
+  const hasher = createExportHasher(device);
+  const statements: SqlStatement[] = [];
+  for (const batch of batches) {
+    const json = await hasher.addBatch(batch);
+    statements.push({ sql: buildMergeSql(batch.table), parameters: [json] });
+    if (hasSha256) reportProgress(statements.length / batches.length);
+  }
+  const actualChecksum = hasSha256
+    ? await hasher.calculateChecksum()
+    : await calculateFnvChecksum(tables, reportProgress);
+  if (actualChecksum !== file.checksum) {
+    throw new UserFacingError(
+      `Export checksum mismatch: expectedChecksum=${file.checksum}, actualChecksum=${actualChecksum}`,
+      DAMAGED_FILE_MESSAGE,
+    );
+  }
 
   try {
     await userDatabase.runTransaction(statements);
@@ -35,7 +58,7 @@ export async function importUserData(userDatabase: SqlDatabase, text: string): P
       cause: error,
     });
   }
-  return Object.values(tables).reduce((recordCount, rows) => recordCount + rows.length, 0);
+  return tables.reduce((recordCount, { rows }) => recordCount + rows.length, 0);
 }
 
 function parseExportFile(text: string): ExportFile {
@@ -56,17 +79,29 @@ function parseExportFile(text: string): ExportFile {
       'That export comes from a newer version of Coram. Update the app to import it.',
     );
   }
-  const actualChecksum = calculateTablesChecksum(file.tables);
-  if (actualChecksum !== file.checksum) {
-    throw new UserFacingError(
-      `Export checksum mismatch: expectedChecksum=${file.checksum}, actualChecksum=${actualChecksum}`,
-      DAMAGED_FILE_MESSAGE,
-    );
-  }
   return file;
 }
 
-/** Identifiers come from user.db's own schema. The file's rows are bound as one JSON array. */
+/** Returns the file's tables in the order of `userTables`. */
+function matchTables(file: ExportFile, userTables: UserTable[]): TableRows[] {
+  for (const name of Object.keys(file.tables)) {
+    if (!userTables.some((table) => table.name === name))
+      throw new UserFacingError(`Export has an unknown table: name=${name}`, DAMAGED_FILE_MESSAGE);
+  }
+  return userTables.flatMap((table) => {
+    const rows = file.tables[table.name];
+    return rows ? [{ table, rows }] : [];
+  });
+}
+
+function splitIntoBatches({ table, rows }: TableRows): TableRows[] {
+  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_BATCH) }, (_, index) => ({
+    table,
+    rows: rows.slice(index * ROWS_PER_BATCH, (index + 1) * ROWS_PER_BATCH),
+  }));
+}
+
+/** Identifiers come from user.db's own schema. A batch of rows is bound as one JSON array. */
 function buildMergeSql({ name, columns }: UserTable): string {
   const quotedColumns = columns.map((column) => `"${column}"`);
   const values = columns.map((column) => `entry.value ->> '${column}'`);

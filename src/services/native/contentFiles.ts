@@ -1,6 +1,7 @@
 import { libraryManifestSchema } from '@contracts/library';
 import { Asset } from 'expo-asset';
 import { File, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import type { ContentFileService } from '../types';
 import { BUNDLED_LIBRARY_ASSET_ID, BUNDLED_LIBRARY_MANIFEST } from './bundledLibrary';
@@ -58,9 +59,10 @@ export const contentFiles: ContentFileService = {
     }
   },
   async calculateMd5(fileName) {
-    const { md5 } = getDataFile(fileName);
-    if (!md5) throw new Error(`File is unreadable: fileName=${fileName}`);
-    return md5;
+    // `File.md5` and `File.info` hash on the JavaScript thread. Only the legacy call is asynchronous.
+    const info = await getInfoAsync(getDataFile(fileName).uri, { md5: true });
+    if (!info.exists || !info.md5) throw new Error(`File is unreadable: fileName=${fileName}`);
+    return info.md5;
   },
   async renameFile(fileName, targetFileName) {
     await getDataFile(fileName).move(getDataFile(targetFileName));

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
 
@@ -15,6 +15,7 @@ const HAPTIC_EFFECTS = {
 export const device: DeviceService = {
   appVersion: Constants.expoConfig?.version ?? '',
   createUuid: () => randomUUID(),
+  calculateSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   async copyText(text) {
     await setStringAsync(text);
   },

@@ -41,9 +41,6 @@ export class File {
   get size() {
     return files.get(this.uri)?.length ?? 0;
   }
-  get md5() {
-    return this.exists ? `md5 of ${files.get(this.uri)}` : null;
-  }
   create() {
     files.set(this.uri, '');
   }
@@ -75,6 +72,12 @@ export class File {
     await this.copy(target, options);
     this.delete();
   }
+}
+
+/** From expo-file-system/legacy. */
+export async function getInfoAsync(uri, { md5 }) {
+  if (!files.has(uri)) return { exists: false };
+  return { exists: true, md5: md5 ? `md5 of ${files.get(uri)}` : undefined };
 }
 
 export const Paths = {

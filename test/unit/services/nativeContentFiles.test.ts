@@ -5,6 +5,7 @@ import { contentFiles } from '@/services/native/contentFiles';
 import { files } from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('@/services/native/bundledLibrary', () => ({
   BUNDLED_LIBRARY_ASSET_ID: 1,
@@ -70,10 +71,15 @@ test('does not rename over an existing file', async () => {
   await expect(contentFiles.renameFile('a.db', 'b.db')).rejects.toThrow('Target exists');
 });
 
-test('returns the size and checksum of a file', async () => {
+test('returns the size of a file', async () => {
   files.set('file:///documents/data/a.db', 'abc');
 
   expect(await contentFiles.getFileSize('a.db')).toBe(3);
+});
+
+test('returns the checksum of a file', async () => {
+  files.set('file:///documents/data/a.db', 'abc');
+
   expect(await contentFiles.calculateMd5('a.db')).toBe('md5 of abc');
 });
 

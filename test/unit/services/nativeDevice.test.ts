@@ -6,7 +6,11 @@ import { device } from '@/services/native/device';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => 'native-uuid',
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm, text) => `${algorithm} of ${text}`,
+}));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'native-success', Error: 'native-error' },
@@ -19,6 +23,10 @@ test('reads the app version from the Expo configuration', () => {
 
 test('creates UUIDs with expo-crypto, since Hermes has no crypto global', () => {
   expect(device.createUuid()).toBe('native-uuid');
+});
+
+test('hashes text with the asynchronous native digest', async () => {
+  expect(await device.calculateSha256('abc')).toBe('SHA-256 of abc');
 });
 
 test('copies text to the clipboard', async () => {

@@ -1,12 +1,11 @@
-import { strFromU8 } from 'fflate';
+import fc from 'fast-check';
 
 import { deleteUserData } from '@/lib/userData/deleteUserData';
-import { calculateTablesChecksum } from '@/lib/userData/exportFile';
-import { exportUserData } from '@/lib/userData/exportUserData';
-import { importUserData } from '@/lib/userData/importUserData';
+import { ROWS_PER_BATCH } from '@/lib/userData/exportChecksum';
 import { openUserDatabase } from '@/lib/userData/openUserDatabase';
 
 import { createTestServices } from '../../support/createTestServices';
+import { exportText, importText, readTables } from './storedDatabase';
 
 const NOTE_BODY = 'Ọ̀ṣun "₦500"; DROP TABLE notes --\n{"a": 1}';
 
@@ -20,14 +19,25 @@ async function openDatabaseWithNote(body = NOTE_BODY, updatedAt = 1) {
   return database;
 }
 
-const exportText = async (database) => strFromU8((await exportUserData(database)).bytes);
+async function openDatabaseWithBatches() {
+  const database = await openUserDatabase(createTestServices());
+  await database.runTransaction(
+    Array.from({ length: 2 * ROWS_PER_BATCH }, (_, index) => ({
+      sql: 'INSERT INTO recent_searches VALUES (?, 1)',
+      parameters: [`query ${index}`],
+    })),
+  );
+  return database;
+}
+
+const listRecords = async (database) => Object.values(await readTables(database)).flat();
 const listNotes = (database) => database.getAll('SELECT * FROM notes');
 
 test('restores every column of an exported record', async () => {
   const source = await openDatabaseWithNote();
   const target = await openUserDatabase(createTestServices());
 
-  await importUserData(target, await exportText(source));
+  await importText(target, await exportText(source));
 
   expect(await listNotes(target)).toEqual(await listNotes(source));
 });
@@ -38,28 +48,77 @@ test.each([
 ])('keeps the later edit when importedAt=$importedAt', async ({ importedAt, expectedBody }) => {
   const target = await openDatabaseWithNote('local', 5);
 
-  await importUserData(
-    target,
-    await exportText(await openDatabaseWithNote('imported', importedAt)),
-  );
+  await importText(target, await exportText(await openDatabaseWithNote('imported', importedAt)));
 
   expect(await listNotes(target)).toMatchObject([{ body: expectedBody }]);
 });
 
-test('accepts an export saved again with a byte order mark and Windows line ends', async () => {
-  const json = JSON.stringify(JSON.parse(await exportText(await openDatabaseWithNote())), null, 2);
+test('restores tables of several batches', async () => {
+  const source = await openDatabaseWithBatches();
   const target = await openUserDatabase(createTestServices());
 
-  await importUserData(target, `\uFEFF${json.replaceAll('\n', '\r\n')}`);
+  await importText(target, await exportText(source));
 
-  expect(await listNotes(target)).toMatchObject([{ body: NOTE_BODY }]);
+  expect(await readTables(target)).toEqual(await readTables(source));
 });
 
-function addInvalidRow(text) {
+test('restores any text', async () => {
+  const source = await openDatabaseWithNote();
+  const target = await openUserDatabase(createTestServices());
+
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary' }), async (body) => {
+      await source.run('UPDATE notes SET body = ?, updated_at = updated_at + 1', [body]);
+      await importText(target, await exportText(source));
+      expect(await listNotes(target)).toMatchObject([{ body }]);
+    }),
+    { seed: 1, numRuns: 30, examples: [['a\u0000b\u2028']] },
+  );
+});
+
+test('reports the progress of an export after each batch', async () => {
+  const reportProgress = jest.fn();
+
+  await exportText(await openDatabaseWithBatches(), reportProgress);
+
+  expect(reportProgress.mock.calls.flat()).toEqual([0.5, 1]);
+});
+
+test('reports the progress of an import after each batch', async () => {
+  const database = await openDatabaseWithBatches();
+  const reportProgress = jest.fn();
+
+  await importText(database, await exportText(database), reportProgress);
+
+  expect(reportProgress.mock.calls.flat()).toEqual([0.5, 1]);
+});
+
+test('exports the whole of a write that is made during the export', async () => {
+  const database = await openDatabaseWithBatches();
+  const reportProgress = jest
+    .fn()
+    .mockImplementationOnce(() => database.run('UPDATE recent_searches SET searched_at = 0'));
+
+  const { tables } = JSON.parse(await exportText(database, reportProgress));
+
+  expect(tables).toEqual(await readTables(database));
+});
+
+test('refuses an export whose row violates the schema and changes nothing', async () => {
+  const source = await openDatabaseWithBatches();
+  await source.run('PRAGMA ignore_check_constraints = ON');
+  await source.run("INSERT INTO review_cards VALUES ('question-1', 'not JSON', 1, 1)");
+  const target = await openUserDatabase(createTestServices());
+
+  await expect(importText(target, await exportText(source))).rejects.toThrow('violates the schema');
+  expect(await listRecords(target)).toEqual([]);
+});
+
+const changeTables = (applyChange) => (text) => {
   const file = JSON.parse(text);
-  file.tables.notes.push({ id: 'note-2' });
-  return JSON.stringify({ ...file, checksum: calculateTablesChecksum(file.tables) });
-}
+  applyChange(file.tables);
+  return JSON.stringify(file);
+};
 
 test.each([
   {
@@ -77,7 +136,27 @@ test.each([
     alterText: (text) => text.replace('₦500', '₦900'),
     expectedMessage: /damaged/,
   },
-  { fault: 'an invalid row', alterText: addInvalidRow, expectedMessage: /damaged/ },
+  { fault: 'an empty file', alterText: () => '', expectedMessage: /not a Coram export/ },
+  {
+    fault: 'a missing table',
+    alterText: changeTables((tables) => delete tables.notes),
+    expectedMessage: /damaged/,
+  },
+  {
+    fault: 'an unknown table',
+    alterText: changeTables((tables) => (tables.device_premium = [])),
+    expectedMessage: /damaged/,
+  },
+  {
+    fault: 'a missing column',
+    alterText: changeTables((tables) => delete tables.notes[0].section_id),
+    expectedMessage: /damaged/,
+  },
+  {
+    fault: 'a row that is null',
+    alterText: changeTables((tables) => tables.notes.push(null)),
+    expectedMessage: /damaged/,
+  },
   {
     fault: 'a newer format',
     alterText: (text) => text.replace(/"schemaVersion":\d+/, '"schemaVersion":999'),
@@ -87,7 +166,7 @@ test.each([
   const text = alterText(await exportText(await openDatabaseWithNote()));
   const target = await openUserDatabase(createTestServices());
 
-  await expect(importUserData(target, text)).rejects.toMatchObject({
+  await expect(importText(target, text)).rejects.toMatchObject({
     userMessage: expect.stringMatching(expectedMessage),
   });
   expect(await listNotes(target)).toEqual([]);
@@ -105,5 +184,5 @@ test('deletes every record', async () => {
 
   await deleteUserData(database);
 
-  expect(Object.values(JSON.parse(await exportText(database)).tables).flat()).toEqual([]);
+  expect(await listRecords(database)).toEqual([]);
 });

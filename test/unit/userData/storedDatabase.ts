@@ -5,6 +5,10 @@ import Database from 'better-sqlite3';
 import { strFromU8 } from 'fflate';
 
 import { exportUserData } from '@/lib/userData/exportUserData';
+import { importUserData } from '@/lib/userData/importUserData';
+import { listUserTables } from '@/lib/userData/userTables';
+
+import { calculateSha256 } from '../../../dev/node/calculateSha256';
 
 export const FORMATS_DIRECTORY = path.join(__dirname, '../../fixtures/userData');
 
@@ -20,5 +24,21 @@ export function createStoredDatabase(format, dataDirectory, changeSql = '') {
 }
 
 export async function readTables(userDatabase) {
-  return JSON.parse(strFromU8((await exportUserData(userDatabase)).bytes)).tables;
+  const tables = {};
+  for (const { name } of await listUserTables(userDatabase))
+    tables[name] = await userDatabase.getAll(`SELECT * FROM "${name}" ORDER BY rowid`);
+  return tables;
+}
+
+export async function exportText(userDatabase, reportProgress?) {
+  const { bytes } = await exportUserData({
+    userDatabase,
+    device: { calculateSha256 },
+    reportProgress,
+  });
+  return strFromU8(bytes);
+}
+
+export function importText(userDatabase, text, reportProgress?) {
+  return importUserData({ userDatabase, device: { calculateSha256 }, reportProgress }, text);
 }

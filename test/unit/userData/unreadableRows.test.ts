@@ -1,7 +1,7 @@
 import { listAllEntries, listUpcomingEntries } from '@/lib/diary/readEntries';
 import { listDrafts } from '@/lib/drafts/drafts';
 import { listSavedItems } from '@/lib/saved/savedItems';
-import { loadSettings } from '@/lib/settings/settings';
+import { DEFAULT_SETTINGS, loadSettings } from '@/lib/settings/settings';
 import { listUnfinishedAttempts } from '@/lib/study/attemptStore';
 import { listPastAttempts } from '@/lib/study/statistics';
 import { openUserDatabase } from '@/lib/userData/openUserDatabase';
@@ -11,7 +11,7 @@ import { createQuestions, seedAttempt } from '../../support/seedAttempt';
 import { seedDiary } from '../../support/seedDiary';
 import { seedExampleDraft } from '../../support/seedDrafts';
 import { seedSavedItems } from '../../support/seedSavedItems';
-import { readTables } from './storedDatabase';
+import { exportText, readTables } from './storedDatabase';
 
 /** A valid SQLite integer that is neither a safe JavaScript integer nor a valid time. */
 const OVERSIZED_INTEGER = '9000000000000000000';
@@ -103,11 +103,11 @@ describe.each([
 
     await listRecords(userDatabase);
 
-    expect(await readTables(userDatabase)).toEqual(expectedTables);
+    expect(JSON.parse(await exportText(userDatabase)).tables).toEqual(expectedTables);
   });
 });
 
-test.each(['theme', 'fontScale', 'disclaimerAccepted', 'homeState', 'displayName'])(
+test.each(Object.keys(DEFAULT_SETTINGS))(
   'reports an unreadable %s setting and keeps its stored value',
   async (key) => {
     const userDatabase = await openUserDatabase(createTestServices());

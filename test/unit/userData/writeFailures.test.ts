@@ -5,15 +5,16 @@ import Database from 'better-sqlite3';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { adjournEntry, saveEntry } from '@/lib/diary/writeEntries';
+import { saveCounselDetails } from '@/lib/drafts/counsel';
 import { getDraft, saveDraft } from '@/lib/drafts/drafts';
 import { describeError } from '@/lib/errors/describeError';
+import { recordHistory } from '@/lib/saved/history';
 import { addNote, updateNote } from '@/lib/saved/notes';
+import { recordRecentSearch } from '@/lib/saved/recentSearches';
 import { addBookmark } from '@/lib/saved/savedItems';
 import { saveSettings } from '@/lib/settings/settings';
-import { finishAttempt, insertAttempt, saveItem } from '@/lib/study/attemptStore';
+import { deleteAttempt, finishAttempt, insertAttempt, saveItem } from '@/lib/study/attemptStore';
 import { deleteUserData } from '@/lib/userData/deleteUserData';
-import { calculateTablesChecksum } from '@/lib/userData/exportFile';
-import { importUserData } from '@/lib/userData/importUserData';
 import { openUserDatabase } from '@/lib/userData/openUserDatabase';
 import { listUserTables } from '@/lib/userData/userTables';
 import { databases } from '@/services/native/databases';
@@ -22,7 +23,7 @@ import { createTestServices } from '../../support/createTestServices';
 import { createQuestion, createQuestions, seedAttempt } from '../../support/seedAttempt';
 import { buildEntryDetails } from '../../support/seedDiary';
 import { createTemporaryDirectory } from '../../support/temporaryDirectories';
-import { createStoredDatabase, readFormatFixture, readTables } from './storedDatabase';
+import { createStoredDatabase, exportText, importText, readTables } from './storedDatabase';
 
 jest.mock('expo-file-system', () => jest.requireActual('../services/fakeFileSystem'));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
@@ -41,11 +42,16 @@ const ADJOURNMENT = {
   nextSchedule: buildEntryDetails(),
 };
 
-/** The fixture export with every editable record changed since, so that each one is written. */
-function buildNewerExport() {
-  const file = JSON.parse(readFormatFixture('format-5', 'export.json'));
-  for (const row of Object.values(file.tables).flat()) if (row.updated_at) row.updated_at += 1;
-  return JSON.stringify({ ...file, checksum: calculateTablesChecksum(file.tables) });
+/** An export of the fixture with every editable record changed since, so that each one is written. */
+async function buildNewerExport() {
+  const services = createTestServices();
+  createStoredDatabase('format-5', services.disk.dataDirectory);
+  const source = await openUserDatabase(services);
+  for (const { name, columns } of await listUserTables(source)) {
+    if (columns.includes('updated_at'))
+      await source.run(`UPDATE ${name} SET updated_at = updated_at + 1`);
+  }
+  return exportText(source);
 }
 
 const WRITES = Object.entries({
@@ -73,8 +79,14 @@ const WRITES = Object.entries({
     return saveItem(database, { attemptId: 'open-attempt', position: 2, item }, NOW_EPOCH_MS);
   },
   'a quiz submission': (database) => finishAttempt(database, 'open-attempt', NOW_EPOCH_MS),
+  'the deletion of a quiz': (database) => deleteAttempt(database, 'open-attempt'),
+  'a recent search': (database) => recordRecentSearch(database, 'kite string'),
+  'a reading position': (database) =>
+    recordHistory(database, { ...TARGET, rowIndex: 3 }, NEW_RECORD),
+  'the details of counsel': (database) =>
+    saveCounselDetails(database, { counselName: 'Bola Eze' }, NOW_EPOCH_MS),
   settings: (database) => saveSettings(database, { theme: 'light', fontScale: 1.4 }),
-  'an import': (database) => importUserData(database, buildNewerExport()),
+  'an import': async (database) => importText(database, await buildNewerExport()),
   'the deletion of all data': deleteUserData,
 });
 
