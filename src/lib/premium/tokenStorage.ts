@@ -1,13 +1,19 @@
+import { z } from 'zod';
+
 import type { SecureStorageService } from '@/services/types';
 
 /** Some iOS versions refuse a value above about 2 KB, and a signed transaction is longer. */
 const CHUNK_LENGTH = 1500;
 const CHUNK_COUNT_KEY = 'premiumToken.chunkCount';
+const MAXIMUM_CHUNK_COUNT = 100;
+
+/** A damaged count reads as no token, which "Restore purchase" replaces. */
+const chunkCountSchema = z.coerce.number().int().min(0).max(MAXIMUM_CHUNK_COUNT).catch(0);
 
 const getChunkKey = (index: number) => `premiumToken.${index}`;
 
 async function listChunkKeys(storage: SecureStorageService): Promise<string[]> {
-  const chunkCount = Number(await storage.getItem(CHUNK_COUNT_KEY)) || 0;
+  const chunkCount = chunkCountSchema.parse(await storage.getItem(CHUNK_COUNT_KEY));
   return Array.from({ length: chunkCount }, (_, index) => getChunkKey(index));
 }
 

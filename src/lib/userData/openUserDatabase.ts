@@ -1,5 +1,6 @@
 import { UserFacingError } from '@/lib/errors/UserFacingError';
-import type { Services, SqlDatabase } from '@/services/types';
+import { listInstalledLibraries } from '@/lib/library/libraryFiles';
+import type { ContentFileService, Services, SqlDatabase } from '@/services/types';
 
 import { USER_MIGRATIONS } from './migrations';
 import { hasSafetyCopy } from './safetyCopy';
@@ -12,11 +13,7 @@ export async function openUserDatabase({
   databases,
   contentFiles,
 }: Pick<Services, 'databases' | 'contentFiles'>): Promise<SqlDatabase> {
-  // SQLite takes a missing or truncated file for a new database, which would replace the safety copy.
-  const sizeBytes = (await contentFiles.getFileSize(USER_DATABASE_FILE_NAME)) ?? 0;
-  if (sizeBytes < MINIMUM_DATABASE_BYTES && (await hasSafetyCopy(contentFiles)))
-    throw new Error(`user.db is malformed: sizeBytes=${sizeBytes}`);
-
+  await assertNotTruncated(contentFiles);
   const database = await databases.open(USER_DATABASE_FILE_NAME);
   try {
     // Deleted client details are overwritten instead of lingering in free pages.
@@ -28,6 +25,17 @@ export async function openUserDatabase({
     await database.close();
     throw error;
   }
+}
+
+/** SQLite takes a missing or truncated file for a new database, which would reset the app silently. */
+async function assertNotTruncated(contentFiles: ContentFileService) {
+  const sizeBytes = await contentFiles.getFileSize(USER_DATABASE_FILE_NAME);
+  if (sizeBytes !== null && sizeBytes >= MINIMUM_DATABASE_BYTES) return;
+  // An interrupted first launch also leaves an empty file, but no library. Recovery leaves no file.
+  const wasWritten =
+    (await hasSafetyCopy(contentFiles)) ||
+    (sizeBytes !== null && (await listInstalledLibraries(contentFiles)).length > 0);
+  if (wasWritten) throw new Error(`user.db is malformed: sizeBytes=${sizeBytes}`);
 }
 
 async function applyMigrations(database: SqlDatabase) {
@@ -45,5 +53,12 @@ async function applyMigrations(database: SqlDatabase) {
     ...USER_MIGRATIONS.slice(appliedCount).flat(),
     `PRAGMA user_version = ${USER_MIGRATIONS.length}`,
   ];
-  await database.runTransaction(statements.map((sql) => ({ sql })));
+  try {
+    await database.runTransaction(statements.map((sql) => ({ sql })));
+  } catch (error) {
+    if (!/already exists/.test(String(error))) throw error;
+    throw new Error(`user.db has a malformed user_version: appliedCount=${appliedCount}`, {
+      cause: error,
+    });
+  }
 }

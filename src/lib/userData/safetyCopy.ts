@@ -2,7 +2,7 @@ import type { ContentFileService, SqlDatabase } from '@/services/types';
 
 import { assertIntegrity, USER_DATABASE_FILE_NAME } from './userDatabaseFile';
 
-/** The safety copy, and any damaged database that was set aside, start with this prefix. */
+/** The safety copy, and any damaged database that was renamed, start with this prefix. */
 const COPY_PREFIX = `${USER_DATABASE_FILE_NAME}.`;
 const SAFETY_COPY_FILE_NAME = `${COPY_PREFIX}copy`;
 const PARTIAL_SUFFIX = 'partial';
@@ -29,10 +29,14 @@ export async function hasSafetyCopy(contentFiles: ContentFileService): Promise<b
   return (await contentFiles.getFileSize(SAFETY_COPY_FILE_NAME)) !== null;
 }
 
-/** Sets the damaged user.db aside, undeleted, and puts the safety copy in its place if there is one. */
+/** Renames the damaged user.db without deleting it, and restores the safety copy if there is one. */
 export async function recoverUserDatabase(contentFiles: ContentFileService) {
-  if ((await contentFiles.getFileSize(USER_DATABASE_FILE_NAME)) !== null) {
-    await contentFiles.renameFile(USER_DATABASE_FILE_NAME, `${COPY_PREFIX}damaged-${Date.now()}`);
+  const damagedFileName = `${COPY_PREFIX}damaged-${Date.now()}`;
+  // SQLite would roll a remaining journal back into the restored copy, and corrupt it.
+  for (const suffix of ['-journal', '']) {
+    const fileName = USER_DATABASE_FILE_NAME + suffix;
+    if ((await contentFiles.getFileSize(fileName)) !== null)
+      await contentFiles.renameFile(fileName, damagedFileName + suffix);
   }
   if (await hasSafetyCopy(contentFiles))
     await contentFiles.renameFile(SAFETY_COPY_FILE_NAME, USER_DATABASE_FILE_NAME);

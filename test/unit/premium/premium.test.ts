@@ -82,6 +82,17 @@ test('restores from the store when no token is stored', async () => {
   expect(await restorePremium(phone)).toBe('confirmed');
 });
 
+test.each(['x', '-1', '1e12'])(
+  'restores a purchase whose stored chunk count is %s',
+  async (count) => {
+    const phone = await createPhone(CONFIRMED);
+    await phone.secureStorage.setItem('premiumToken.chunkCount', count);
+    phone.billing.restore.mockResolvedValueOnce('earlier-purchase');
+
+    expect(await restorePremium(phone)).toBe('confirmed');
+  },
+);
+
 test('stores a long token in values under 2 KB', async () => {
   const { secureStorage } = createTestServices();
   const token = '0123456'.repeat(1000);

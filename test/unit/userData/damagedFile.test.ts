@@ -1,11 +1,37 @@
 import fs from 'node:fs';
 
+import Database from 'better-sqlite3';
+
 import { isDamagedDatabaseError } from '@/lib/errors/describeError';
+import { openCurrentLibrary } from '@/lib/library/openCurrentLibrary';
 import { openUserDatabase } from '@/lib/userData/openUserDatabase';
 import { recoverUserDatabase, writeSafetyCopy } from '@/lib/userData/safetyCopy';
 
 import { createTestServices } from '../../support/createTestServices';
 import { createStoredDatabase, readTables } from './storedDatabase';
+
+const USER_VERSION_OFFSET = 60;
+const SCHEMA_FORMAT_OFFSET = 44;
+
+function changeBytes(filePath, applyChange) {
+  const bytes = fs.readFileSync(filePath);
+  applyChange(bytes);
+  fs.writeFileSync(filePath, bytes);
+}
+
+/** Leaves the hot journal of a process that was killed while it deleted the notes. */
+function writeHotJournal(filePath) {
+  const connection = new Database(filePath);
+  connection.exec("UPDATE notes SET body = 'Saved after the copy'");
+  connection.pragma('synchronous = OFF');
+  connection.exec('BEGIN; DELETE FROM notes');
+  const journal = fs.readFileSync(`${filePath}-journal`);
+  connection.close();
+  fs.writeFileSync(`${filePath}-journal`, journal);
+}
+
+const isReportedAsDamaged = (services) =>
+  openUserDatabase(services).then(() => false, isDamagedDatabaseError);
 
 async function createPhoneWithCopy() {
   const services = createTestServices();
@@ -25,7 +51,26 @@ describe.each([
   ['empty', (filePath) => fs.truncateSync(filePath, 0)],
   ['truncated to 1 byte', (filePath) => fs.truncateSync(filePath, 1)],
   ['truncated to 2 pages', (filePath) => fs.truncateSync(filePath, 8192)],
-  ['zeroed', (filePath) => fs.writeFileSync(filePath, fs.readFileSync(filePath).fill(0))],
+  ['zeroed', (filePath) => changeBytes(filePath, (bytes) => bytes.fill(0))],
+  [
+    'missing beside a hot journal',
+    (filePath) => {
+      writeHotJournal(filePath);
+      fs.rmSync(filePath);
+    },
+  ],
+  [
+    'inconsistent with an index',
+    (filePath) => changeBytes(filePath, (bytes) => bytes.write('X', bytes.indexOf('entry-0'))),
+  ],
+  [
+    'reset to user_version 0',
+    (filePath) => changeBytes(filePath, (bytes) => bytes.writeUInt32BE(0, USER_VERSION_OFFSET)),
+  ],
+  [
+    'of an unknown schema format',
+    (filePath) => changeBytes(filePath, (bytes) => bytes.writeUInt32BE(9, SCHEMA_FORMAT_OFFSET)),
+  ],
 ])('a user.db that is %s', (_damage, damageFile) => {
   async function createDamagedPhone() {
     const phone = await createPhoneWithCopy();
@@ -37,7 +82,7 @@ describe.each([
   test('is reported as damaged', async () => {
     const { services } = await createDamagedPhone();
 
-    expect(await openUserDatabase(services).then(() => false, isDamagedDatabaseError)).toBe(true);
+    expect(await isReportedAsDamaged(services)).toBe(true);
   });
 
   test('is restored from the safety copy', async () => {
@@ -46,6 +91,32 @@ describe.each([
 
     expect(await readRecoveredTables(services)).toEqual(expectedTables);
   });
+});
+
+test('reports an empty user.db without a safety copy once the library is installed', async () => {
+  const services = createTestServices();
+  await openCurrentLibrary(services, () => {});
+  await services.contentFiles.appendBytes('user.db', new Uint8Array());
+
+  expect(await isReportedAsDamaged(services)).toBe(true);
+});
+
+test('opens the empty user.db of an interrupted first launch', async () => {
+  const services = createTestServices();
+  await services.contentFiles.appendBytes('user.db', new Uint8Array());
+
+  expect(await isReportedAsDamaged(services)).toBe(false);
+});
+
+test('keeps the previous safety copy when the disk is full', async () => {
+  const { services, userDatabase, expectedTables } = await createPhoneWithCopy();
+  services.disk.availableBytes = 0;
+
+  await expect(writeSafetyCopy(userDatabase, services.contentFiles)).rejects.toThrow('full');
+  await userDatabase.close();
+  services.disk.availableBytes = Infinity;
+
+  expect(await readRecoveredTables(services)).toEqual(expectedTables);
 });
 
 test('keeps the previous safety copy when a row violates its constraints', async () => {
