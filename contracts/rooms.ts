@@ -34,7 +34,7 @@ export const ROOM_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const DEVICE_ID_HEADER = 'x-device-id';
 
 /** Removes spaces, hyphens and invisible characters, and converts to upper case. */
-export function normaliseRoomCode(text: string): string {
+export function normalizeRoomCode(text: string): string {
   return text.replace(/[\s\p{Cf}-]/gu, '').toUpperCase();
 }
 

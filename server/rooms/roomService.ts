@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import {
   type CreateRoomRequest,
-  normaliseRoomCode,
+  normalizeRoomCode,
   ROOM_CODE_ALPHABET,
   ROOM_CODE_LENGTH,
   type RoomSnapshot,
@@ -66,7 +66,7 @@ export function createRoomService(store: Store, timings: Timings) {
 
   /** Charges a non-player whether or not the room exists, so a refusal reveals no code. */
   async function readCallerRoom({ code, deviceId, consumeQuota }: RoomCaller) {
-    const roomCode = normaliseRoomCode(code);
+    const roomCode = normalizeRoomCode(code);
     const reading = ROOM_CODE_PATTERN.test(roomCode) ? await store.readRoom(roomCode) : null;
     if (!reading || !findPlayer(reading.room, deviceId)) await consumeQuota('roomLookup');
     return requireUnexpiredRoom(reading);

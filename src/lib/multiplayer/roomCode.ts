@@ -1,5 +1,5 @@
 import { SUBJECTS } from '@contracts/questions';
-import { normaliseRoomCode, ROOM_CODE_LENGTH, type RoomSnapshot } from '@contracts/rooms';
+import { normalizeRoomCode, ROOM_CODE_LENGTH, type RoomSnapshot } from '@contracts/rooms';
 import { z } from 'zod';
 
 const CODE_PREFIX = 'Room code:';
@@ -14,7 +14,7 @@ export function formatInvitation({
 /** Accepts a code in any case and spacing, or a whole pasted invitation. */
 export const roomCodeSchema = z
   .string()
-  .overwrite((text) => normaliseRoomCode(text.split(CODE_PREFIX).pop() ?? ''))
+  .overwrite((text) => normalizeRoomCode(text.split(CODE_PREFIX).pop() ?? ''))
   .regex(
     new RegExp(`^[A-Z0-9]{${ROOM_CODE_LENGTH}}$`),
     `Enter the ${ROOM_CODE_LENGTH} letters and numbers of the room code.`,
