@@ -6,7 +6,8 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { REPOSITORY_DIRECTORY, runExpo } from '../dev/node/expoCli';
+import { runExpo } from '../dev/node/expoCli';
+import { PROJECT_DIRECTORY } from '../pipeline/build/directories';
 
 const EXPECTED_ANDROID_PERMISSIONS = ['INTERNET', 'READ_CALENDAR', 'VIBRATE', 'WRITE_CALENDAR'];
 const EXPECTED_IOS_USAGE_KEYS = [
@@ -42,12 +43,12 @@ async function checkNativeProjects() {
   const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'coram-prebuild-'));
   try {
     for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
-      fs.cpSync(path.join(REPOSITORY_DIRECTORY, name), path.join(projectDirectory, name), {
+      fs.cpSync(path.join(PROJECT_DIRECTORY, name), path.join(projectDirectory, name), {
         recursive: true,
       });
     }
     fs.symlinkSync(
-      path.join(REPOSITORY_DIRECTORY, 'node_modules'),
+      path.join(PROJECT_DIRECTORY, 'node_modules'),
       path.join(projectDirectory, 'node_modules'),
     );
     runExpo(projectDirectory, ['prebuild', '--no-install']);

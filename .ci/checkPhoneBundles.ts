@@ -3,9 +3,10 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { REPOSITORY_DIRECTORY, runExpo } from '../dev/node/expoCli';
+import { runExpo } from '../dev/node/expoCli';
+import { PROJECT_DIRECTORY } from '../pipeline/build/directories';
 
-const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/export');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/export');
 const UNSHIPPED_SOURCE_PATTERN = /^\/(dev|test|e2e|bench|pipeline|server)\//;
 const EXPECTED_FONT_NAMES = [
   'Inter_400Regular',

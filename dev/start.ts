@@ -2,7 +2,8 @@ import { type ChildProcess, spawn, spawnSync, type StdioOptions } from 'node:chi
 import os from 'node:os';
 import path from 'node:path';
 
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, REPOSITORY_DIRECTORY } from './node/expoCli';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './node/expoCli';
+import { PROJECT_DIRECTORY } from '../pipeline/build/directories';
 
 const PHONE_PORT = process.env.PHONE_PORT ?? '8081';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
@@ -36,7 +37,7 @@ function startProcess(
   environment = {},
 ) {
   const childProcess = spawn(process.execPath, nodeArguments, {
-    cwd: path.join(REPOSITORY_DIRECTORY, directory),
+    cwd: path.join(PROJECT_DIRECTORY, directory),
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio,
   });
@@ -56,7 +57,7 @@ function startProcess(
 function buildLibraryIfStale() {
   const buildArguments = ['--import', 'tsx', 'pipeline/commands/build.ts'];
   const { status } = spawnSync(process.execPath, buildArguments, {
-    cwd: REPOSITORY_DIRECTORY,
+    cwd: PROJECT_DIRECTORY,
     stdio: 'inherit',
   });
   if (status !== 0) process.exit(status ?? 1);

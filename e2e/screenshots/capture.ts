@@ -6,21 +6,22 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 
 import { launchChromium } from '../../dev/node/chromium';
-import { exportPreview, REPOSITORY_DIRECTORY } from '../../dev/node/expoCli';
+import { exportPreview } from '../../dev/node/expoCli';
+import { PROJECT_DIRECTORY } from '../../pipeline/build/directories';
 import { type PreviewServer, startPreviewServer } from '../support/startPreviewServer';
 import { captureScene } from './captureScene';
 import { listFeatures, loadScenes } from './scene';
 import { VARIANTS } from './variants';
 import { writeContactSheets } from './writeContactSheets';
 
-const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 
 const { values: options } = parseArgs({
   options: {
     feature: { type: 'string' },
     scene: { type: 'string' },
     variant: { type: 'string' },
-    library: { type: 'string', default: path.join(REPOSITORY_DIRECTORY, 'build/library') },
+    library: { type: 'string', default: path.join(PROJECT_DIRECTORY, 'build/library') },
   },
 });
 

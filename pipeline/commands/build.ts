@@ -1,13 +1,13 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { formatMegabytes } from '@/lib/format/numbers';
+
 import { buildLibrary } from '../build/buildLibrary';
 import { CONTENT_DIRECTORY, getCorpusDirectory, OUTPUT_DIRECTORY } from '../build/directories';
 import { runCommand } from '../build/runCommand';
 import { describeMissingTexts } from '../catalogue/copies';
 import { readCatalogue } from '../catalogue/readCatalogue';
-
-const formatMegabytes = (byteCount: number) => `${(byteCount / 1e6).toFixed(1)} MB`;
 
 void runCommand(() => {
   const { values } = parseArgs({ options: { output: { type: 'string' } } });
