@@ -17,7 +17,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useConfirm } from '@/context/ConfirmContext';
 import { useAdjournEntryMutation, useClearOutcomeMutation } from '@/hooks/diary/useDiaryMutations';
-import { useLeaveConfirmation } from '@/hooks/drafts/useLeaveConfirmation';
+import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { formatFullDate } from '@/lib/diary/dates';
 import { joinDetails } from '@/lib/diary/describeEntry';
 import type { DiaryEntry, Outcome } from '@/lib/diary/entry';

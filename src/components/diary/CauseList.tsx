@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,6 @@ import { useShareCauseListMutation } from '@/hooks/diary/useDiaryMutations';
 import { useEntriesInRange } from '@/hooks/diary/useDiaryQueries';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import {
-  DAYS_PER_WEEK,
   formatWeek,
   getDayRange,
   getWeekStart,
@@ -30,7 +30,7 @@ export function CauseList({ initialDate }: Props) {
   const [weekStart, setWeekStart] = useState(() =>
     initialDate ? getWeekStart(initialDate) : getWorkingWeekStart(getNigerianDate(nowEpochMs)),
   );
-  const query = useEntriesInRange(getDayRange(weekStart, DAYS_PER_WEEK));
+  const query = useEntriesInRange(getDayRange(weekStart, daysInWeek));
   const shareMutation = useShareCauseListMutation(weekStart);
   const entries = query.data ?? [];
 
@@ -40,7 +40,7 @@ export function CauseList({ initialDate }: Props) {
         <PeriodSwitcher
           title={formatWeek(weekStart)}
           unit="week"
-          onStep={(direction) => setWeekStart(shiftDays(weekStart, direction * DAYS_PER_WEEK))}
+          onStep={(direction) => setWeekStart(shiftDays(weekStart, direction * daysInWeek))}
         />
       </View>
       <View style={styles.list}>

@@ -13,7 +13,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useConfirm } from '@/context/ConfirmContext';
 import { useDeleteEntryMutation, useSaveEntryMutation } from '@/hooks/diary/useDiaryMutations';
-import { useLeaveConfirmation } from '@/hooks/drafts/useLeaveConfirmation';
+import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { formatFullDate } from '@/lib/diary/dates';
 import type { DiaryEntry } from '@/lib/diary/entry';
 import { buildEntryFormValues, entryFormSchema } from '@/lib/diary/forms';

@@ -9,7 +9,7 @@ import { MissingEntry } from './MissingEntry';
 
 type Props = { entryId: string; children: (entry: DiaryEntry) => ReactNode };
 
-/** Renders `children`, which bring their own header, once the entry has been read. */
+/** Renders `children`, which include their own header, once the entry has been read. */
 export function EntryLoader({ entryId, children }: Props) {
   const query = useEntrySnapshot(entryId);
   if (query.data) return children(query.data);

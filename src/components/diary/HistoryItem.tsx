@@ -20,10 +20,12 @@ type Props = {
   entry: DiaryEntry;
   /** False when the notes were carried over unchanged to the next entry. */
   hasOwnNotes: boolean;
+  /** True for the matter's first date, where the timeline ends. */
+  isOldest: boolean;
   nowEpochMs: number;
 };
 
-export function HistoryItem({ entry, hasOwnNotes, nowEpochMs }: Props) {
+export function HistoryItem({ entry, hasOwnNotes, isOldest, nowEpochMs }: Props) {
   const styles = useStyles();
   const retryMutation = useRetryReminderMutation();
   const isOpen = entry.disposition === null;
@@ -46,7 +48,7 @@ export function HistoryItem({ entry, hasOwnNotes, nowEpochMs }: Props) {
     <View style={styles.row}>
       <View style={styles.track}>
         <View style={[styles.marker, isOpen && styles.openMarker]} />
-        <View style={styles.line} />
+        {!isOldest && <View style={styles.line} />}
       </View>
       <Card style={styles.card}>
         <EntryHeading title={title} entry={entry} nowEpochMs={nowEpochMs} />
@@ -85,7 +87,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.textSecondary,
   },
   openMarker: { borderColor: colors.primary, backgroundColor: colors.primary },
-  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  // The negative margin extends the line to the next row's marker.
+  line: {
+    flex: 1,
+    width: 2,
+    marginBottom: spacing.xs - spacing.xl,
+    backgroundColor: colors.border,
+  },
   card: { flex: 1, paddingBottom: spacing.sm, marginBottom: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

@@ -50,14 +50,14 @@ export function ListView({ nowEpochMs }: Props) {
   return (
     <QueryView query={useHasEntries()}>
       {(hasEntries) =>
-        !hasEntries ? (
+        hasEntries ? (
+          <SearchableList nowEpochMs={nowEpochMs} />
+        ) : (
           <EntryRows
             rows={[]}
             nowEpochMs={nowEpochMs}
             emptyState={<EmptyState icon="calendar-outline" {...EMPTY_STATES.diary} />}
           />
-        ) : (
-          <SearchableList nowEpochMs={nowEpochMs} />
         )
       }
     </QueryView>

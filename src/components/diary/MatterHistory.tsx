@@ -33,6 +33,7 @@ export function MatterHistory({ entries }: Props) {
           <HistoryItem
             entry={item}
             hasOwnNotes={item.notes !== entries[index - 1]?.notes}
+            isOldest={index === entries.length - 1}
             nowEpochMs={nowEpochMs}
           />
         )}

@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 
 type Props = { entry: DiaryEntry; nowEpochMs: number };
 
-function getStatus({ entry, nowEpochMs }: Props) {
+function getReminderStatus({ entry, nowEpochMs }: Props) {
   const { startEpochMs, alarmOffsetMinutes } = entry;
   if (startEpochMs <= nowEpochMs)
     return { icon: 'time-outline', label: 'No outcome yet', color: 'textSecondary' } as const;
@@ -27,7 +27,7 @@ function getStatus({ entry, nowEpochMs }: Props) {
 
 /** Shows the reminder that the calendar holds, which may differ from the one that was chosen. */
 export function ReminderStatus(props: Props) {
-  const { icon, label, color } = getStatus(props);
+  const { icon, label, color } = getReminderStatus(props);
   return (
     <View style={styles.row}>
       <Icon name={icon} size={16} color={color} />

@@ -15,6 +15,8 @@ import { listScheduleWarnings } from '@/lib/diary/scheduleWarnings';
 import { parseNigerianDateTime } from '@/lib/format/wallClock';
 import { spacing } from '@/theme';
 
+import { SyncedCalendarNotice } from './SyncedCalendarNotice';
+
 const PURPOSE_OPTIONS = [{ value: null, label: 'Not stated' }, ...listOptions(PURPOSE_LABELS)];
 const REMINDER_OPTIONS = [
   { value: null, label: 'None' },
@@ -79,6 +81,7 @@ export function ScheduleFields({ entryId }: Props) {
           />
         </View>
       </View>
+      <SyncedCalendarNotice />
     </>
   );
 }

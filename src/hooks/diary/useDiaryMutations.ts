@@ -18,6 +18,7 @@ import { adjournEntry, clearOutcome, deleteEntry, saveEntry } from '@/lib/diary/
 
 import { DIARY_QUERY_KEY } from './useDiaryQueries';
 import { useReminderSync } from './useReminderSync';
+import { useRequestSyncedCalendarConsent } from './useSyncedCalendarConsent';
 
 type CompletedWrite = {
   confirmation: string;
@@ -26,16 +27,26 @@ type CompletedWrite = {
   nextEntryId?: string;
 };
 
-/** Updates the calendar after a write, and tells the user what became of the reminder. */
+/** Updates the calendar after a write, and reports the state of the reminder in a toast. */
 function useReminderReportMutation() {
   const { calendar } = useServices();
   const userDatabase = useUserDatabase();
   const showToast = useToast();
   const runSync = useReminderSync();
+  const requestConsent = useRequestSyncedCalendarConsent();
   const settingsMutation = useMutation({ mutationFn: calendar.openPermissionSettings });
+
+  async function syncWithConsent(entryId: string) {
+    const result = await runSync();
+    if (result.status !== 'consentRequired') return result;
+    const entry = await findEntry(userDatabase, entryId);
+    const needsReminder = entry !== null && isReminderMissing(entry, Date.now());
+    return needsReminder && (await requestConsent()) ? runSync() : result;
+  }
+
   return useMutation({
     async mutationFn({ confirmation, entryId, nextEntryId = entryId }: CompletedWrite) {
-      const { status, staleEntryIds } = await runSync();
+      const { status, staleEntryIds } = await syncWithConsent(nextEntryId);
       const entry = await findEntry(userDatabase, nextEntryId);
       const hasStaleEvent = staleEntryIds.includes(entryId);
       const hasFailure = hasStaleEvent || (entry !== null && isReminderMissing(entry, Date.now()));
@@ -56,7 +67,7 @@ function useReminderReportMutation() {
   });
 }
 
-/** Succeeds as soon as user.db is written: nothing waits for the calendar. */
+/** Succeeds as soon as user.db is written, without awaiting the calendar. */
 function useDiaryMutation<Input = void>(writeChange: (input: Input) => Promise<CompletedWrite>) {
   const queryClient = useQueryClient();
   const reportMutation = useReminderReportMutation();

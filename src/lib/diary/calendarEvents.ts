@@ -1,18 +1,19 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
 import type { CalendarEvent, CalendarEventDetails, CalendarService } from '@/services/calendar';
 
-import { type DiaryEntry, MINUTE_MS } from './entry';
+import type { DiaryEntry } from './entry';
 import type { EventRecord } from './eventRecords';
 import { PURPOSE_LABELS } from './labels';
 
-const EVENT_DURATION_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const SEARCH_PERIOD_MS = 365 * DAY_MS;
-/** Covers an event that the user has moved in the calendar. */
-const SEARCH_MARGIN_MS = 90 * DAY_MS;
+const EVENT_DURATION_MS = millisecondsInHour;
+const SEARCH_PERIOD_MS = 365 * millisecondsInDay;
+/** Extends each query's range, to find an event that the user has moved in the calendar. */
+const SEARCH_MARGIN_MS = 90 * millisecondsInDay;
 const REFERENCE_PREFIX = 'Coram reference: ';
 const REFERENCE_PATTERN = new RegExp(`${REFERENCE_PREFIX}([\\w-]+)`);
 
-/** An event outside a local calendar names no party, suit or court. */
+/** When `isLocal` is false, the event omits the case title, purpose and court. */
 export function buildEventDetails(
   entry: DiaryEntry,
   { alarmOffsetMinutes, isLocal }: { alarmOffsetMinutes: number; isLocal: boolean },

@@ -24,7 +24,7 @@ const COLUMNS: { heading: string; widthPercent: number; getText(entry: DiaryEntr
 ];
 
 const STYLE = `
-  body { margin: 0; font: 9.5pt/1.35 'Noto Serif', 'Times New Roman', serif; }
+  body { margin: 0 1pt; font: 9.5pt/1.35 'Noto Serif', 'Times New Roman', serif; }
   h1 { margin: 0; font-size: 16pt; text-align: center; letter-spacing: 1pt; }
   h2 { margin: 16pt 0 4pt; font-size: 11pt; break-after: avoid; }
   p { margin: 2pt 0 0; text-align: center; }
@@ -44,7 +44,7 @@ function writeDay({ date, entries }: DayGroup): string {
     <table><thead><tr>${headings.join('')}</tr></thead><tbody>${rows.join('')}</tbody></table>`;
 }
 
-/** The list is made to be passed on, so it omits the user's notes. */
+/** Omits `notes` and `outcomeNotes`, because the PDF is shared with other people. */
 export function buildCauseListPdf(weekStart: string, entries: DiaryEntry[]) {
   const week = formatWeek(weekStart);
   return {

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
@@ -9,8 +10,7 @@ import { parseNigerianDateTime } from '@/lib/format/wallClock';
 
 // Every `date` in this module is a calendar date, YYYY-MM-DD.
 
-export const DAYS_PER_WEEK = 7;
-const SATURDAY = 6;
+const SATURDAY_ISO_DAY = 6;
 
 /** `endEpochMs` is exclusive. */
 export type TimeRange = { startEpochMs: number; endEpochMs: number };
@@ -32,7 +32,7 @@ export function shiftMonths(date: string, monthCount: number): string {
 }
 
 export function isWeekend(date: string): boolean {
-  return getISODay(parseISO(date)) >= SATURDAY;
+  return getISODay(parseISO(date)) >= SATURDAY_ISO_DAY;
 }
 
 export function getWeekStart(date: string): string {
@@ -66,9 +66,9 @@ export function buildMonthGrid(date: string): (string | null)[][] {
   const weeks = [];
   let weekStart = getWeekStart(monthStart);
   while (weekStart < nextMonthStart) {
-    const days = Array.from({ length: DAYS_PER_WEEK }, (_, index) => shiftDays(weekStart, index));
+    const days = Array.from({ length: daysInWeek }, (_, index) => shiftDays(weekStart, index));
     weeks.push(days.map((day) => (getMonthStart(day) === monthStart ? day : null)));
-    weekStart = shiftDays(weekStart, DAYS_PER_WEEK);
+    weekStart = shiftDays(weekStart, daysInWeek);
   }
   return weeks;
 }
@@ -82,7 +82,7 @@ export function formatDayHeading(date: string, currentDate: string): string {
 }
 
 export function formatWeek(weekStart: string): string {
-  const weekEnd = shiftDays(weekStart, DAYS_PER_WEEK - 1);
+  const weekEnd = shiftDays(weekStart, daysInWeek - 1);
   const isOneMonth = getMonthStart(weekStart) === getMonthStart(weekEnd);
   return `${formatDate(weekStart, isOneMonth ? 'd' : 'd MMMM')} to ${formatDate(weekEnd, 'd MMMM yyyy')}`;
 }

@@ -2,15 +2,15 @@ import { type DiaryEntry, selectAlarmOffset } from './entry';
 import { REMINDER_LABELS } from './labels';
 import type { SyncResult } from './syncReminders';
 
-export const STALE_EVENT_MESSAGE = 'The old reminder is still in your calendar.';
+export const STALE_EVENT_MESSAGE = 'The old reminder remains.';
 
 export function describeSyncFailure(status: SyncResult['status']): string {
-  return status === 'permissionDenied'
-    ? 'Coram isn’t allowed to use your calendar'
-    : 'your calendar couldn’t be updated';
+  if (status === 'permissionDenied') return 'calendar access is off';
+  if (status === 'consentRequired') return 'your synced calendar isn’t allowed';
+  return 'your calendar couldn’t be updated';
 }
 
-/** Says what became of the reminder of a saved entry. Returns '' when none was expected. */
+/** Describes the state of the reminder of `entry` after a synchronization. Returns '' when none was expected. */
 export function describeReminder(
   entry: DiaryEntry,
   status: SyncResult['status'],

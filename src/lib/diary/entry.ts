@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import {
@@ -8,8 +9,6 @@ import {
   REQUESTER_LABELS,
 } from './labels';
 
-export const MINUTE_MS = 60_000;
-
 /** In ascending order. */
 export const REMINDER_OFFSETS_MINUTES = [60, 1440, 4320] as const;
 
@@ -19,7 +18,7 @@ export const outcomeSchema = z.enum(listKeys(OUTCOME_LABELS));
 export const dispositionSchema = z.enum(listKeys(DISPOSITION_LABELS));
 export const requesterSchema = z.enum(listKeys(REQUESTER_LABELS));
 
-/** An unknown label reads as absent, so that it never hides a court date. */
+/** An unknown `purpose`, `outcome` or `requestedBy` parses as null, so that the entry is still listed. */
 export const entrySchema = z.object({
   id: z.string(),
   matterId: z.string(),
@@ -68,7 +67,8 @@ export function selectAlarmOffset(
 ): ReminderOffset | null {
   const offsets = REMINDER_OFFSETS_MINUTES.filter(
     (offset) =>
-      offset <= (reminderOffsetMinutes ?? 0) && startEpochMs - offset * MINUTE_MS > nowEpochMs,
+      offset <= (reminderOffsetMinutes ?? 0) &&
+      startEpochMs - offset * millisecondsInMinute > nowEpochMs,
   );
   return offsets[offsets.length - 1] ?? null;
 }

@@ -2,12 +2,12 @@ import type { SqlDatabase } from '@/services/types';
 
 import type { DiaryEntry } from './entry';
 
-/** What this device has put in its calendar for one entry. */
+/** The calendar event that this device has created for one entry. */
 export type EventRecord = {
   entryId: string;
   eventId: string | null;
   startEpochMs: number;
-  /** 1 when the entry has changed or gone, or the event's creation was not confirmed. */
+  /** 1 when the entry has been changed or deleted, or the event's creation was not confirmed. */
   isStale: 0 | 1;
   /** 1 when the user has removed the event from the calendar. */
   isMissing: 0 | 1;
@@ -38,7 +38,7 @@ export async function insertUnconfirmedRecord(
   );
 }
 
-/** A null `eventId` makes the record stale, so that the next synchronisation replaces the event. */
+/** A null `eventId` makes the record stale, so that the next synchronization replaces the event. */
 export async function setRecordEventId(
   userDatabase: SqlDatabase,
   entryId: string,
@@ -63,4 +63,12 @@ export async function setRecordMissing(
 
 export async function deleteRecord(userDatabase: SqlDatabase, entryId: string) {
   await userDatabase.run('DELETE FROM device_calendar_events WHERE entry_id = ?', [entryId]);
+}
+
+/** Makes the records of future events stale: -1 matches no entry's `updated_at`. */
+export async function invalidateFutureRecords(userDatabase: SqlDatabase, nowEpochMs: number) {
+  await userDatabase.run(
+    'UPDATE device_calendar_events SET entry_updated_at = -1 WHERE starts_at > ? AND NOT is_missing',
+    [nowEpochMs],
+  );
 }

@@ -123,10 +123,10 @@ export function suggestDisposition(outcome: Outcome | null): 'ended' | 'adjourne
 }
 
 export function buildAdjournmentFormValues(entry: DiaryEntry): AdjournmentFormValues {
-  const isSettled = entry.nextStartEpochMs !== null || entry.disposition === 'ended';
+  const keepsDisposition = entry.nextStartEpochMs !== null || entry.disposition === 'ended';
   return {
     outcome: entry.outcome,
-    disposition: isSettled ? (entry.disposition ?? 'adjourned') : 'adjourned',
+    disposition: keepsDisposition ? (entry.disposition ?? 'adjourned') : 'adjourned',
     requestedBy: entry.requestedBy,
     outcomeNotes: entry.outcomeNotes,
     date: '',

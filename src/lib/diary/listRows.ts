@@ -1,5 +1,5 @@
-import { containsAllWords } from '@/lib/search/containsAllWords';
 import { formatWallClockDate, getNigerianDate } from '@/lib/format/wallClock';
+import { containsAllWords } from '@/lib/search/containsAllWords';
 
 import { getDayRange } from './dates';
 import { type DiaryEntry, isAwaitingDate } from './entry';

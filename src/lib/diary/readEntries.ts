@@ -1,11 +1,13 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { parseReadableRows } from '@/lib/userData/storedRows';
 import type { SqlDatabase, SqlValue } from '@/services/types';
 
 import type { TimeRange } from './dates';
-import { type DiaryEntry, entrySchema, MINUTE_MS } from './entry';
+import { type DiaryEntry, entrySchema } from './entry';
 
 /** Two entries without an outcome clash when their starts are less than this far apart. */
-export const CLASH_WINDOW_MS = 120 * MINUTE_MS;
+export const CLASH_WINDOW_MS = 2 * millisecondsInHour;
 
 const SELECT_ENTRIES = `
   SELECT entry.id, matter_id AS matterId, case_title AS caseTitle, suit_number AS suitNumber, court,

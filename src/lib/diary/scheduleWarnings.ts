@@ -4,11 +4,11 @@ import { formatDate, isWeekend } from './dates';
 import type { DiaryEntry } from './entry';
 import { CLASH_WINDOW_MS } from './readEntries';
 
-const MAXIMUM_NAMED_ENTRIES = 3;
+const MAXIMUM_NAMED_ENTRY_COUNT = 3;
 
-function nameEntries(entries: DiaryEntry[]): string {
+function describeEntries(entries: DiaryEntry[]): string {
   const names = entries
-    .slice(0, MAXIMUM_NAMED_ENTRIES)
+    .slice(0, MAXIMUM_NAMED_ENTRY_COUNT)
     .map(
       (entry) => `${entry.caseTitle} at ${getNigerianTime(entry.startEpochMs)} (${entry.court})`,
     );
@@ -32,8 +32,10 @@ export function listScheduleWarnings(
   const warnings = [];
   if (isWeekend(date))
     warnings.push(`That is a ${formatDate(date, 'EEEE')}, when courts do not usually sit.`);
-  if (clashingEntries.length > 0) warnings.push(`Clashes with ${nameEntries(clashingEntries)}.`);
-  if (separateEntries.length > 0) warnings.push(`Also that day: ${nameEntries(separateEntries)}.`);
+  if (clashingEntries.length > 0)
+    warnings.push(`Clashes with ${describeEntries(clashingEntries)}.`);
+  if (separateEntries.length > 0)
+    warnings.push(`Also that day: ${describeEntries(separateEntries)}.`);
   if (startEpochMs <= nowEpochMs) warnings.push('That is in the past, so it gets no reminder.');
   return warnings;
 }

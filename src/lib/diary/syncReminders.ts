@@ -1,3 +1,4 @@
+import { loadSettings } from '@/lib/settings/settings';
 import type { CalendarService, WritableCalendar } from '@/services/calendar';
 import { createCallQueue } from '@/services/createCallQueue';
 import type { SqlDatabase } from '@/services/types';
@@ -17,7 +18,8 @@ type Dependencies = { userDatabase: SqlDatabase; calendar: CalendarService };
 type Options = { canRequestPermission: boolean };
 
 export type SyncResult = {
-  status: 'complete' | 'permissionDenied' | 'failed';
+  /** `consentRequired`: the only calendar is synced, and `isSyncedCalendarAllowed` is false. */
+  status: 'complete' | 'permissionDenied' | 'consentRequired' | 'failed';
   /** Entries whose outdated event could not be removed. */
   staleEntryIds: string[];
   hasChanges: boolean;
@@ -79,6 +81,7 @@ async function applyChanges(
     result.hasChanges = true;
   }
 
+  const { isSyncedCalendarAllowed } = (await loadSettings(userDatabase)).settings;
   let targetCalendar: WritableCalendar | undefined;
   const removedEntryIds = new Set<string>();
   for (const [entryId, entry] of changedEntries) {
@@ -88,10 +91,14 @@ async function applyChanges(
       removedEntryIds.add(entryId);
       if (entry === null) continue;
       targetCalendar ??= await calendar.openCalendar();
-      await createReminder(userDatabase, targetCalendar, entry);
-      result.hasChanges = true;
+      if (targetCalendar.isLocal || isSyncedCalendarAllowed) {
+        await createReminder(userDatabase, targetCalendar, entry);
+        result.hasChanges = true;
+      } else if (result.status === 'complete') {
+        result.status = 'consentRequired';
+      }
     } catch {
-      // One entry's failure leaves the other entries their reminders.
+      // The loop continues, so that the other entries still get their reminders.
       result.status = 'failed';
     }
   }

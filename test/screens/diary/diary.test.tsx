@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 
 import { formatFullDate } from '@/lib/diary/dates';
@@ -39,6 +39,12 @@ async function openEditForm() {
   await pressButton('Edit');
 }
 
+async function deleteAllData() {
+  fireEvent.press(await screen.findByText('Delete my data'));
+  await pressButton('Delete everything');
+  await screen.findByText('Your data has been deleted.');
+}
+
 test('acceptance check 8: a reminder is a calendar event until its entry is deleted', async () => {
   const app = await openDiary();
   await fillNewEntry(app, 1);
@@ -64,10 +70,52 @@ test('acceptance check 9: an entry saves with a notice when permission is denied
 
   await pressButton('Save');
 
-  expect(await screen.findByText(/^Saved\. No reminder was set.*allowed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Saved\. No reminder was set.*access is off/)).toBeOnTheScreen();
   await app.restartApp('/diary');
   expect(await screen.findByText(CASE_TITLE)).toBeOnTheScreen();
   expect(screen.getByText('Reminder not set')).toBeOnTheScreen();
+});
+
+describe('on a phone whose calendars are all synced', () => {
+  async function saveNewEntry() {
+    const app = await openDiary();
+    app.services.calendar.state.isLocal = false;
+    await fillNewEntry(app);
+    await pressButton('Save');
+    await screen.findByText('Use your synced calendar?');
+    return app.services.calendar.state;
+  }
+
+  test('saves the entry without an event when consent is refused', async () => {
+    const calendarState = await saveNewEntry();
+
+    await pressButton('No reminder');
+
+    await screen.findByText(/^Saved\. No reminder was set.*synced calendar/);
+    expect(calendarState.events).toEqual([]);
+  });
+
+  test('creates an anonymous event when consent is given', async () => {
+    const calendarState = await saveNewEntry();
+
+    await pressButton('Use it for reminders');
+
+    await screen.findByText('Saved. Reminder set for 1 day before.');
+    expect(calendarState.events).toMatchObject([{ title: 'Court date', location: '' }]);
+  });
+
+  test('removes the events when consent is withdrawn', async () => {
+    const calendarState = await saveNewEntry();
+    await pressButton('Use it for reminders');
+    await screen.findByText(/^Saved/);
+    await openEditForm();
+
+    await pressButton('Stop');
+    await pressButton('Remove reminders');
+
+    await screen.findByText(/now holds no reminders/);
+    expect(calendarState.events).toEqual([]);
+  });
 });
 
 test('saves a past date and says that it has no reminder', async () => {
@@ -93,7 +141,7 @@ test('sets the reminder at the next start after a calendar error', async () => {
   expect(await screen.findByText('1 day before')).toBeOnTheScreen();
 });
 
-test('keeps the form and leaves the calendar alone when the write fails', async () => {
+test('keeps the form and creates no event when the write fails', async () => {
   const app = await openDiary();
   await fillNewEntry(app);
   app.services.databases
@@ -207,14 +255,20 @@ test('shows the next three entries on Home, in order', async () => {
   expect(titles.map(({ props }) => props.children)).toEqual(['Matter 1', 'Matter 2', 'Matter 3']);
 });
 
-test('removes the events with the user’s data, and sets them again on import', async () => {
+test('removes the events when the user’s data is deleted', async () => {
+  const { services } = await openDiary([{}], '/settings');
+  await waitFor(() => expect(services.calendar.state.events).toHaveLength(1));
+
+  await deleteAllData();
+
+  expect(services.calendar.state.events).toEqual([]);
+});
+
+test('sets the reminders again on import', async () => {
   const { services } = await openDiary([{}], '/settings');
   fireEvent.press(await screen.findByText('Export my data'));
   await advanceTime(10);
-  fireEvent.press(await screen.findByText('Delete my data'));
-  await pressButton('Delete everything');
-  await screen.findByText('Your data has been deleted.');
-  expect(services.calendar.state.events).toEqual([]);
+  await deleteAllData();
 
   const [[file]] = services.sharing.shareFile.mock.calls;
   services.sharing.pickTextFile.mockResolvedValueOnce(strFromU8(file.bytes));

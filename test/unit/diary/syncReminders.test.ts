@@ -1,9 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { strFromU8 } from 'fflate';
 
-import { MINUTE_MS } from '@/lib/diary/entry';
 import { findEntry } from '@/lib/diary/readEntries';
 import { syncReminders } from '@/lib/diary/syncReminders';
 import { adjournEntry, deleteEntry, saveEntry } from '@/lib/diary/writeEntries';
+import { saveSettings } from '@/lib/settings/settings';
 import { deleteUserData } from '@/lib/userData/deleteUserData';
 import { exportUserData } from '@/lib/userData/exportUserData';
 import { importUserData } from '@/lib/userData/importUserData';
@@ -22,7 +23,7 @@ async function openDiary(entries = [{}], calendar = createTestServices().calenda
     connection: services.databases.getConnection('user.db'),
     runSync: (canRequestPermission = true) =>
       syncReminders({ userDatabase, calendar }, { canRequestPermission }),
-    listStarts: () => calendar.state.events.map(({ startEpochMs }) => startEpochMs),
+    listEventStartTimes: () => calendar.state.events.map(({ startEpochMs }) => startEpochMs),
   };
 }
 
@@ -47,9 +48,18 @@ test('names the matter in a local calendar', async () => {
   ]);
 });
 
-test('writes no client detail to a synced calendar', async () => {
-  const { calendar, runSync } = await openDiary([{ notes: 'Bello will settle' }]);
+test('writes nothing to a synced calendar without consent', async () => {
+  const { calendar, runSync } = await openDiary();
   calendar.state.isLocal = false;
+
+  expect(await runSync()).toMatchObject({ status: 'consentRequired' });
+  expect(calendar.state.events).toEqual([]);
+});
+
+test('writes no client detail to a synced calendar', async () => {
+  const { userDatabase, calendar, runSync } = await openDiary([{ notes: 'Bello will settle' }]);
+  calendar.state.isLocal = false;
+  await saveSettings(userDatabase, { isSyncedCalendarAllowed: true });
 
   await runSync();
 
@@ -70,7 +80,9 @@ test.each([
 });
 
 test('uses a shorter offset when the chosen alarm time has passed', async () => {
-  const { calendar, runSync } = await openDiary([{ startEpochMs: Date.now() + 300 * MINUTE_MS }]);
+  const { calendar, runSync } = await openDiary([
+    { startEpochMs: Date.now() + 5 * millisecondsInHour },
+  ]);
 
   await runSync();
 
@@ -86,17 +98,17 @@ test('creates one event for concurrent calls', async () => {
 });
 
 test('replaces the event of an entry moved by several years', async () => {
-  const { userDatabase, runSync, listStarts } = await openDiary();
+  const { userDatabase, runSync, listEventStartTimes } = await openDiary();
   await runSync();
 
   await saveNewDate(userDatabase, 2000);
   await runSync();
 
-  expect(listStarts()).toEqual([getRelativeEpochMs(2000)]);
+  expect(listEventStartTimes()).toEqual([getRelativeEpochMs(2000)]);
 });
 
 test('moves the reminder to the adjourned date', async () => {
-  const { userDatabase, runSync, listStarts } = await openDiary();
+  const { userDatabase, runSync, listEventStartTimes } = await openDiary();
   await runSync();
   const nextSchedule = buildEntryDetails({ startEpochMs: getRelativeEpochMs(40) });
 
@@ -113,7 +125,7 @@ test('moves the reminder to the adjourned date', async () => {
   );
   await runSync();
 
-  expect(listStarts()).toEqual([nextSchedule.startEpochMs]);
+  expect(listEventStartTimes()).toEqual([nextSchedule.startEpochMs]);
 });
 
 // A replacement writes three times: it deletes the old record, inserts one, and confirms it.
@@ -133,20 +145,20 @@ describe.each([0, 1, 2])(
     }
 
     test('the next call leaves exactly one event', async () => {
-      const { runSync, listStarts } = await interruptReplacement();
+      const { runSync, listEventStartTimes } = await interruptReplacement();
 
       await runSync(false);
 
-      expect(listStarts()).toEqual([getRelativeEpochMs(20)]);
+      expect(listEventStartTimes()).toEqual([getRelativeEpochMs(20)]);
     });
 
     test('deleting the entry leaves no event', async () => {
-      const { userDatabase, runSync, listStarts } = await interruptReplacement();
+      const { userDatabase, runSync, listEventStartTimes } = await interruptReplacement();
 
       await deleteEntry(userDatabase, 'entry-0');
       await runSync(false);
 
-      expect(listStarts()).toEqual([]);
+      expect(listEventStartTimes()).toEqual([]);
     });
   },
 );
