@@ -11,6 +11,7 @@ sources:
   - lagos-high-court-2019/o-8-r-6
   - federal-high-court-2019/o-3-r-3
   - federal-high-court-2019/o-3-r-4
+  - federal-high-court-2019/o-3-r-15
   - sheriffs-and-civil-process-act-1945/s-97
   - sheriffs-and-civil-process-act-1945/s-99
 guidance:

@@ -75,5 +75,7 @@ body: |
   @ Endorsements
   If a defendant does not enter an appearance within the time stated, such order may be made and such proceedings taken as the Court thinks just.
   {{> outside-service process=summons}}
+
+  @ Endorsement of address
   This summons was taken out by **{{counselName}}**, whose address for service is {{counselAddress}}, legal practitioner for the {{> claimants}}.
   {{> signature capacity="Counsel to the {{> claimants}}"}}

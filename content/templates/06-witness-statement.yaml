@@ -1,6 +1,6 @@
 title: Witness Statement on Oath
 category: Civil litigation
-summary: A witness’s evidence in chief, to be adopted at the trial.
+summary: A witness’s deposition, to be adopted as evidence in chief.
 sources:
   - fct-high-court-2025/o-2-r-2
   - lagos-high-court-2019/o-5-r-1

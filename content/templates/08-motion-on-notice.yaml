@@ -5,18 +5,19 @@ sources:
   - fct-high-court-2025/o-30-r-1
   - fct-high-court-2025/o-50-r-4
   - fct-high-court-2025/o-50-r-5
+  - fct-high-court-2025/o-24-r-1
   - fct-high-court-2025/o-24-r-2
+  - fct-high-court-2025/o-24-r-3
   - lagos-high-court-2019/o-43-r-1
   - lagos-high-court-2019/o-48-r-4
+  - lagos-high-court-2019/o-26-r-1
   - lagos-high-court-2019/o-26-r-2
   - federal-high-court-2019/o-26-r-3
   - federal-high-court-2019/o-48-r-4
   - federal-high-court-2019/o-17-r-1
   - federal-high-court-2019/o-28-r-1
-  - fct-high-court-2025/o-24-r-1
-  - lagos-high-court-2019/o-26-r-1
 guidance:
-  - File it with an affidavit and a written address. “Reuse a caption” carries the parties across.
+  - File it with an affidavit and a written address. “Reuse a caption” carries the parties and the persons to be served across.
   - A late filing attracts a daily default fee. In the FCT, proof of payment goes with the application.
   - An application to amend exhibits the proposed amendment, with any new witness statement and document.
   - The rules limit how often a party may amend.

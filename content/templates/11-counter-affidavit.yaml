@@ -9,7 +9,7 @@ sources:
   - lagos-high-court-2019/o-43-r-1
   - federal-high-court-2019/o-26-r-4
 guidance:
-  - File it with a written address within 7 days of being served with the motion.
+  - In the FCT, Lagos and the Federal High Court, file it with a written address within 7 days of being served with the motion.
   - Answer each material paragraph with facts. What you leave unanswered may be taken as admitted.
 fields:
   side:

@@ -45,17 +45,6 @@ fields:
     example:
       - "The Defendants’ records were with their auditors until 26/02/2027. The defence was filed within a week of their return: see paragraphs 3 and 4 of the affidavit."
   issues:
-    label: Issues for determination
-    type: list
-    itemLabel: Issue
-    itemFields:
-      - key: issue
-        label: The issue
-        type: multiline
-      - key: argument
-        label: Argument
-        type: multiline
-        hint: Each line becomes a numbered paragraph. Cite only authorities you have read.
     example:
       - issue: Whether the Defendants have shown good reason for an extension of time.
         argument: |-

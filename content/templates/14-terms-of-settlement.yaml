@@ -9,7 +9,7 @@ sources:
   - federal-high-court-2019/o-23-r-8
   - federal-high-court-2019/o-23-r-9
 guidance:
-  - Where a defendant has counsel, judgment by consent needs that counsel’s consent. Have every party sign as well.
+  - Where a defendant has counsel, judgment by consent needs that counsel’s consent. The Federal High Court requires the defendant’s written consent, countersigned by counsel. Have every party sign.
   - "Write each term so that it can be enforced as a judgment: who does what, and by when."
   - In Lagos and the Federal High Court, a defendant without counsel must consent in person in open court.
 fields:

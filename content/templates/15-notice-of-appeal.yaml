@@ -16,7 +16,7 @@ guidance:
   - Check whether you need leave. State each ground without argument, and give particulars of any error in law or misdirection.
   - The library does not hold the Court of Appeal’s forms. Compare this with Form 5, or with the criminal form in the Second Schedule that fits your appeal.
   - Election and pre-election appeals have their own time limits. For a pre-election decision it is 14 days.
-  - In a criminal appeal, file a separate notice for each appellant.
+  - In a criminal appeal, the notice is signed by the appellant or a legal representative. It is safer to file a separate one for each appellant.
 fields:
   kind:
     label: Kind of appeal
@@ -190,6 +190,8 @@ body: |
   + **Place of custody or address:** {{whereabouts}}
   + **Wishes to be present at the hearing:** {{#if wishesToAttend}}Yes{{else}}No{{/if}}
   {{/if}}
+
+  @ Part complained of
   ## Part of the decision complained of
   {{partComplainedOf}}
 

@@ -70,6 +70,8 @@ body: |
   # Affidavit in Support of Motion for Stay of Execution
   {{> deponent}}
   {{> source-of-knowledge}}
+
+  @ Judgment and appeal
   1. This Honourable Court delivered judgment in this suit on {{judgmentDate}}. A copy is attached as **Exhibit A**.
   1. A notice of appeal against that judgment was filed on {{appealDate}}. A copy is attached as **Exhibit B**.
   {{> facts}}

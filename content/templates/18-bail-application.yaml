@@ -2,6 +2,7 @@ title: Bail Application
 category: Criminal and fundamental rights
 summary: The motion, affidavit and written address for bail pending trial.
 sources:
+  - acja-2015/s-2
   - acja-2015/s-158
   - acja-2015/s-161
   - acja-2015/s-162
@@ -11,8 +12,8 @@ sources:
   - constitution-1999/s-36(5)
   - evidence-act-2011/s-115
 guidance:
-  - The Administration of Criminal Justice Act applies in the FCT and federal courts. In a State court, cite that State’s own law, which the library does not hold.
-  - For a capital offence, only a High Court Judge may grant bail, and only in exceptional circumstances.
+  - The Administration of Criminal Justice Act applies to trials for offences created by an Act of the National Assembly, and for other offences punishable in the FCT. For an offence under a State’s law, cite that State’s own procedure law, which the library does not hold.
+  - Under the Act, for a capital offence only a High Court Judge may grant bail, and only in exceptional circumstances.
   - The affidavit is worded for someone other than the defendant, and contains the usual undertakings. Confirm each one with the defendant before it is sworn.
 fields:
   procedureLaw:
@@ -44,6 +45,7 @@ fields:
   stateProvision:
     label: Sections and name of the State’s law
     type: text
+    hint: Name the State, and take the section numbers from its own law, not from the federal Act.
   applicant:
     label: Defendant who applies
     type: text
@@ -88,17 +90,6 @@ fields:
     example:
       - The Applicant has been in custody since 08/02/2027. He has a fixed address, no criminal record and willing sureties.
   issues:
-    label: Issues for determination
-    type: list
-    itemLabel: Issue
-    itemFields:
-      - key: issue
-        label: The issue
-        type: multiline
-      - key: argument
-        label: Argument
-        type: multiline
-        hint: Each line becomes a numbered paragraph. Cite only authorities you have read.
     example:
       - issue: Whether the Applicant should be admitted to bail pending trial.
         argument: |-

@@ -8,8 +8,10 @@ sources:
   - acja-2015/s-209
   - acja-2015/s-110
   - acja-2015/s-379
+  - penal-code-1960/s-312
 guidance:
   - Charge one offence in each count, and name the law, the section that creates the offence and the section that punishes it.
+  - The Penal Code and the Criminal Code are different laws, with different offences and section numbers. Name the one in force where the offence was committed. The worked example uses the Penal Code of the FCT.
   - In a Magistrate’s court, the charge sheet gives the defendant’s name, address, age, sex and occupation.
   - An information in the High Court has its own form, and is filed with the proof of evidence. In a State court, follow that State’s law, which the library does not hold.
   - Under the Act, file the defendant’s photograph and fingerprint impression with the charge sheet, if they are available.
@@ -41,6 +43,7 @@ fields:
       - key: punishmentSection
         label: Punishment section and the law
         type: text
+        hint: Name the law in full, with the State if it is a State’s law.
     example:
       - accused: Emeka Obi, male, aged 41, cashier, of 21 Pattern Lane, Kubwa, Abuja
         offenceDate: 2026-11-16

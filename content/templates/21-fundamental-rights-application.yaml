@@ -1,6 +1,6 @@
 title: Fundamental Rights Application
 category: Criminal and fundamental rights
-summary: The notice, statement, affidavit and written address.
+summary: The notice, statement, affidavit and written address, under the FREP Rules.
 sources:
   - frep-2009/o-2-r-1
   - frep-2009/o-2-r-2
@@ -72,17 +72,6 @@ fields:
     example:
       - The Applicant was held from 01/02/2027 to 12/02/2027 without being charged.
   issues:
-    label: Issues for determination
-    type: list
-    itemLabel: Issue
-    itemFields:
-      - key: issue
-        label: The issue
-        type: multiline
-      - key: argument
-        label: Argument
-        type: multiline
-        hint: Each line becomes a numbered paragraph. Cite only authorities you have read.
     example:
       - issue: Whether the detention violated section 35 of the Constitution.
         argument: |-

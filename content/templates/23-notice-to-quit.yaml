@@ -7,9 +7,11 @@ sources:
   - lagos-tenancy-law-2011/s-18
   - lagos-tenancy-law-2011/s-19
   - lagos-tenancy-law-2011/s-1
+  - lagos-tenancy-law-2011/s-47
 guidance:
   - Give the notice that the tenancy agreement requires. If it is silent, the Lagos Law requires a week for a tenant at will, a month for a monthly tenant, three months for a quarterly or half-yearly tenant, and six months for a yearly tenant.
   - Coram does not check the length of your notice. Count it from the day of service. Under the Lagos Law, a notice to a quarterly, half-yearly or yearly tenant may end on or after the day the tenancy expires. Elsewhere it may have to end with a period of the tenancy.
+  - Under the Lagos Law, a fixed term that has expired needs no notice to quit. Serve the seven days’ notice of the owner’s intention instead.
   - The library’s copy of the Lagos Law lacks its forms, so compare this with Forms TL2 and TL3. Other States, the FCT and the exempt parts of Lagos have their own laws, which the library does not hold.
   - Obtain the landlord’s written authority before you sign.
 fields:
@@ -65,6 +67,7 @@ body: |
   You owe {{arrears}} as arrears of rent, which you are required to pay. Accepting it will not waive this notice or create a new tenancy.
   {{/if}}
   If you do not give up possession on that date, your landlord will take the steps that the law allows to recover the premises, with mesne profits and costs.
+  {{> tenancy-law}}
   {{> dating}}
   {{> signature capacity="Solicitor and agent to the Landlord"}}
   {{> record-of-service}}

@@ -1,6 +1,6 @@
 title: Notice of Owner’s Intention to Recover Possession
 category: Property
-summary: The seven days’ notice that comes before a claim for possession.
+summary: The seven (7) days’ notice that comes before a claim for possession.
 sources:
   - lagos-tenancy-law-2011/s-16
   - lagos-tenancy-law-2011/s-13
@@ -9,8 +9,8 @@ sources:
   - lagos-tenancy-law-2011/s-31
   - lagos-tenancy-law-2011/s-1
 guidance:
-  - Serve it only after the tenancy has ended. The date you name must be at least seven days after the notice, and Coram does not check this. Allow seven clear days from service.
-  - The library’s copy of the Lagos Law lacks its forms, so compare this with Form TL4, or Form TL5 for a fixed term. Other States and the FCT have their own laws and forms, which the library does not hold.
+  - Serve it only after the tenancy has ended. Under the Lagos Law, the date you name must be at least seven days after the notice, and Coram does not check this. Allow seven clear days from service.
+  - The library’s copy of the Lagos Law lacks its forms, so compare this with Form TL4, or Form TL5 for a fixed term. Other States, the FCT and the exempt parts of Lagos have their own laws and forms, which the library does not hold.
 fields:
   landlord:
     label: Owner
@@ -79,6 +79,7 @@ body: |
   {{#if mesneProfits}}
   1. The owner will also claim mesne profits of {{mesneProfits}} a month, from the end of the tenancy until possession is given up.
   {{/if}}
+  {{> tenancy-law}}
   {{> dating}}
   {{> signature capacity="Solicitor and agent to the Owner"}}
   {{> record-of-service}}

@@ -20,6 +20,10 @@ fields:
     label: The assignor keeps title documents that cover other land
     type: toggle
     isRequired: false
+  state:
+    label: State where the land lies
+    type: text
+    example: Lagos State
 body: |
   {{> commencement title="Deed of Assignment" name="DEED OF ASSIGNMENT"}}
   {{> party key=assignor role=Assignor kind=individual name="Folake Ọ̀ṣunlana" address="2 Specimen Close, Surulere, Lagos"}} of the one part;
@@ -55,6 +59,9 @@ body: |
   {{else}}
   1. The Assignor shall deliver the original title documents to the Assignee on the execution of this Deed.
   {{/if}}
+
+  @ Governing law
+  1. The law in force in {{state}} governs this Deed.
   {{> further-clauses}}
   {{> testimonium document=Deed}}
   {{> property-schedule}}

@@ -1,6 +1,6 @@
 title: Contract for the Sale of Land
 category: Property
-summary: Binds seller and buyer before the deed is executed.
+summary: The agreement that binds seller and buyer before the deed is executed.
 sources:
   - land-use-act-1978/s-22
   - land-use-act-1978/s-26

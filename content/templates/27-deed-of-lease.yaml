@@ -1,6 +1,6 @@
 title: Deed of Lease
 category: Property
-summary: Grants a term of years, with rent review and renewal.
+summary: A lease agreement for a term of years, with rent review and renewal.
 sources:
   - land-use-act-1978/s-22
   - land-use-act-1978/s-23

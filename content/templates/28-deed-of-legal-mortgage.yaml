@@ -7,7 +7,7 @@ sources:
   - cama-2020/s-102
   - cama-2020/s-222
 guidance:
-  - A legal mortgage of a statutory right of occupancy needs the Governor’s consent, and should be stamped and registered.
+  - A legal mortgage of a statutory right of occupancy needs the Governor’s consent, unless the mortgagee already holds an equitable mortgage created with that consent. It should be stamped and registered.
   - The way a legal mortgage is created depends on the State’s property law, which the library does not hold. Check that the method you choose is available there.
   - A charge created by a company must also be registered with the Corporate Affairs Commission within 90 days of its creation, or it is void against a liquidator and creditors.
 fields:

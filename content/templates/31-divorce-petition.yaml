@@ -1,6 +1,6 @@
 title: Petition for Dissolution of Marriage
 category: Family and succession
-summary: With the verifying affidavit and the reconciliation certificate.
+summary: For a divorce, with the verifying affidavit and the reconciliation certificate.
 sources:
   - matrimonial-causes-act-1970/s-15
   - matrimonial-causes-act-1970/s-30

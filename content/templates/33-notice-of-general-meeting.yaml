@@ -1,6 +1,6 @@
 title: Notice of General Meeting
 category: Corporate and commercial
-summary: Calls an annual or extraordinary meeting, with a proxy form.
+summary: Calls an annual or extraordinary meeting (AGM or EGM), with a proxy form.
 sources:
   - cama-2020/s-241
   - cama-2020/s-242

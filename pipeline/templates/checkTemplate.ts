@@ -39,7 +39,9 @@ function checkNode(node: BodyNode, fields: Field[]): void {
   )
     throw new Error(`Unknown term: key=${key}, term=${term}`);
   if (filter && FIELD_TYPES_BY_FILTER[filter] !== field.type)
-    throw new Error(`Filter does not suit the field: key=${key}, filter=${filter}`);
+    throw new Error(
+      `Filter and field type mismatch: key=${key}, filter=${filter}, type=${field.type}`,
+    );
 }
 
 /** Throws unless every tag resolves, in every branch, and the worked example could be exported. */

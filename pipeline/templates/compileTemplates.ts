@@ -20,7 +20,7 @@ const COUNSEL_SOURCES: FieldSources = Object.fromEntries(
  * inside a loop follows the rest of its part, so that it does not come between two lists.
  */
 function mapKeysToPartNames(body: string): Map<string, string> {
-  const uses: { key: string; partName: string; rank: number }[] = [];
+  const references: { key: string; partName: string; sortOrder: number }[] = [];
   let partName = 'Details';
   let partCount = 0;
   function visitNode(node: BodyNode, isInLoop: boolean) {
@@ -32,7 +32,7 @@ function mapKeysToPartNames(body: string): Map<string, string> {
       return;
     }
     for (const { key } of node.kind === 'sum' ? node.operands : [node])
-      uses.push({ key, partName, rank: partCount * 2 + (isInLoop ? 1 : 0) });
+      references.push({ key, partName, sortOrder: partCount * 2 + (isInLoop ? 1 : 0) });
     if (node.kind === 'each') node.children.forEach((child) => visitNode(child, true));
     if (node.kind === 'if')
       [...node.children, ...node.elseChildren].forEach((child) => visitNode(child, isInLoop));
@@ -40,8 +40,10 @@ function mapKeysToPartNames(body: string): Map<string, string> {
   parseBody(body).forEach((node) => visitNode(node, false));
 
   const partNamesByKey = new Map<string, string>();
-  for (const use of uses.sort((first, second) => first.rank - second.rank))
-    if (!partNamesByKey.has(use.key)) partNamesByKey.set(use.key, use.partName);
+  for (const { key, partName: name } of references.sort(
+    (first, second) => first.sortOrder - second.sortOrder,
+  ))
+    if (!partNamesByKey.has(key)) partNamesByKey.set(key, name);
   return partNamesByKey;
 }
 

@@ -10,6 +10,6 @@ fields:
     isRequired: false
     example: Survey Plan No. EX/001/2012, drawn by a registered surveyor
 body: |
-  @ Schedule
+  @ Parcels, in the Schedule
   ## The Schedule
   All that property known as {{propertyDescription}}{{#if surveyPlan}}, more particularly shown on {{surveyPlan}}{{/if}}, together with the buildings on it and the rights that belong to it.

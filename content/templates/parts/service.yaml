@@ -4,6 +4,7 @@ fields:
     type: list
     itemLabel: Person to be served
     hint: Give each name and address for service.
+    scope: caption
     example:
       - |-
         The Defendants, by their counsel,

@@ -8,7 +8,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Typography } from '@/components/ui/Typography';
 import { useToast } from '@/context/ToastContext';
 import { useDraftMutation } from '@/hooks/drafts/useDraftQueries';
-import { useLeaveConfirmation } from '@/hooks/drafts/useLeaveConfirmation';
+import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { COUNSEL_FIELDS, type CounselDetails, saveCounselDetails } from '@/lib/drafts/counsel';
 
 import { FieldInput } from './FieldInput';

@@ -12,8 +12,8 @@ import { useToast } from '@/context/ToastContext';
 import { type SaveStatus, useDraftAutosave } from '@/hooks/drafts/useDraftAutosave';
 import { useDraftExport } from '@/hooks/drafts/useDraftExport';
 import { useDraftForm, useRenderedDraft } from '@/hooks/drafts/useDraftForm';
-import { useLeaveConfirmation } from '@/hooks/drafts/useLeaveConfirmation';
 import { useScrollTargets } from '@/hooks/drafts/useScrollTargets';
+import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import type { OpenedDraft } from '@/lib/drafts/openDraft';
 import { spacing } from '@/theme';
 

@@ -34,7 +34,7 @@ const TemplateFieldView = memo(function TemplateFieldView(
 
 type Props = Binding & { fields: TemplateField[] };
 
-/** One flat list of keyed children, so that a field keeps its focus when others come and go. */
+/** One flat list of keyed children, so that a field keeps its focus when others mount or unmount. */
 export function DraftFields({ fields, ...binding }: Props) {
   return fields.flatMap((field, index) => [
     field.group !== fields[index - 1]?.group && (

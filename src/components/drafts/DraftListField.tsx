@@ -55,13 +55,6 @@ export function DraftListField({ field, example, getItems, ...binding }: Props) 
         const itemName = rows.length > 1 || isCompound ? `${itemLabel} ${index + 1}` : itemLabel;
         const actions = hasItemActions && (
           <View style={isCompound && styles.row}>
-            <IconButton
-              icon="trash-outline"
-              size={18}
-              color="textSecondary"
-              label={`Remove ${itemName}`}
-              onPress={() => removeItem(index)}
-            />
             {index > 0 && (
               <IconButton
                 icon="arrow-up"
@@ -71,6 +64,13 @@ export function DraftListField({ field, example, getItems, ...binding }: Props) 
                 onPress={() => swap(index, index - 1)}
               />
             )}
+            <IconButton
+              icon="trash-outline"
+              size={18}
+              color="textSecondary"
+              label={`Remove ${itemName}`}
+              onPress={() => removeItem(index)}
+            />
           </View>
         );
         const inputs = itemFields.map((itemField) => (

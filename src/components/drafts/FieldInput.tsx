@@ -23,7 +23,7 @@ const INPUT_PROPS_BY_KEY: Record<string, Partial<TextFieldProps>> = {
 
 const NO_CHOICE = { value: '', label: 'None' };
 
-/** Reads an amount back in words as it is typed. */
+/** Returns the amount in words, or the error message when `text` is invalid. */
 function describeMoney(text: string): string | undefined {
   if (text === '') return undefined;
   const amount = parseMoney(text);

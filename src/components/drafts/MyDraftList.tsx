@@ -10,18 +10,21 @@ import { Sheet } from '@/components/ui/Sheet';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useDraftActions, useDrafts } from '@/hooks/drafts/useDraftQueries';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { containsAllWords } from '@/lib/search/containsAllWords';
 import type { DraftSummary } from '@/lib/drafts/drafts';
 import { buildDraftHref } from '@/lib/drafts/openDraft';
 import { formatElapsedTime } from '@/lib/format/formatElapsedTime';
+import { containsAllWords } from '@/lib/search/containsAllWords';
 
 function openEditor(draftId: string) {
   router.push(buildDraftHref({ draftId }));
 }
 
-function describeDraft({ title, templateTitle, updatedAt }: DraftSummary, nowEpochMs: number) {
-  const editTime = `Edited ${formatElapsedTime(updatedAt, nowEpochMs)}`;
-  return templateTitle === title ? editTime : `${templateTitle ?? 'Damaged draft'} · ${editTime}`;
+function describeDraft(draft: DraftSummary, nowEpochMs: number) {
+  const { title, templateTitle, parties, updatedEpochMs } = draft;
+  // A draft that keeps its template's title is identified by its parties instead.
+  const subject = templateTitle === title ? parties : (templateTitle ?? 'Damaged draft');
+  const editTime = `Edited ${formatElapsedTime(updatedEpochMs, nowEpochMs)}`;
+  return subject ? `${subject} · ${editTime}` : editTime;
 }
 
 type Props = { searchText: string; onClearSearch: () => void; onShowTemplates: () => void };
@@ -32,8 +35,8 @@ export function MyDraftList({ searchText, onClearSearch, onShowTemplates }: Prop
   const { deleteDraft, duplicateDraft } = useDraftActions();
   const [menu, setMenu] = useState<{ draft?: DraftSummary; isOpen: boolean }>({ isOpen: false });
   const closeMenu = () => setMenu({ ...menu, isOpen: false });
-  const matchingDrafts = (query.data ?? []).filter(({ title, templateTitle }) =>
-    containsAllWords([title, templateTitle ?? ''], searchText),
+  const matchingDrafts = (query.data ?? []).filter(({ title, templateTitle, parties }) =>
+    containsAllWords([title, templateTitle ?? '', parties ?? ''], searchText),
   );
 
   function runAction(action: (draftId: string) => void) {
@@ -78,7 +81,7 @@ export function MyDraftList({ searchText, onClearSearch, onShowTemplates }: Prop
                 <EmptyState
                   icon="search-outline"
                   title="No matching draft"
-                  message="Try a word from the draft’s title."
+                  message="Try a word from the draft’s title, or a party’s name."
                   action={{ label: 'Show all drafts', onPress: onClearSearch }}
                 />
               )

@@ -3,36 +3,32 @@ import { Text, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import { useSettings } from '@/context/SettingsContext';
+import { useTextScale } from '@/hooks/reader/useTextScale';
 import { type Block, BLOCK_STYLES, type BlockStyle, type Run } from '@/lib/drafts/documentModel';
 import { createThemedStyles, fonts, spacing } from '@/theme';
 
 /** Shrinks the `excerpt` variant, so that a phone's line holds about half of a printed one. */
 const TEXT_SCALE = 0.87;
-const LABEL_WIDTH = 28;
+const LABEL_WIDTH = 32;
 
-function useTextScale(): number {
-  return TEXT_SCALE * useSettings().settings.fontScale;
-}
+type TextProps = { runs: Run[]; blockStyle: BlockStyle; scale: number };
 
-type TextProps = { runs: Run[]; blockStyle: BlockStyle };
-
-function RunsText({ runs, blockStyle }: TextProps) {
+function RunsText({ runs, blockStyle, scale }: TextProps) {
   const styles = useStyles();
-  const scale = useTextScale();
-  const { alignment, isBold, isCapitalised, isUnderlined } = blockStyle;
+  const { alignment, isBold, isCapitalized, isUnderlined } = blockStyle;
   return (
     <Typography
       variant="excerpt"
       scale={scale}
       style={[
-        // Justified lines are too gappy at a phone's width.
+        // At a phone's width, justification leaves wide spaces between words.
         { textAlign: alignment === 'justify' ? 'left' : alignment },
         isBold && styles.bold,
         isUnderlined && styles.underlined,
       ]}
     >
       {runs.map((run, index) => {
-        const text = isCapitalised ? run.text.toUpperCase() : run.text;
+        const text = isCapitalized ? run.text.toUpperCase() : run.text;
         if (!run.isBold && !run.isMissing) return text;
         return (
           <Text key={index} style={[run.isBold && styles.bold, run.isMissing && styles.missing]}>
@@ -48,10 +44,11 @@ type Props = { block: Block };
 
 function BlockView({ block: { style, runs, trailingRuns, numbering } }: Props) {
   const styles = useStyles();
-  const scale = useTextScale();
+  const scale = TEXT_SCALE * useSettings().settings.fontScale;
+  const labelWidth = LABEL_WIDTH * useTextScale(scale);
   const blockStyle = BLOCK_STYLES[style];
   const { spaceBeforePoints = 0, indentRatio } = blockStyle;
-  const paddingLeft = indentRatio ? '20%' : (numbering?.level ?? 0) * LABEL_WIDTH;
+  const paddingLeft = indentRatio ? '20%' : (numbering?.level ?? 0) * labelWidth;
   return (
     <View
       style={[
@@ -61,18 +58,22 @@ function BlockView({ block: { style, runs, trailingRuns, numbering } }: Props) {
       ]}
     >
       {numbering && (
-        <Typography variant="excerpt" scale={scale} style={styles.label}>
+        <Typography variant="excerpt" scale={scale} style={{ minWidth: labelWidth }}>
           {numbering.label}
         </Typography>
       )}
       <View style={trailingRuns ? styles.column : styles.body}>
-        <RunsText runs={runs} blockStyle={blockStyle} />
+        <RunsText runs={runs} blockStyle={blockStyle} scale={scale} />
       </View>
       {trailingRuns && (
         <>
           <View style={styles.leader} />
           <View style={styles.column}>
-            <RunsText runs={trailingRuns} blockStyle={{ ...blockStyle, alignment: 'right' }} />
+            <RunsText
+              runs={trailingRuns}
+              blockStyle={{ ...blockStyle, alignment: 'right' }}
+              scale={scale}
+            />
           </View>
         </>
       )}
@@ -99,7 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: 6,
     backgroundColor: colors.border,
   },
-  label: { minWidth: LABEL_WIDTH },
   bold: { fontFamily: fonts.serifSemiBold },
   underlined: { textDecorationLine: 'underline' },
   missing: { color: colors.warning, backgroundColor: colors.warningContainer },

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useTemplates } from '@/hooks/drafts/useDraftQueries';
-import { containsAllWords } from '@/lib/search/containsAllWords';
 import { buildDraftHref } from '@/lib/drafts/openDraft';
+import { filterTemplates } from '@/lib/drafts/templates';
 import { groupRows } from '@/lib/library/groupRows';
 
 type Props = { searchText: string; onClearSearch: () => void };
@@ -18,12 +18,7 @@ export function TemplateList({ searchText, onClearSearch }: Props) {
       {(templates) => (
         <VirtualList
           key={searchText}
-          data={groupRows(
-            templates.filter(({ title, category, summary }) =>
-              containsAllWords([title, category, summary], searchText),
-            ),
-            ({ category }) => category,
-          )}
+          data={groupRows(filterTemplates(templates, searchText), ({ category }) => category)}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
           renderItem={({ item: row }) =>

@@ -19,7 +19,7 @@ import { type DraftLocation, openDraft } from '@/lib/drafts/openDraft';
 import { listTemplates } from '@/lib/drafts/templates';
 import type { SqlDatabase } from '@/services/types';
 
-export const DRAFTS_KEY = ['user', 'drafts'] as const;
+const DRAFTS_QUERY_KEY = ['user', 'drafts'] as const;
 
 export function useTemplates() {
   const library = useLibrary();
@@ -28,13 +28,16 @@ export function useTemplates() {
 
 export function useDrafts() {
   const userDatabase = useUserDatabase();
-  return useQuery({ queryKey: [...DRAFTS_KEY, 'list'], queryFn: () => listDrafts(userDatabase) });
+  return useQuery({
+    queryKey: [...DRAFTS_QUERY_KEY, 'list'],
+    queryFn: () => listDrafts(userDatabase),
+  });
 }
 
 export function useCounselDetails() {
   const userDatabase = useUserDatabase();
   return useQuery({
-    queryKey: [...DRAFTS_KEY, 'counsel'],
+    queryKey: [...DRAFTS_QUERY_KEY, 'counsel'],
     queryFn: () => getCounselDetails(userDatabase),
     gcTime: 0,
   });
@@ -63,34 +66,34 @@ export function useOpenedDraft(location: DraftLocation) {
   });
 }
 
-/** Runs `write` after any earlier write to the drafts, then refreshes the drafts' queries. */
+/** Runs `writeChange` after any earlier write to the drafts, then refreshes the drafts' queries. */
 export function useDraftMutation<Input>(
-  write: (userDatabase: SqlDatabase, input: Input, nowEpochMs: number) => Promise<void>,
+  writeChange: (userDatabase: SqlDatabase, input: Input, nowEpochMs: number) => Promise<void>,
 ) {
   const userDatabase = useUserDatabase();
   const queryClient = useQueryClient();
   return useMutation({
     scope: { id: 'drafts' },
-    mutationFn: (input: Input) => write(userDatabase, input, Date.now()),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: DRAFTS_KEY }),
+    mutationFn: (input: Input) => writeChange(userDatabase, input, Date.now()),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: DRAFTS_QUERY_KEY }),
   });
 }
 
 export function useDraftActions() {
   const showToast = useToast();
   const { device } = useServices();
-  const restoration = useDraftMutation<DraftRow>(restoreDraft);
-  const deletion = useDraftMutation(async (userDatabase, id: string) => {
+  const restoreMutation = useDraftMutation<DraftRow>(restoreDraft);
+  const deleteMutation = useDraftMutation(async (userDatabase, id: string) => {
     const row = await deleteDraft(userDatabase, id);
     if (row === null) return;
     showToast({
       message: 'Draft deleted',
-      action: { label: 'Undo', onPress: () => restoration.mutate(row) },
+      action: { label: 'Undo', onPress: () => restoreMutation.mutate(row) },
     });
   });
-  const duplication = useDraftMutation(async (userDatabase, id: string, nowEpochMs) => {
+  const duplicateMutation = useDraftMutation(async (userDatabase, id: string, nowEpochMs) => {
     await duplicateDraft(userDatabase, id, { id: device.createUuid(), nowEpochMs });
     showToast({ message: 'Draft duplicated' });
   });
-  return { deleteDraft: deletion.mutate, duplicateDraft: duplication.mutate };
+  return { deleteDraft: deleteMutation.mutate, duplicateDraft: duplicateMutation.mutate };
 }

@@ -9,17 +9,17 @@ export type RegisterTarget = (name: string, view: View | null) => void;
 export function useScrollTargets() {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewsByName = useRef(new Map<string, View>());
+  const viewsByNameRef = useRef(new Map<string, View>());
 
   const registerTarget: RegisterTarget = (name, view) => {
-    if (view) viewsByName.current.set(name, view);
-    else viewsByName.current.delete(name);
+    if (view) viewsByNameRef.current.set(name, view);
+    else viewsByNameRef.current.delete(name);
   };
 
   function scrollToTarget(name: string) {
     if (!contentRef.current) return;
     Keyboard.dismiss();
-    viewsByName.current.get(name)?.measureLayout(contentRef.current, (_left, top) => {
+    viewsByNameRef.current.get(name)?.measureLayout(contentRef.current, (_left, top) => {
       scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN), animated: false });
     });
   }

@@ -12,7 +12,7 @@ function parseDecimal(text: string, errorMessage: string): ParsedAmount {
   return { hundredths: Number(digits + fractionText.padEnd(2, '0')) };
 }
 
-/** Rejects what can be read in two ways, such as "1.500" or "1,50". */
+/** Returns an `errorMessage` for ambiguous `text`, such as "1.500" or "1,50". */
 export function parseMoney(text: string): ParsedAmount {
   return parseDecimal(
     text.replace(CURRENCY_PATTERN, ''),

@@ -1,11 +1,12 @@
 import type { Block, BlockStyleName, Run } from './documentModel';
 import type { Segment } from './evaluateBody';
+import { removeRepeatedWords } from './removeRepeatedWords';
 
 const STYLES_BY_MARKER: Record<string, BlockStyleName> = {
   '#': 'title',
   '##': 'heading',
   '^^': 'banner',
-  '^': 'centred',
+  '^': 'centered',
   '=': 'party',
   '>': 'right',
   '|': 'lines',
@@ -36,7 +37,7 @@ function splitLines(segments: Segment[]): Segment[][] {
 function buildRuns(line: Segment[]): Pick<Block, 'runs' | 'trailingRuns'> {
   const columns: [Run[], ...Run[][]] = [[]];
   let isBold = false;
-  for (const { kind, text } of line) {
+  for (const { kind, text } of removeRepeatedWords(line)) {
     for (const piece of kind === 'markup' ? text.split(/(\*\*| :: )/) : [text]) {
       const runs = columns.at(-1) ?? [];
       if (kind === 'markup' && piece === '**') isBold = !isBold;
@@ -52,7 +53,7 @@ function buildRuns(line: Segment[]): Pick<Block, 'runs' | 'trailingRuns'> {
   return { runs: columns[0], trailingRuns: columns[1] };
 }
 
-/** Counts as Word does: a, b, … z, aa, bb. */
+/** Returns Word's `lowerLetter` numbering: a, b, … z, aa, bb. */
 function formatLetter(count: number): string {
   return String.fromCharCode(97 + ((count - 1) % 26)).repeat(Math.ceil(count / 26));
 }
@@ -67,7 +68,7 @@ function createNumbering() {
       paragraphCount = 0;
       subparagraphCount = 0;
     },
-    takeNumber(level: number): Block['numbering'] {
+    createNextNumber(level: number): Block['numbering'] {
       if (level === 0) paragraphCount += 1;
       subparagraphCount = level === 0 ? 0 : subparagraphCount + 1;
       const label = level === 0 ? `${paragraphCount}.` : `(${formatLetter(subparagraphCount)})`;
@@ -76,7 +77,7 @@ function createNumbering() {
   };
 }
 
-/** A heading stays with its text, and a signature never stands alone on a page. */
+/** True for a heading, and for the block before a signature, so that neither is alone on a page. */
 function shouldKeepWithNext(block: Block, nextBlock: Block | undefined): boolean {
   if (nextBlock === undefined || nextBlock.startsPage) return false;
   if (['title', 'heading', 'banner'].includes(block.style)) return true;
@@ -85,7 +86,7 @@ function shouldKeepWithNext(block: Block, nextBlock: Block | undefined): boolean
 
 export function buildBlocks(segments: Segment[]): Block[] {
   const blocks: Block[] = [];
-  const { restartList, takeNumber } = createNumbering();
+  const { restartList, createNextNumber } = createNumbering();
   let pendingProperties: Pick<Block, 'partName' | 'startsPage'> = {};
 
   for (const line of splitLines(segments)) {
@@ -100,7 +101,8 @@ export function buildBlocks(segments: Segment[]): Block[] {
     else if (marker === '+') blocks.at(-1)?.runs.push(LINE_BREAK, ...buildRuns(line).runs);
     else if (marker !== '%') {
       const style = STYLES_BY_MARKER[marker] ?? 'paragraph';
-      const numbering = style === 'numbered' ? takeNumber(marker === '1.' ? 0 : 1) : undefined;
+      const numbering =
+        style === 'numbered' ? createNextNumber(marker === '1.' ? 0 : 1) : undefined;
       blocks.push({ style, numbering, ...buildRuns(line), ...pendingProperties });
       pendingProperties = {};
     }

@@ -2,6 +2,7 @@ import {
   type DraftValues,
   draftValuesSchema,
   type Template,
+  type TemplateField,
   templateSchema,
 } from '@contracts/templates';
 import { z } from 'zod';
@@ -34,16 +35,29 @@ function listCaptionFields(template: Template) {
   return template.fields.filter(({ scope }) => scope === 'caption');
 }
 
+/** Other fields with `scope: caption`, such as the persons to be served, have another `group`. */
+function isPrintedInCaption({ group }: TemplateField): boolean {
+  return group === 'Caption';
+}
+
+function isPartyList(field: TemplateField): boolean {
+  return field.type === 'list' && isPrintedInCaption(field);
+}
+
 export function hasReusableCaption(template: Template): boolean {
-  return listCaptionFields(template).some(({ type }) => type === 'list');
+  return listCaptionFields(template).some(isPartyList);
 }
 
 /** Returns null unless `source` names a party that the caption of `target` also has. */
 function extractCaption(source: CaptionSource, target: Template): ReusableCaption | null {
   const targetKeys = listCaptionFields(target).map(({ key }) => key);
-  const fields = source.captionFields.filter(({ key }) => targetKeys.includes(key));
+  const fields = source.captionFields.filter(
+    (field) =>
+      targetKeys.includes(field.key) &&
+      (isPrintedInCaption(field) || isFieldFilled(field, source.values)),
+  );
   const partyFields = fields.filter(
-    (field) => field.type === 'list' && isFieldFilled(field, source.values),
+    (field) => isPartyList(field) && isFieldFilled(field, source.values),
   );
   if (partyFields.length === 0) return null;
   const values = Object.fromEntries(
@@ -69,11 +83,16 @@ export async function listReusableCaptions(userDatabase: SqlDatabase, target: Dr
      ORDER BY updated_at DESC, rowid DESC`,
     [target.id, MAXIMUM_SOURCE_DRAFT_COUNT],
   );
+  const printedFields = listCaptionFields(target.template).filter(isPrintedInCaption);
   const captionsByValues = new Map<string, ReusableCaption>();
   for (const source of parseReadableRows(captionSourceSchema, rows)) {
     const caption = extractCaption(source, target.template);
-    const valuesKey = JSON.stringify(caption?.values);
-    if (caption && !captionsByValues.has(valuesKey)) captionsByValues.set(valuesKey, caption);
+    if (caption === null) continue;
+    const valuesKey = JSON.stringify(printedFields.map(({ key }) => caption.values[key]));
+    const newerCaption = captionsByValues.get(valuesKey) ?? caption;
+    // An affidavit has no persons to be served, so an older motion of the same suit supplies them.
+    const values = { ...caption.values, ...newerCaption.values };
+    captionsByValues.set(valuesKey, { ...newerCaption, values });
   }
   return [...captionsByValues.values()].slice(0, MAXIMUM_CAPTION_COUNT);
 }

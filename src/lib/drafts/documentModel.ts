@@ -1,4 +1,4 @@
-/** The one description of a document, which the preview, the DOCX and the PDF all draw. */
+/** The model from which the preview, the DOCX and the PDF are all rendered. */
 export type DraftDocument = {
   fontSizePoints: number;
   lineSpacing: number;
@@ -24,7 +24,7 @@ export type BlockStyle = {
   alignment: 'left' | 'center' | 'right' | 'justify';
   isBold?: boolean;
   /** Capitals are formatting: the text stays as the user typed it. */
-  isCapitalised?: boolean;
+  isCapitalized?: boolean;
   isUnderlined?: boolean;
   /** Never splits across pages. */
   keepsLines?: boolean;
@@ -33,7 +33,7 @@ export type BlockStyle = {
   indentRatio?: number;
 };
 
-const HEADING = { isBold: true, isCapitalised: true, keepsLines: true } as const;
+const HEADING = { isBold: true, isCapitalized: true, keepsLines: true } as const;
 const SIGNATURE = { alignment: 'left', keepsLines: true, spaceBeforePoints: 22 } as const;
 
 const blockStyles = {
@@ -43,7 +43,7 @@ const blockStyles = {
   heading: { ...HEADING, alignment: 'left', spaceBeforePoints: 6 },
   banner: { ...HEADING, alignment: 'center' },
   party: { ...HEADING, alignment: 'left' },
-  centred: { alignment: 'center', keepsLines: true },
+  centered: { alignment: 'center', keepsLines: true },
   right: { alignment: 'right', keepsLines: true },
   lines: { alignment: 'left', keepsLines: true },
   signature: { ...SIGNATURE, indentRatio: 0.45 },

@@ -18,7 +18,9 @@ export type DraftSummary = {
   title: string;
   /** Null when the stored template is unreadable. */
   templateTitle: string | null;
-  updatedAt: number;
+  /** "A v B", from the first party on each side. Null without a filled civil or criminal caption. */
+  parties: string | null;
+  updatedEpochMs: number;
 };
 
 export type DraftRow = {
@@ -34,9 +36,19 @@ export function getDraftTitle({ title, template }: Draft): string {
   return cleanSingleLineText(title) || template.title;
 }
 
+/** Returns an SQL expression that is NULL when the value at either JSON path is empty. */
+function buildPartiesExpression(...paths: [string, string]): string {
+  return paths
+    .map((path) => `nullif(trim(field_values ->> '$.${path}'), '')`)
+    .join(" || ' v ' || ");
+}
+
 export function listDrafts(userDatabase: SqlDatabase): Promise<DraftSummary[]> {
   return userDatabase.getAll(
-    `SELECT id, title, updated_at AS updatedAt,
+    `SELECT id, title, updated_at AS updatedEpochMs,
+       CASE WHEN json_valid(field_values) THEN coalesce(
+         ${buildPartiesExpression('claimants[0].item', 'defendants[0].item')},
+         ${buildPartiesExpression('complainant', 'criminalDefendants[0].item')}) END AS parties,
        CASE WHEN json_valid(template) THEN CAST(template ->> 'title' AS TEXT) END AS templateTitle
      FROM drafts ORDER BY updated_at DESC, rowid DESC`,
   );
@@ -59,9 +71,7 @@ export async function getDraft(userDatabase: SqlDatabase, id: string): Promise<D
     throw new UserFacingError(
       `Unreadable draft: id=${id}`,
       'This draft is damaged and can’t be opened.',
-      {
-        cause: error,
-      },
+      { cause: error },
     );
   }
 }
@@ -96,7 +106,7 @@ export async function duplicateDraft(
   );
 }
 
-/** Returns the deleted row, which `restoreDraft` puts back. */
+/** Returns the deleted row, which `restoreDraft` inserts again. */
 export async function deleteDraft(userDatabase: SqlDatabase, id: string): Promise<DraftRow | null> {
   const row = await getDraftRow(userDatabase, id);
   await userDatabase.run('DELETE FROM drafts WHERE id = ?', [id]);

@@ -9,7 +9,7 @@ export type Segment = { kind: 'markup' | 'value' | 'missing'; text: string };
 
 type Field = SimpleField | ListField;
 
-/** The fields in reach: the template's, then those of each enclosing `{{#each}}`. */
+/** The fields in scope: the template's, then those of each enclosing `{{#each}}`. */
 type Scope = {
   fields: Field[];
   values: DraftValues;
@@ -17,7 +17,7 @@ type Scope = {
   loop?: { index: number; itemCount: number };
 };
 
-export const BLANK_LINE = '____________________';
+const BLANK_LINE = '____________________';
 const BLANK_LONG_DATE = '______ day of ______________, 20____';
 
 /** The field that `{{item}}` reads when `{{#each}}` runs over the lines of a text. */
@@ -132,10 +132,10 @@ export function evaluateBody(nodes: BodyNode[], fields: TemplateField[], values:
         evaluateNodes(node.children, itemScope),
       );
     }
-    const isMet = node.values
+    const isConditionMet = node.values
       ? node.values.some((value) => value === fieldValues[field.key])
       : isFieldFilled(field, fieldValues);
-    return evaluateNodes(isMet ? node.children : node.elseChildren, scope);
+    return evaluateNodes(isConditionMet ? node.children : node.elseChildren, scope);
   }
 
   function evaluateNodes(childNodes: BodyNode[], scope: Scope): Segment[] {

@@ -84,7 +84,7 @@ export function completeValues(fields: TemplateField[], values: DraftValues): Dr
 
 export type FormattedValue = { text: string } | { errorMessage: string };
 
-/** Formats cleaned, non-empty `text` for the document, or says why it is invalid. */
+/** Formats cleaned, non-empty `text` for the document, or returns its `errorMessage`. */
 export function formatValue(field: SimpleField, text: string, filter?: string): FormattedValue {
   if (text.length > MAXIMUM_TEXT_LENGTH)
     return { errorMessage: 'This holds up to 20,000 characters. Shorten it or split it up.' };

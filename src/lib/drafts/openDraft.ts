@@ -21,7 +21,7 @@ export function buildDraftHref(params: DraftLocation) {
 export type OpenedDraft = {
   draft: Draft;
   isNew: boolean;
-  /** Counsel's details that have no saved value. What the user types for them is remembered. */
+  /** Keys that are empty in both the saved details and the draft. Autosave stores what is typed for them. */
   unsavedCounselKeys: string[];
 };
 
@@ -42,6 +42,8 @@ export async function openDraft(
       values: completeValues(template.fields, savedDraft?.values ?? counselDetails),
     },
     isNew: savedDraft === null,
-    unsavedCounselKeys: COUNSEL_FIELDS.map(({ key }) => key).filter((key) => !counselDetails[key]),
+    unsavedCounselKeys: COUNSEL_FIELDS.map(({ key }) => key).filter(
+      (key) => !counselDetails[key] && !savedDraft?.values[key],
+    ),
   };
 }

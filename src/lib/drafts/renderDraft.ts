@@ -50,7 +50,7 @@ function validateField(field: TemplateField, values: DraftValues): FieldError[] 
   );
 }
 
-/** Lists what blocks an export, in the order of the form. */
+/** Lists the errors that block an export, in the order of the form. */
 export function validateDraft(template: Template, values: DraftValues): FieldError[] {
   return evaluateTemplate(template, values).activeFields.flatMap((field) =>
     validateField(field, values),

@@ -1,5 +1,6 @@
 import { type Template, templateSchema } from '@contracts/templates';
 
+import { containsAllWords } from '@/lib/search/containsAllWords';
 import type { SqlDatabase } from '@/services/types';
 
 export type TemplateSummary = Pick<Template, 'id' | 'title' | 'category' | 'summary'>;
@@ -14,4 +15,12 @@ export async function getTemplate(library: SqlDatabase, id: string): Promise<Tem
     [id],
   );
   return row && templateSchema.parse(JSON.parse(row.definition));
+}
+
+/** A plural in `searchText` matches its singular, and "exparte" matches "Ex Parte". */
+export function filterTemplates(templates: TemplateSummary[], searchText: string) {
+  const singularText = searchText.replace(/(\w{3})s\b/gi, '$1');
+  return templates.filter(({ title, category, summary }) =>
+    containsAllWords([title, title.replace(/[ -]/g, ''), category, summary], singularText),
+  );
 }

@@ -32,6 +32,9 @@ const A4_TWIPS = { width: 11906, height: 16838 };
 const MARGIN_TWIPS = PAGE_MARGIN_POINTS * TWIPS_PER_POINT;
 const TEXT_WIDTH_TWIPS = A4_TWIPS.width - 2 * MARGIN_TWIPS;
 const LIST_INDENT_TWIPS = LIST_INDENT_POINTS * TWIPS_PER_POINT;
+const MAXIMUM_TRAILING_WIDTH_TWIPS = TEXT_WIDTH_TWIPS * 0.6;
+/** The mean width of a bold capital, as a fraction of the font size. */
+const CAPITAL_WIDTH_RATIO = 0.72;
 
 const LIST_LEVELS: ILevelsOptions[] = [
   { format: LevelFormat.DECIMAL, text: '%1.' },
@@ -54,7 +57,7 @@ function createParagraphStyle(styleName: string, style: BlockStyle): IParagraphS
     quickFormat: true,
     run: {
       bold: style.isBold,
-      allCaps: style.isCapitalised,
+      allCaps: style.isCapitalized,
       underline: style.isUnderlined ? {} : undefined,
     },
     paragraph: {
@@ -80,7 +83,17 @@ function createTextRuns(runs: Run[]): TextRun[] {
   );
 }
 
-function createParagraph({ style, runs, trailingRuns, numbering, ...block }: Block): Paragraph {
+/** Returns the right indent that keeps the leading text clear of `trailingRuns`. */
+function estimateTrailingWidthTwips(trailingRuns: Run[], fontSizePoints: number): number {
+  const characterCount = trailingRuns.reduce((count, { text }) => count + text.length, 0);
+  const widthPoints = characterCount * fontSizePoints * CAPITAL_WIDTH_RATIO;
+  return Math.round(Math.min(widthPoints * TWIPS_PER_POINT, MAXIMUM_TRAILING_WIDTH_TWIPS));
+}
+
+function createParagraph(
+  { style, runs, trailingRuns, numbering, ...block }: Block,
+  fontSizePoints: number,
+): Paragraph {
   // Word stretches a justified line that ends in a line break.
   const isJustificationUnsafe =
     BLOCK_STYLES[style].alignment === 'justify' && runs.some(({ text }) => text.includes('\n'));
@@ -99,6 +112,7 @@ function createParagraph({ style, runs, trailingRuns, numbering, ...block }: Blo
       level: numbering.level,
       custom: true,
     },
+    indent: trailingRuns && { right: estimateTrailingWidthTwips(trailingRuns, fontSizePoints) },
     tabStops: trailingRuns && [
       { type: TabStopType.RIGHT, position: TEXT_WIDTH_TWIPS, leader: LeaderType.DOT },
     ],
@@ -155,7 +169,7 @@ export async function writeDocx(document: DraftDocument, title: string): Promise
           },
         },
         footers: { default: new Footer({ children: [pageNumber] }) },
-        children: document.blocks.map(createParagraph),
+        children: document.blocks.map((block) => createParagraph(block, document.fontSizePoints)),
       },
     ],
   });

@@ -20,7 +20,7 @@ function writeStyleRule(name: string, style: BlockStyle): string {
     `padding-top: ${style.spaceBeforePoints ?? 0}pt`,
     `margin-left: ${(style.indentRatio ?? 0) * 100}%`,
     style.isBold && 'font-weight: bold',
-    style.isCapitalised && 'text-transform: uppercase',
+    style.isCapitalized && 'text-transform: uppercase',
     style.isUnderlined && 'text-decoration: underline',
     style.keepsLines && 'break-inside: avoid',
   ];
@@ -41,8 +41,8 @@ function writeStyleSheet({ fontSizePoints, lineSpacing }: DraftDocument): string
     .columns { display: flex; align-items: flex-end }
     .leader { flex: 1 0 24pt; margin: 0 4pt 0.35em; border-bottom: 1pt dotted }
     .trailing { flex: none; max-width: 55%; text-align: right }
-    .new-page { break-before: page }
-    .kept { break-inside: avoid }`;
+    .page-break { break-before: page }
+    .keep-together { break-inside: avoid }`;
 }
 
 function writeRuns(runs: Run[]): string {
@@ -60,14 +60,14 @@ function writeBlock({ style, runs, trailingRuns, numbering }: Block): string {
   return `<p class="${classNames.filter(Boolean).join(' ')}">${label}${content}</p>`;
 }
 
-/** WebKit ignores `break-after: avoid`, so blocks that stay together share one unbroken box. */
+/** WebKit ignores `break-after: avoid`, so consecutive `keepsWithNext` blocks share a `break-inside: avoid` element. */
 function writeBlocks(blocks: Block[]): string {
   return blocks
     .map((block, index) => {
       const isKeptWithPrevious = blocks[index - 1]?.keepsWithNext;
       return [
-        block.startsPage && '<div class="new-page"></div>',
-        block.keepsWithNext && !isKeptWithPrevious && '<div class="kept">',
+        block.startsPage && '<div class="page-break"></div>',
+        block.keepsWithNext && !isKeptWithPrevious && '<div class="keep-together">',
         writeBlock(block),
         !block.keepsWithNext && isKeptWithPrevious && '</div>',
       ]

@@ -70,13 +70,37 @@ test('no typed text changes the structure of a document', () => {
   );
 });
 
-test('shows an entered date as DD/MM/YYYY and spells out the dating clause', async () => {
-  const { text } = await exportExample('notice-to-quit', {
-    quitDate: '2027-07-31',
-    date: '2027-03-05',
-  });
+test('shows an entered date as DD/MM/YYYY', async () => {
+  const { text } = await exportExample('notice-to-quit', { quitDate: '2027-07-31' });
   expect(text).toContain('on 31/07/2027.');
+});
+
+test('spells out the date of the dating clause', async () => {
+  const { text } = await exportExample('notice-to-quit', { date: '2027-03-05' });
   expect(text).toContain('Dated this 5th day of March, 2027.');
+});
+
+test.each<[DraftValues, string]>([
+  [{ division: 'Ikeja judicial division' }, 'In the Ikeja Judicial Division\n'],
+  [{ place: 'HOLDEN AT Ikeja' }, '\nHolden at Ikeja\n'],
+  [{ deponentCapacity: 'I am the 1st Claimant' }, '\nI am the 1st Claimant, and'],
+])('does not repeat the template’s words when %j includes them', async (values, expectedText) => {
+  expect((await exportExample('affidavit-in-support', values)).text).toContain(expectedText);
+});
+
+test('keeps a value that consists only of the template’s words', async () => {
+  const { text } = await exportExample('affidavit-in-support', { division: 'The' });
+  expect(text).toContain('In the The Judicial Division');
+});
+
+test.each(['notice-to-quit', 'notice-of-intention-to-recover-possession', 'deed-of-assignment'])(
+  '%s requires the governing State',
+  (templateId) => expect(listErrorPaths(templateId, { state: '' })).toEqual(['state']),
+);
+
+test('cites no Lagos law in a notice for another State', async () => {
+  const { text } = await exportExample('notice-to-quit', { state: 'Oyo State', tenancyLaw: '' });
+  expect(text).toContain('in Oyo State, and this notice is given under the law that governs');
 });
 
 test('turns an unfilled optional placeholder into a blank line', async () => {
@@ -85,16 +109,20 @@ test('turns an unfilled optional placeholder into a blank line', async () => {
   );
 });
 
-test('follows the chosen court’s rules and party names', async () => {
+test('cites the rules of the chosen court', async () => {
   const { text } = await exportExample('motion-on-notice', {
     court: 'federal',
     purpose: 'extension',
   });
   expect(text).toContain('Order 48 Rule 4 of the Federal High Court (Civil Procedure) Rules 2019');
+});
+
+test('uses the party names of the chosen court', async () => {
+  const { text } = await exportExample('motion-on-notice', { court: 'federal' });
   expect(text).toContain('Plaintiff/Respondent');
 });
 
-test('adds up a bill of charges', async () => {
+test('totals a bill of charges', async () => {
   const fees = [{ workDate: '2027-01-04', work: 'Advice', amount: '₦100,000.10' }];
   const { text } = await exportExample('bill-of-charges', {
     fees,
@@ -112,10 +140,16 @@ test('restarts the numbering for the grounds of a motion', () => {
   expect(labels).toEqual(['1.', '2.', '3.', '1.', '2.', '3.']);
 });
 
-test('gives the DOCX an A4 page, styles and one Word list for each numbered list', async () => {
+test.each([
+  ['an A4 page', '<w:pgSz w:w="11906" w:h="16838"'],
+  ['named styles', '<w:pStyle w:val="Draft-title"/>'],
+  ['a right indent that reserves the width of a party’s role', '<w:ind w:right="'],
+])('gives the DOCX %s', async (_description, expectedXml) => {
+  expect((await exportExample('motion-on-notice')).readXml('document')).toContain(expectedXml);
+});
+
+test('gives the DOCX one Word list for each numbered list', async () => {
   const xml = (await exportExample('motion-on-notice')).readXml('document');
-  expect(xml).toContain('<w:pgSz w:w="11906" w:h="16838"');
-  expect(xml).toContain('<w:pStyle w:val="Draft-title"/>');
   expect(new Set(xml.match(/<w:numId w:val="\d+"/g)).size).toBe(2);
 });
 
@@ -123,7 +157,7 @@ test.each<[string, DraftValues, string[]]>([
   ['only spaces', { tenant: ' \u200b\n' }, ['tenant']],
   ['an ambiguous optional amount', { arrears: '1.500' }, ['arrears']],
   ['an impossible date', { quitDate: '2027-02-30' }, ['quitDate']],
-  ['text past the size limit', { premises: 'x'.repeat(20_001) }, ['premises']],
+  ['text over the size limit', { premises: 'x'.repeat(20_001) }, ['premises']],
 ])('blocks the export for %s', (_description, values, expectedPaths) => {
   expect(listErrorPaths('notice-to-quit', values)).toEqual(expectedPaths);
 });

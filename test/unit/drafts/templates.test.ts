@@ -5,6 +5,7 @@ import type { DraftValues, SimpleField, Template } from '@contracts/templates';
 
 import type { Block } from '@/lib/drafts/documentModel';
 import { renderDraft, validateDraft } from '@/lib/drafts/renderDraft';
+import { filterTemplates } from '@/lib/drafts/templates';
 import { writeDocx } from '@/lib/drafts/writeDocx';
 
 import { compileTemplates } from '../../../pipeline/templates/compileTemplates';
@@ -12,7 +13,7 @@ import { readDocx } from '../../support/readDocx';
 import { listContentTemplates } from '../../support/seedDrafts';
 import { createTemporaryDirectory } from '../../support/temporaryDirectories';
 
-const LEFTOVER_MARKUP_PATTERN = /\{\{|\}\}|\$\{|\*\*| :: |undefined|^(?:[#^=>|+@]+|1\.|a\.) /;
+const UNRENDERED_MARKUP_PATTERN = /\{\{|\}\}|\$\{|\*\*| :: |undefined|^(?:[#^=>|+@]+|1\.|a\.) /;
 const SAMPLE_TEXTS: Partial<Record<SimpleField['type'], string>> = {
   date: '2027-03-05',
   number: '2',
@@ -49,6 +50,18 @@ function listVariants({ fields }: Template): DraftValues[] {
 
 test('the library has 40 templates', () => expect(listContentTemplates()).toHaveLength(40));
 
+test.each([
+  ['divorce', 'divorce-petition'],
+  ['exparte', 'motion-ex-parte'],
+  ['Motions', 'motion-on-notice'],
+  ['witness', 'witness-statement'],
+  ['7 days notice', 'notice-of-intention-to-recover-possession'],
+  ['AGM', 'notice-of-general-meeting'],
+])('a search for %s finds %s', (searchText, expectedId) => {
+  const matches = filterTemplates(listContentTemplates(), searchText);
+  expect(matches.map(({ id }) => id)).toContain(expectedId);
+});
+
 describe.each(listContentTemplates())('$id', (template) => {
   test('exports a DOCX whose text is that of the preview', async () => {
     const { document } = renderDraft(template, template.exampleValues);
@@ -56,13 +69,13 @@ describe.each(listContentTemplates())('$id', (template) => {
     expect(paragraphs).toEqual(document.blocks.map(getText));
   });
 
-  test('renders every variant with no gap and no leftover markup', () => {
+  test('renders every variant with no missing value and no unrendered markup', () => {
     for (const values of listVariants(template)) {
       const { blocks } = renderDraft(template, values).document;
       expect(validateDraft(template, values)).toEqual([]);
       expect(blocks.flatMap(({ runs }) => runs).filter(({ isMissing }) => isMissing)).toEqual([]);
       expect(
-        blocks.map(getText).filter((text) => text === '' || LEFTOVER_MARKUP_PATTERN.test(text)),
+        blocks.map(getText).filter((text) => text === '' || UNRENDERED_MARKUP_PATTERN.test(text)),
       ).toEqual([]);
     }
   });
@@ -87,7 +100,7 @@ test.each([
   ['{{name}} {{other}}', 'Unknown field: key=other'],
   ['{{#if name}}', 'Unclosed block'],
   ['{{#if name=x}}{{/if}}', 'Unknown choice: key=name, value=x'],
-  ['{{name|long}}', 'Filter does not suit the field'],
+  ['{{name|long}}', 'Filter and field type mismatch'],
   ['No tags', 'Unused fields: keys=name'],
   ['{{name}} {{counselName}}', 'Missing or invalid example: paths=counselName'],
   ['{{name}} {{> loop}}', 'Circular include: part=loop'],
