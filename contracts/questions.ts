@@ -34,12 +34,31 @@ export const optionIndexSchema = z
   .min(0)
   .max(OPTION_COUNT - 1);
 
+export const QUESTION_SET_KINDS = ['scenario', 'gaps'] as const;
+export type QuestionSetKind = (typeof QUESTION_SET_KINDS)[number];
+
+/** Matches the marker "[1]" in a `gaps` set, and captures its number. */
+export const GAP_MARKER_PATTERN = /\[(\d+)\]/g;
+
+/** The facts or passage that several questions share. Each of them holds a copy. */
+const questionSetSchema = z.object({
+  id: z.string(),
+  kind: z.enum(QUESTION_SET_KINDS),
+  title: z.string(),
+  paragraphs: z.array(z.string()),
+  /** The holding question's position in the set, from 1. In a `gaps` set it is the gap number. */
+  questionNumber: z.int().positive(),
+});
+export type QuestionSet = z.infer<typeof questionSetSchema>;
+
 /** The JSON in the `question` column of library.db's `questions (id, subject, note_id, question)`. */
 export const questionSchema = z.object({
   id: z.string(),
   subject: subjectIdSchema,
   /** The topic, identified by its study note. */
   noteId: z.string(),
+  /** Absent from a standalone question. `stem` is incomplete without it. */
+  questionSet: questionSetSchema.optional(),
   stem: z.string(),
   options: z.array(z.string()).length(OPTION_COUNT),
   correctIndex: optionIndexSchema,
@@ -48,19 +67,3 @@ export const questionSchema = z.object({
   authorities: z.array(z.object({ link: z.string(), label: z.string() })),
 });
 export type Question = z.infer<typeof questionSchema>;
-
-/** A question as written in content/questions/<subject>/<topic>.json. */
-export const authoredQuestionSchema = z
-  .strictObject({
-    id: z.string().regex(/^[a-z0-9-]+$/),
-    isScenario: z.boolean(),
-    stem: z.string().trim().min(1),
-    options: z.array(z.string().trim().min(1)).length(OPTION_COUNT),
-    correctIndex: optionIndexSchema,
-    explanation: z.string().trim().min(1),
-    authorities: z.array(z.string()).min(1),
-  })
-  .refine(({ options }) => new Set(options).size === options.length, {
-    path: ['options'],
-    message: 'Expected distinct options',
-  });

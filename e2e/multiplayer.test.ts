@@ -1,10 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { openApp } from './support/openApp';
 import { startBackend } from './support/startBackend';
 
 const CORRECT_OPTION = { name: /A logbook entry/ };
-const HOUR_MS = 3_600_000;
 
 describe.each(['postgres', 'stand-in'] as const)('against the %s backend', (kind) => {
   let backend;
@@ -86,7 +87,7 @@ describe.each(['postgres', 'stand-in'] as const)('against the %s backend', (kind
     const { code } = await host.createRoom();
     await host.connect();
     const { page, setOnline } = await openMenuItem('Bola', 'Join room');
-    await page.clock.setSystemTime(Date.now() + HOUR_MS);
+    await page.clock.setSystemTime(Date.now() + millisecondsInHour);
     await submitCode(page, code);
     await page.getByText('Waiting for the host to start').waitFor();
     await host.start();

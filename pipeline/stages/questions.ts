@@ -1,23 +1,12 @@
-import path from 'node:path';
-
-import { authoredQuestionSchema, type Question, questionSchema } from '@contracts/questions';
-import { z } from 'zod';
+import { type Question, questionSchema } from '@contracts/questions';
 
 import type { BuildStage } from '../build/buildContext';
-import { ContentError, readContentDirectory, throwContentErrors } from '../build/contentFiles';
+import { ContentError, throwContentErrors } from '../build/contentFiles';
 import { checkContentLinks } from '../build/contentLinks';
 import { listBiasErrors } from '../study/answerBias';
+import { readAuthoredQuestions } from '../study/authoredQuestions';
 import { buildAuthorityLabel } from '../study/authorityLabel';
 import { findSimilarPairs } from '../study/nearDuplicates';
-import { parseTopicPath } from '../study/topicFiles';
-
-export function readAuthoredQuestions(contentDirectory: string) {
-  const directory = path.join(contentDirectory, 'questions');
-  return readContentDirectory(directory, z.array(authoredQuestionSchema)).flatMap(
-    ({ filePath, value }) =>
-      value.map((question) => ({ ...question, ...parseTopicPath(filePath), filePath })),
-  );
-}
 
 export const questionsStage: BuildStage = {
   name: 'questions',

@@ -4,8 +4,6 @@ import type { QuizMode } from '@/lib/study/attempt';
 import { finishAttempt, insertAttempt, saveItem } from '@/lib/study/attemptStore';
 import type { SqlDatabase } from '@/services/types';
 
-export const DAY_MS = 86_400_000;
-
 type AttemptSeed = {
   id?: string;
   mode?: QuizMode;

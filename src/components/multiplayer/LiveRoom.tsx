@@ -29,7 +29,7 @@ export function LiveRoom({ identity }: Props) {
       <>
         <StackHeader title="Multiplayer" />
         {status === 'disconnected' ? (
-          <OfflineState onRetry={connection.connect} />
+          <OfflineState onRetry={connection.openConnection} />
         ) : (
           <ListSkeleton rowCount={4} />
         )}
@@ -57,7 +57,7 @@ export function LiveRoom({ identity }: Props) {
             isPinned
             icon="cloud-offline-outline"
             message={CONNECTION_ERROR.title}
-            action={{ label: 'Retry', onPress: connection.connect }}
+            action={{ label: 'Retry', onPress: connection.openConnection }}
           />
         )}
       </View>

@@ -18,7 +18,7 @@ import { CountdownRing } from './CountdownRing';
 import { RoundHeader } from './RoundHeader';
 import { StatusLine } from './StatusLine';
 
-const STATUSES = {
+const ANSWER_STATUSES = {
   open: { icon: 'flash-outline', message: 'Your first tap is your answer' },
   sending: { icon: 'paper-plane-outline', message: 'Sending your answer…' },
   accepted: { icon: 'lock-closed-outline', message: 'Answer in. Waiting for the others' },
@@ -36,11 +36,11 @@ export function LiveRound({ room, round, localChoice, connection }: Props) {
   const { device } = useServices();
   const remainingMs = useRemainingMs(round.endsAt, connection.getServerTime);
   const acceptedChoice = room.viewer?.choice ?? null;
-  const status = getStatus();
+  const status = getAnswerStatus();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(round.stem), [round.stem]);
 
-  function getStatus() {
+  function getAnswerStatus() {
     if (acceptedChoice !== null) return 'accepted';
     if (remainingMs === 0) return 'expired';
     return localChoice === null ? 'open' : 'sending';
@@ -69,7 +69,7 @@ export function LiveRound({ room, round, localChoice, connection }: Props) {
           onSelect={status === 'open' ? selectOption : undefined}
         />
       </ScrollContent>
-      <StatusLine {...STATUSES[status]} />
+      <StatusLine {...ANSWER_STATUSES[status]} />
     </>
   );
 }

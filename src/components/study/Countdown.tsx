@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -7,7 +8,7 @@ import { formatDuration } from '@/lib/study/formatDuration';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 const REFRESH_INTERVAL_MS = 500;
-const WARNING_DURATION_MS = 60_000;
+const WARNING_DURATION_MS = millisecondsInMinute;
 
 type Props = { deadlineAt: number };
 

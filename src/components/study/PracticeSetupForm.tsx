@@ -38,7 +38,7 @@ export function PracticeSetupForm({ topics, initialSubject }: Props) {
   const availableCount = countQuestions(filterBySubject(topics, subject));
   const questionCount = Math.min(requestedCount, availableCount);
   const { questionDurationMs } = QUIZ_MODES[mode];
-  const timeLimit = questionDurationMs
+  const timeLimitLabel = questionDurationMs
     ? `${formatDuration(questionCount * questionDurationMs)} on the clock`
     : 'no time limit';
 
@@ -71,7 +71,7 @@ export function PracticeSetupForm({ topics, initialSubject }: Props) {
         {questionCount > 0 && (
           <Card>
             <Typography variant="bodyStrong">
-              {formatCount(questionCount, 'question')}, {timeLimit}
+              {formatCount(questionCount, 'question')}, {timeLimitLabel}
             </Typography>
             <Typography color="textSecondary">{MODE_DESCRIPTIONS[mode]}</Typography>
           </Card>

@@ -1,3 +1,5 @@
+import { SUBJECTS } from '@contracts/questions';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -21,6 +23,12 @@ function getCellState(attempt: Attempt, item: QuizItem) {
   return isCorrect(item) ? CELL_STATES.correct : CELL_STATES.wrong;
 }
 
+/** Returns the course's title for the first question of each course in a mock, and otherwise null. */
+function getCourseTitle({ mode, items }: Attempt, { question }: QuizItem, index: number) {
+  const isFirstOfCourse = question.subject !== items[index - 1]?.question.subject;
+  return mode === 'mock' && isFirstOfCourse ? SUBJECTS[question.subject].title : null;
+}
+
 type Props = SheetState & {
   attempt: Attempt;
   onSelect: (questionIndex: number) => void;
@@ -40,28 +48,36 @@ export function QuestionGridSheet({ attempt, onSelect, onSubmit, ...sheetState }
         {items.map((item, index) => {
           const { label, tone, icon } = getCellState(attempt, item);
           const { foreground, background } = TONE_COLORS[tone];
+          const courseTitle = getCourseTitle(attempt, item, index);
           return (
-            <View key={index} style={styles.slot}>
-              <Touchable
-                aria-label={`Question ${index + 1}, ${label}${item.isFlagged ? ', flagged' : ''}`}
-                onPress={() => onSelect(index)}
-                style={[
-                  styles.cell,
-                  {
-                    backgroundColor: colors[background],
-                    borderColor: colors[index === currentIndex ? 'text' : background],
-                  },
-                ]}
-              >
-                <Typography variant="bodyStrong" color={foreground} maxFontSizeMultiplier={1.3}>
-                  {index + 1}
+            <Fragment key={index}>
+              {courseTitle && (
+                <Typography variant="captionStrong" role="heading" style={styles.courseTitle}>
+                  {courseTitle}
                 </Typography>
-                <View style={styles.marks}>
-                  <Icon name={icon} size={11} color={foreground} />
-                  {item.isFlagged && <Icon name="flag" size={12} color="warning" />}
-                </View>
-              </Touchable>
-            </View>
+              )}
+              <View style={styles.slot}>
+                <Touchable
+                  aria-label={`Question ${index + 1}, ${label}${item.isFlagged ? ', flagged' : ''}`}
+                  onPress={() => onSelect(index)}
+                  style={[
+                    styles.cell,
+                    {
+                      backgroundColor: colors[background],
+                      borderColor: colors[index === currentIndex ? 'text' : background],
+                    },
+                  ]}
+                >
+                  <Typography variant="bodyStrong" color={foreground} maxFontSizeMultiplier={1.3}>
+                    {index + 1}
+                  </Typography>
+                  <View style={styles.marks}>
+                    <Icon name={icon} size={11} color={foreground} />
+                    {item.isFlagged && <Icon name="flag" size={12} color="warning" />}
+                  </View>
+                </Touchable>
+              </View>
+            </Fragment>
           );
         })}
       </View>
@@ -72,6 +88,7 @@ export function QuestionGridSheet({ attempt, onSelect, onSubmit, ...sheetState }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  courseTitle: { width: '100%', padding: spacing.xs, paddingTop: spacing.sm },
   slot: { width: '20%', padding: spacing.xs },
   cell: { alignItems: 'center', paddingVertical: 6, borderWidth: 2, borderRadius: radius.sm },
   marks: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, height: 14 },

@@ -21,7 +21,7 @@ export function QuizHeader({ attempt: { items, currentIndex, deadlineAt }, onOpe
           role="heading"
           aria-live="polite"
           maxFontSizeMultiplier={deadlineAt === null ? 1.3 : 1.1}
-          style={[styles.title, deadlineAt === null && styles.centredTitle]}
+          style={[styles.title, deadlineAt === null && styles.centeredTitle]}
         >
           Question {currentIndex + 1} of {items.length}
         </Typography>
@@ -38,6 +38,6 @@ export function QuizHeader({ attempt: { items, currentIndex, deadlineAt }, onOpe
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   title: { flex: 1 },
-  centredTitle: { textAlign: 'center' },
+  centeredTitle: { textAlign: 'center' },
   progress: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
 });

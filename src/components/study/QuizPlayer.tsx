@@ -8,10 +8,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useConfirm } from '@/context/ConfirmContext';
 import { formatCount } from '@/lib/format/numbers';
-import { type Attempt, isAnswered, isTimed } from '@/lib/study/attempt';
+import { type Attempt, countUnanswered, isTimed } from '@/lib/study/attempt';
 import type { QuizSession } from '@/lib/study/quizSession';
 import { sizes, spacing } from '@/theme';
 
+import { CurrentQuestionSet } from './CurrentQuestionSet';
 import { QuestionGridSheet } from './QuestionGridSheet';
 import { QuizHeader } from './QuizHeader';
 import { QuizQuestion } from './QuizQuestion';
@@ -22,6 +23,7 @@ export function QuizPlayer({ session, attempt, isSubmitting }: Props) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
   const [isGridOpen, setIsGridOpen] = useState(false);
+  const [collapsedSetId, setCollapsedSetId] = useState<string | null>(null);
   const { items, currentIndex } = attempt;
   const item = items[currentIndex];
   const submitLabel = isTimed(attempt) ? 'Submit' : 'Finish';
@@ -38,7 +40,7 @@ export function QuizPlayer({ session, attempt, isSubmitting }: Props) {
 
   async function requestSubmission() {
     setIsGridOpen(false);
-    const unansweredCount = items.length - items.filter(isAnswered).length;
+    const unansweredCount = countUnanswered(items);
     const isConfirmed =
       (unansweredCount === 0 && !isTimed(attempt)) ||
       (await requestConfirmation({
@@ -67,7 +69,13 @@ export function QuizPlayer({ session, attempt, isSubmitting }: Props) {
           item={item}
           hasFeedback={!isTimed(attempt)}
           onSelect={session.selectOption}
-        />
+        >
+          <CurrentQuestionSet
+            attempt={attempt}
+            collapsedSetId={collapsedSetId}
+            onCollapsedSetChange={setCollapsedSetId}
+          />
+        </QuizQuestion>
       )}
       <View style={styles.controls}>
         <IconButton

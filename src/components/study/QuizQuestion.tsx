@@ -1,5 +1,5 @@
 import { SUBJECTS } from '@contracts/questions';
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { AccessibilityInfo, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -13,9 +13,15 @@ import { Explanation } from './Explanation';
 import { getOptionLetter } from './optionLetters';
 import { QuestionStem } from './QuestionStem';
 
-type Props = { item: QuizItem; hasFeedback: boolean; onSelect: (optionIndex: number) => void };
+type Props = {
+  item: QuizItem;
+  hasFeedback: boolean;
+  onSelect: (optionIndex: number) => void;
+  /** Shown above the stem. */
+  children?: ReactNode;
+};
 
-export function QuizQuestion({ item, hasFeedback, onSelect }: Props) {
+export function QuizQuestion({ item, hasFeedback, onSelect, children }: Props) {
   const { device } = useServices();
   const scrollViewRef = useRef<ScrollView>(null);
   const [wasAnsweredOnMount] = useState(isAnswered(item));
@@ -48,6 +54,7 @@ export function QuizQuestion({ item, hasFeedback, onSelect }: Props) {
         <Badge label={SUBJECTS[question.subject].title} />
         {item.isFlagged && <Badge label="Flagged" tone="warning" />}
       </View>
+      {children}
       <QuestionStem stem={question.stem} />
       <View onLayout={({ nativeEvent }) => setOptionsOffset(nativeEvent.layout.y)}>
         <AnswerOptions

@@ -10,6 +10,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useAttemptDeletion } from '@/hooks/study/useAttemptMutations';
 import { type Attempt, isCorrect, type QuizItem } from '@/lib/study/attempt';
+import { isSameQuestionSet } from '@/lib/study/questionSets';
 import { spacing } from '@/theme';
 
 import { formatAttemptSubtitle } from './formatAttemptSubtitle';
@@ -30,7 +31,15 @@ export function QuizResult({ attempt }: Props) {
   const numberedItems = attempt.items.map((item, index) => ({ item, questionNumber: index + 1 }));
   const filterOptions = Object.entries(FILTERS)
     .map(([name, matchesFilter]) => {
-      const rows = numberedItems.filter(({ item }) => matchesFilter(item));
+      const rows = numberedItems
+        .filter(({ item }) => matchesFilter(item))
+        .map((row, index, matchingRows) => ({
+          ...row,
+          isSetRepeated: isSameQuestionSet(
+            matchingRows[index - 1]?.item.question,
+            row.item.question,
+          ),
+        }));
       return { value: name, label: `${name} (${rows.length})`, rows };
     })
     .filter(({ rows }) => rows.length > 0);

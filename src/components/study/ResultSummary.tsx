@@ -13,7 +13,7 @@ import {
   type Attempt,
   calculateScore,
   calculateSubjectScores,
-  isAnswered,
+  countUnanswered,
   isExpired,
   isTimed,
 } from '@/lib/study/attempt';
@@ -32,7 +32,7 @@ export function ResultSummary({ attempt }: Props) {
   const score = calculateScore(items);
   const subjectScores = calculateSubjectScores(items);
   const wrongCount = score.questionCount - score.correctCount;
-  const unansweredCount = items.length - items.filter(isAnswered).length;
+  const unansweredCount = countUnanswered(items);
   const notices = [
     isExpired(attempt, finishedAt) && 'Time ran out.',
     unansweredCount > 0 && `${formatCount(unansweredCount, 'unanswered question')} marked wrong.`,

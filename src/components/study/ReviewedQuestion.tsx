@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -7,13 +8,23 @@ import { createThemedStyles, spacing } from '@/theme';
 
 import { AnswerOptions } from './AnswerOptions';
 import { Explanation } from './Explanation';
+import { QuestionSetCard } from './QuestionSetCard';
 import { QuestionStem } from './QuestionStem';
 
-type Props = { item: QuizItem; questionNumber: number };
+type Props = {
+  item: QuizItem;
+  questionNumber: number;
+  /** True when the previous row shows the same set, which then starts collapsed in this one. */
+  isSetRepeated?: boolean;
+};
 
-export function ReviewedQuestion({ item, questionNumber }: Props) {
+export function ReviewedQuestion({ item, questionNumber, isSetRepeated = false }: Props) {
   const styles = useStyles();
   const { question } = item;
+  // The list recycles this component, so the state records which question it belongs to.
+  const [expandedQuestionId, setExpandedQuestionId] = useState<string | null>(null);
+  const isCollapsed = isSetRepeated && expandedQuestionId !== question.id;
+  const toggleSet = () => setExpandedQuestionId(isCollapsed ? question.id : null);
   return (
     <View style={styles.question}>
       <View style={styles.header}>
@@ -27,6 +38,14 @@ export function ReviewedQuestion({ item, questionNumber }: Props) {
           <Badge label={isAnswered(item) ? 'Wrong' : 'Wrong: not answered'} tone="error" />
         )}
       </View>
+      {question.questionSet && (
+        <QuestionSetCard
+          questionSet={question.questionSet}
+          gapAnswer={question.options[question.correctIndex]}
+          isCollapsed={isCollapsed}
+          onToggle={isSetRepeated ? toggleSet : undefined}
+        />
+      )}
       <QuestionStem stem={question.stem} />
       <AnswerOptions
         options={question.options}

@@ -9,10 +9,10 @@ import { getScoreTone } from './scoreTone';
 
 const DIAMETER = 108;
 const STROKE_WIDTH = 10;
-const CENTRE = DIAMETER / 2;
-const RADIUS = CENTRE - STROKE_WIDTH / 2;
+const CENTER = DIAMETER / 2;
+const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+const CIRCLE = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
 type Props = { score: Score };
 

@@ -53,7 +53,7 @@ export function StatisticsList({ attempts, topicProgress }: Props) {
         data={visibleAttempts}
         keyExtractor={(attempt) => attempt.id}
         ListHeaderComponent={
-          <Analysis attempts={visibleAttempts} topicProgress={visibleProgress} />
+          <StatisticsSummary attempts={visibleAttempts} topicProgress={visibleProgress} />
         }
         renderItem={({ item: attempt, index }) => {
           const score = sumScores(attempt.scores);
@@ -73,7 +73,7 @@ export function StatisticsList({ attempts, topicProgress }: Props) {
   );
 }
 
-function Analysis({ attempts, topicProgress }: Props) {
+function StatisticsSummary({ attempts, topicProgress }: Props) {
   const weakestTopics = selectWeakestTopics(topicProgress);
   const trends = buildSubjectTrends(attempts);
   return (

@@ -12,11 +12,13 @@ type Props = RowEdges & TopicProgress;
 
 export function TopicRow({ topic, score, isFirst, isLast }: Props) {
   const isStarted = score.questionCount > 0;
-  const total = formatCount(topic.questionCount, 'question');
+  const questionCountLabel = formatCount(topic.questionCount, 'question');
   return (
     <ListRow
       title={topic.title}
-      subtitle={isStarted ? `${score.questionCount} of ${total} answered` : total}
+      subtitle={
+        isStarted ? `${score.questionCount} of ${questionCountLabel} answered` : questionCountLabel
+      }
       badge={isStarted && <ScoreBadge score={score} />}
       hasChevron
       isFirst={isFirst}

@@ -16,17 +16,17 @@ export function UnfinishedAttemptRow({ attempt, ...edges }: Props) {
   const requestDeletion = useAttemptDeletion();
   const nowEpochMs = useCurrentTime(isTimed(attempt) ? COUNTDOWN_INTERVAL_MS : undefined);
   const { id, title, mode, deadlineAt, answeredCount, questionCount } = attempt;
-  const isOver = isExpired(attempt, nowEpochMs);
+  const hasExpired = isExpired(attempt, nowEpochMs);
   const details = [
     QUIZ_MODES[mode].label,
     `${answeredCount} of ${questionCount} answered`,
-    deadlineAt && (isOver ? 'Time is up' : `${formatDuration(deadlineAt - nowEpochMs)} left`),
+    deadlineAt && (hasExpired ? 'Time is up' : `${formatDuration(deadlineAt - nowEpochMs)} left`),
   ];
   return (
     <ListRow
       {...edges}
-      icon={isOver ? 'timer-outline' : 'play-circle-outline'}
-      title={`${isOver ? 'See result' : 'Resume'}: ${title}`}
+      icon={hasExpired ? 'timer-outline' : 'play-circle-outline'}
+      title={`${hasExpired ? 'See result' : 'Resume'}: ${title}`}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => router.push(buildAttemptHref(id))}
       trailing={

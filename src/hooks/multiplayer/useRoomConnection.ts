@@ -19,16 +19,16 @@ export function useRoomConnection(identity: RoomIdentity) {
       if (connection.getState().status === 'closed') clearActiveRoom(code);
     });
     // Losing the network also reconnects, which reveals the dead socket before its pong timeout.
-    const unsubscribeFromNetwork = onlineManager.subscribe(connection.connect);
+    const unsubscribeFromNetwork = onlineManager.subscribe(connection.openConnection);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') connection.connect();
+      if (appState === 'active') connection.openConnection();
     });
-    connection.connect();
+    connection.openConnection();
     return () => {
       unsubscribeFromState();
       unsubscribeFromNetwork();
       appStateSubscription.remove();
-      connection.disconnect();
+      connection.suspendConnection();
     };
   }, [connection, clearActiveRoom, code]);
 

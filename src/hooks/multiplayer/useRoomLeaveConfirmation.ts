@@ -6,7 +6,7 @@ import { useConfirm } from '@/context/ConfirmContext';
 import type { RoomConnection, RoomState } from '@/lib/multiplayer/roomConnection';
 import { findViewer } from '@/lib/multiplayer/standings';
 
-function describeLeaving(room: RoomSnapshot) {
+function buildLeavePrompt(room: RoomSnapshot) {
   if (findViewer(room)?.isHost) {
     return {
       title: 'End the game?',
@@ -28,7 +28,7 @@ export function useRoomLeaveConfirmation(connection: RoomConnection, { room, sta
   usePreventRemove(room !== null && status !== 'closed', async ({ data }) => {
     if (!room) return;
     const isConfirmed = await requestConfirmation({
-      ...describeLeaving(room),
+      ...buildLeavePrompt(room),
       cancelLabel: 'Stay',
       isDestructive: true,
     });

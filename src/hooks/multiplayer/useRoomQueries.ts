@@ -9,7 +9,7 @@ import { clearActiveRoom, loadActiveRoom, saveActiveRoom } from '@/lib/multiplay
 import { getDeviceId } from '@/lib/multiplayer/deviceId';
 import { drawRoomQuestions } from '@/lib/multiplayer/drawRoomQuestions';
 
-const ACTIVE_ROOM_KEY = ['user', 'activeRoom'] as const;
+const ACTIVE_ROOM_QUERY_KEY = ['user', 'activeRoom'] as const;
 
 export function useDeviceId() {
   const services = useServices();
@@ -20,7 +20,7 @@ export function useActiveRoom() {
   const { secureStorage } = useServices();
   // The stored room expires, so it is read again at every mount.
   return useQuery({
-    queryKey: ACTIVE_ROOM_KEY,
+    queryKey: ACTIVE_ROOM_QUERY_KEY,
     queryFn: () => loadActiveRoom(secureStorage),
     gcTime: 0,
   });
@@ -30,7 +30,7 @@ function useActiveRoomMutation<Variables>(mutationFn: (variables: Variables) => 
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ACTIVE_ROOM_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ACTIVE_ROOM_QUERY_KEY }),
   });
 }
 

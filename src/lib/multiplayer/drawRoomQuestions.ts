@@ -11,12 +11,16 @@ function countCharacters({ stem, options }: Question): number {
   return stem.length + options.join('').length;
 }
 
-/** Keeps the shortest of a random draw, because a long scenario cannot be read within one round. */
+/** Keeps the shortest standalone questions of a draw, because a round is too short for more text. */
 export async function drawRoomQuestions(
   databases: StudyDatabases,
   subject: SubjectId,
 ): Promise<Question[]> {
-  const candidates = await drawQuestions(databases, { subject, questionCount: CANDIDATE_COUNT });
+  const candidates = await drawQuestions(databases, {
+    subject,
+    questionCount: CANDIDATE_COUNT,
+    isStandaloneOnly: true,
+  });
   if (candidates.length < ROOM_QUESTION_COUNT) {
     throw new UserFacingError(
       `Too few questions: subject=${subject}, questionCount=${candidates.length}`,

@@ -21,7 +21,7 @@ type LiveSocketHandlers = {
   onDisconnect(fatalErrorCode?: FatalErrorCode): void;
 };
 
-/** One socket with a heartbeat. Returns a function that closes it and silences `handlers`. */
+/** Opens one socket with a heartbeat. The returned function closes it and detaches `handlers`. */
 export function openLiveSocket(
   { backend, code, deviceId }: RoomIdentity,
   handlers: LiveSocketHandlers,

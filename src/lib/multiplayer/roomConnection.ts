@@ -28,7 +28,7 @@ function calculateBackoffMs(failureCount: number): number {
   return limitMs * (0.5 + Math.random() / 2);
 }
 
-/** One player's live view of a room. It has no side effects until `connect` is called. */
+/** One player's live view of a room. It has no side effects until `openConnection` is called. */
 export function createRoomConnection(identity: RoomIdentity) {
   const { backend, code, deviceId } = identity;
   const store = createStore<RoomState>({
@@ -40,22 +40,22 @@ export function createRoomConnection(identity: RoomIdentity) {
   const clock = createServerClock();
   let closeSocket: (() => void) | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
-  let answerTimer: ReturnType<typeof setTimeout> | undefined;
+  let answerRetryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
   function updateState(changes: Partial<RoomState>) {
     store.setState({ ...store.getState(), ...changes });
   }
 
-  /** Releases the socket and every timer. `connect` resumes. */
-  function disconnect() {
+  /** Releases the socket and every timer. `openConnection` resumes. */
+  function suspendConnection() {
     closeSocket?.();
     clearTimeout(reconnectTimer);
-    clearTimeout(answerTimer);
+    clearTimeout(answerRetryTimer);
   }
 
   function closeConnection(fatalErrorCode?: FatalErrorCode) {
-    disconnect();
+    suspendConnection();
     updateState({
       status: 'closed',
       fatalError: fatalErrorCode ? new BackendError(fatalErrorCode) : null,
@@ -89,9 +89,9 @@ export function createRoomConnection(identity: RoomIdentity) {
   }
 
   /** Opens a new socket at once, in place of the current one or of a scheduled retry. */
-  function connect() {
+  function openConnection() {
     if (store.getState().status === 'closed') return;
-    disconnect();
+    suspendConnection();
     failureCount = 0;
     updateState({ status: 'connecting' });
     openSocket();
@@ -108,11 +108,11 @@ export function createRoomConnection(identity: RoomIdentity) {
 
   /** The request is idempotent, so it is repeated on a timer even while an earlier one is pending. */
   function deliverAnswer() {
-    clearTimeout(answerTimer);
+    clearTimeout(answerRetryTimer);
     const index = getAnswerableIndex();
     const choice = store.getState().localChoice;
     if (index === null || choice === null) return;
-    answerTimer = setTimeout(deliverAnswer, ANSWER_RETRY_INTERVAL_MS);
+    answerRetryTimer = setTimeout(deliverAnswer, ANSWER_RETRY_INTERVAL_MS);
     sendAnswer(backend, code, { deviceId, index, choice }).then(
       applySnapshot,
       (error: BackendError) => {
@@ -126,8 +126,8 @@ export function createRoomConnection(identity: RoomIdentity) {
     getState: store.getState,
     subscribe: store.subscribe,
     getServerTime: clock.getServerTime,
-    connect,
-    disconnect,
+    openConnection,
+    suspendConnection,
 
     startGame: async () => applySnapshot(await startGame(backend, code, deviceId)),
 

@@ -46,9 +46,18 @@ export function isAnswered(item: QuizItem): boolean {
   return item.selectedIndex !== null;
 }
 
+/** Whether the player shows the correct answer to `item`, which a timed attempt never does. */
+export function isRevealed(attempt: AttemptHeader, item: QuizItem): boolean {
+  return isAnswered(item) && !isTimed(attempt);
+}
+
 /** An unanswered question is wrong. */
 export function isCorrect(item: QuizItem): boolean {
   return item.selectedIndex === item.question.correctIndex;
+}
+
+export function countUnanswered(items: QuizItem[]): number {
+  return items.filter((item) => !isAnswered(item)).length;
 }
 
 export function calculateScore(items: QuizItem[]): Score {

@@ -1,10 +1,18 @@
-import type { Question, SubjectId } from '@contracts/questions';
+import type { Question, QuestionSetKind, SubjectId } from '@contracts/questions';
 
 import type { SqlDatabase } from '@/services/types';
 
 import type { StudyDatabases } from './attempt';
 
-type Draw = { subject: SubjectId; noteId?: string; questionCount: number };
+type Draw = {
+  subject: SubjectId;
+  noteId?: string;
+  questionCount: number;
+  /** Excludes the questions that belong to a set. */
+  isStandaloneOnly?: boolean;
+};
+
+type CandidateRow = { id: string; setId: string | null; setKind: QuestionSetKind | null };
 
 /** Keeps the order of `questionIds`, and leaves out those that the library does not hold. */
 export async function listQuestions(
@@ -19,15 +27,17 @@ export async function listQuestions(
   return rows.map((row) => JSON.parse(row.question) as Question);
 }
 
-/** Draws at most `questionCount` at random: unseen questions first, then the least often answered. */
-export async function drawQuestions(
+/** Lists the questions of `subject`, or of its topic `noteId`, in random order. */
+async function listCandidates(
   { library, userDatabase }: StudyDatabases,
-  { subject, noteId, questionCount }: Draw,
-): Promise<Question[]> {
-  const [candidates, answerCounts] = await Promise.all([
-    library.getAll<{ id: string }>(
-      `SELECT id FROM questions WHERE subject = ? AND note_id = coalesce(?, note_id)
-       ORDER BY random()`,
+  subject: SubjectId,
+  noteId?: string,
+) {
+  const [rows, answerCounts] = await Promise.all([
+    library.getAll<CandidateRow>(
+      `SELECT id, question ->> '$.questionSet.id' AS setId,
+         question ->> '$.questionSet.kind' AS setKind
+       FROM questions WHERE subject = ? AND note_id = coalesce(?, note_id) ORDER BY random()`,
       [subject, noteId ?? null],
     ),
     userDatabase.getAll<{ id: string; answerCount: number }>(
@@ -37,10 +47,41 @@ export async function drawQuestions(
     ),
   ]);
   const answerCountsById = new Map(answerCounts.map(({ id, answerCount }) => [id, answerCount]));
-  const questionIds = candidates
-    .map(({ id }) => ({ id, answerCount: answerCountsById.get(id) ?? 0 }))
-    .sort((first, second) => first.answerCount - second.answerCount)
+  return rows.map((row) => ({ ...row, answerCount: answerCountsById.get(row.id) ?? 0 }));
+}
+
+function compareAnswerCounts(first: { answerCount: number }, second: { answerCount: number }) {
+  return first.answerCount - second.answerCount;
+}
+
+/** Draws at most `questionCount` at random: unanswered questions first, then the least answered. */
+export async function drawQuestions(
+  databases: StudyDatabases,
+  { subject, noteId, questionCount, isStandaloneOnly }: Draw,
+): Promise<Question[]> {
+  const questionIds = (await listCandidates(databases, subject, noteId))
+    .filter(({ setId }) => !isStandaloneOnly || setId === null)
+    .sort(compareAnswerCounts)
     .slice(0, questionCount)
     .map(({ id }) => id);
-  return listQuestions(library, questionIds);
+  return listQuestions(databases.library, questionIds);
+}
+
+/** Draws the whole set of `kind` with the fewest answers per question, or nothing if none exists. */
+export async function drawQuestionSet(
+  databases: StudyDatabases,
+  subject: SubjectId,
+  kind: QuestionSetKind,
+): Promise<Question[]> {
+  const candidates = (await listCandidates(databases, subject)).filter(
+    ({ setKind }) => setKind === kind,
+  );
+  const [leastAnsweredSet] = [...new Set(candidates.map(({ setId }) => setId))]
+    .map((setId) => {
+      const members = candidates.filter((candidate) => candidate.setId === setId);
+      const totalAnswerCount = members.reduce((sum, { answerCount }) => sum + answerCount, 0);
+      return { ids: members.map(({ id }) => id), answerCount: totalAnswerCount / members.length };
+    })
+    .sort(compareAnswerCounts);
+  return listQuestions(databases.library, leastAnsweredSet?.ids ?? []);
 }

@@ -1,7 +1,7 @@
 import { createStore } from '@/lib/createStore';
 import type { SqlDatabase } from '@/services/types';
 
-import { type Attempt, isAnswered, isExpired, isTimed, type QuizItem } from './attempt';
+import { type Attempt, isExpired, isRevealed, type QuizItem } from './attempt';
 import { finishAttempt, saveCurrentIndex, saveItem } from './attemptStore';
 
 /**
@@ -37,12 +37,12 @@ export function createQuizSession({ userDatabase, attempt, onError }: Options) {
     return lastWrite;
   }
 
-  function acceptsInput(): boolean {
+  function isAcceptingInput(): boolean {
     return getState().status === 'active' && !isExpired(attempt, Date.now());
   }
 
   async function updateCurrentItem(getNextItem: (item: QuizItem) => QuizItem) {
-    if (!acceptsInput()) return;
+    if (!isAcceptingInput()) return;
     const position = getState().attempt.currentIndex;
     await enqueueWrite(async () => {
       const previousItem = getState().attempt.items[position];
@@ -92,14 +92,12 @@ export function createQuizSession({ userDatabase, attempt, onError }: Options) {
 
     /** In an untimed attempt the first answer is final, because it reveals the correct one. */
     selectOption: (selectedIndex: number) =>
-      updateCurrentItem((item) =>
-        isAnswered(item) && !isTimed(attempt) ? item : { ...item, selectedIndex },
-      ),
+      updateCurrentItem((item) => (isRevealed(attempt, item) ? item : { ...item, selectedIndex })),
 
     toggleFlag: () => updateCurrentItem((item) => ({ ...item, isFlagged: !item.isFlagged })),
 
     async showQuestion(currentIndex: number) {
-      if (!acceptsInput() || !attempt.items[currentIndex]) return;
+      if (!isAcceptingInput() || !attempt.items[currentIndex]) return;
       setState({ ...getState(), attempt: { ...getState().attempt, currentIndex } });
       await enqueueWrite(() => saveCurrentIndex(userDatabase, getState().attempt, Date.now()));
     },

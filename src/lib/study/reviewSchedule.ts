@@ -25,8 +25,8 @@ const cardSchema = z.object({
 });
 const cardRowSchema = z.object({ questionId: z.string(), card: jsonColumnSchema.pipe(cardSchema) });
 
-/** A card is due for the whole of its day in Nigeria. */
-function getDueLimit(nowEpochMs: number): number {
+/** Returns the last millisecond of the Nigerian day of `nowEpochMs`. Cards up to it are due. */
+function getEndOfDayEpochMs(nowEpochMs: number): number {
   return parseNigerianDateTime(shiftDays(getNigerianDate(nowEpochMs), 1), '00:00') - 1;
 }
 
@@ -40,7 +40,7 @@ function scheduleCard(card: Card | undefined, item: QuizItem, nowEpochMs: number
   if (!isCorrect(item)) {
     return scheduler.next(card ?? createEmptyCard(reviewDate), reviewDate, Rating.Again).card;
   }
-  if (!card || card.due.getTime() > getDueLimit(nowEpochMs)) return null;
+  if (!card || card.due.getTime() > getEndOfDayEpochMs(nowEpochMs)) return null;
   return scheduler.next(card, reviewDate, Rating.Good).card;
 }
 
@@ -86,11 +86,13 @@ export async function getReviewQueue(
     ),
     library.getAll<{ id: string }>('SELECT id FROM questions'),
   ]);
-  const heldIds = new Set(questions.map(({ id }) => id));
-  const heldCards = cards.filter(({ id }) => heldIds.has(id));
-  const dueLimit = getDueLimit(nowEpochMs);
+  const libraryQuestionIds = new Set(questions.map(({ id }) => id));
+  const availableCards = cards.filter(({ id }) => libraryQuestionIds.has(id));
+  const endOfDayEpochMs = getEndOfDayEpochMs(nowEpochMs);
   return {
-    dueQuestionIds: heldCards.filter(({ dueAt }) => dueAt <= dueLimit).map(({ id }) => id),
-    nextDueAt: heldCards.find(({ dueAt }) => dueAt > dueLimit)?.dueAt ?? null,
+    dueQuestionIds: availableCards
+      .filter(({ dueAt }) => dueAt <= endOfDayEpochMs)
+      .map(({ id }) => id),
+    nextDueAt: availableCards.find(({ dueAt }) => dueAt > endOfDayEpochMs)?.dueAt ?? null,
   };
 }

@@ -26,14 +26,14 @@ export type PastAttempt = z.infer<typeof pastAttemptSchema>;
 /** `scores` holds one score for each attempt, oldest first. The counts are their totals. */
 export type SubjectTrend = SubjectScore & { scores: Score[] };
 
-/** The score counts each question that has been answered once, by its latest answer. */
+/** `score` counts only the latest answer to each question. */
 export type TopicProgress = { topic: Topic; score: Score };
 
 const TREND_ATTEMPT_COUNT = 10;
 const WEAK_TOPIC_COUNT = 5;
 const MINIMUM_WEAK_TOPIC_ANSWER_COUNT = 2;
 
-/** The latest first. */
+/** Lists the finished attempts, latest first. */
 export async function listPastAttempts(userDatabase: SqlDatabase): Promise<PastAttempt[]> {
   const rows = await userDatabase.getAll(
     `SELECT ${ATTEMPT_COLUMNS},
@@ -53,7 +53,7 @@ export function filterAttemptsBySubject(attempts: PastAttempt[], subject: Subjec
     .filter(({ scores }) => scores.length > 0);
 }
 
-/** The weakest first. Retries and reviews are left out, because they repeat only missed questions. */
+/** Sorts weakest first. Excludes retries and reviews, because they repeat only missed questions. */
 export function buildSubjectTrends(attempts: PastAttempt[]): SubjectTrend[] {
   const allScores = attempts
     .filter(({ mode }) => mode !== 'retry' && mode !== 'review')

@@ -1,15 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { createTestServices } from '../../support/createTestServices';
 import { advanceTime, renderApp } from '../../support/renderApp';
-import {
-  createHostedRoom,
-  createRoomInApp,
-  openMultiplayer,
-  pressButton,
-  pressControl,
-  submitCode,
-} from './roomActions';
+import { pressButton, pressRadio } from '../study/pressControl';
+import { createHostedRoom, createRoomInApp, openMultiplayer, submitCode } from './roomActions';
 
 test('acceptance check 11: an unknown code gives "Room not found"', async () => {
   await openMultiplayer();
@@ -88,7 +83,7 @@ test('refuses a subject with fewer than 10 questions', async () => {
   await openMultiplayer();
   await pressButton(/Create room/);
   await pressButton(/^Subject/);
-  await pressControl('radio', 'Tort');
+  await pressRadio('Tort');
   await pressButton('Create');
   expect(await screen.findByText(/fewer than 10 questions/)).toBeOnTheScreen();
 });
@@ -132,7 +127,7 @@ test('tells a deep link to another player’s room to join first', async () => {
 test('does not offer a return to an expired room', async () => {
   const app = await openMultiplayer();
   await createRoomInApp();
-  jest.setSystemTime(Date.now() + 30 * 60_000);
+  jest.setSystemTime(Date.now() + 30 * millisecondsInMinute);
   await app.restartApp('/multiplayer');
   await advanceTime(100);
   expect(screen.queryByText('Return')).toBeNull();

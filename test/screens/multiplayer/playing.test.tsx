@@ -3,19 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { advanceTime } from '../../support/renderApp';
-import {
-  CORRECT_OPTION,
-  createRoomInApp,
-  openMultiplayer,
-  pressButton,
-  pressControl,
-  startGameAsGuest,
-} from './roomActions';
+import { pressButton, pressRadio } from '../study/pressControl';
+import { CORRECT_OPTION, createRoomInApp, openMultiplayer, startGameAsGuest } from './roomActions';
 
 const ANSWER_ACCEPTED = /^Answer in/;
 const LEADERBOARD_WAIT_MS = 5500;
 
-const answerCorrectly = () => pressControl('radio', CORRECT_OPTION);
+const answerCorrectly = () => pressRadio(CORRECT_OPTION);
 
 test('acceptance check 10: both players see one question, and the faster correct answer scores higher', async () => {
   const { host } = await startGameAsGuest();

@@ -1,16 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../support/backend/createFakeBackend';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../study/pressControl';
 
 export const CORRECT_OPTION = /A logbook entry/;
-
-export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(10);
-}
-
-export const pressButton = (name) => pressControl('button', name);
 
 export async function openMultiplayer(options = {}) {
   const app = await renderApp({

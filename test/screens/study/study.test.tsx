@@ -1,18 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { advanceTime, renderApp } from '../../support/renderApp';
-import { createQuestion, createQuestions, DAY_MS, seedAttempt } from '../../support/seedAttempt';
+import { createQuestion, createQuestions, seedAttempt } from '../../support/seedAttempt';
+import { pressButton, pressControl, pressRadio } from './pressControl';
 
 const CORRECT_OPTION = /A logbook entry/;
 const WRONG_OPTION = /Turn back/;
 const NOTE_URL = '/reader/note-corporate-balloon-companies';
-
-async function pressControl(role, name) {
-  fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
-  await advanceTime(50);
-}
-const pressButton = (name) => pressControl('button', name);
-const pressRadio = (name) => pressControl('radio', name);
 
 async function startQuiz(mode: 'Practice' | 'Exam') {
   const app = await renderApp({ initialUrl: '/study/setup?subject=ethics' });
@@ -65,12 +60,25 @@ test('an exam resumes after a restart with its answer, flag and deadline', async
   expect(screen.getByLabelText(/^6:5\d left$/)).toBeOnTheScreen();
 });
 
-test('practice explains an answer and opens its authority', async () => {
-  const app = await startQuiz('Practice');
+test('practice reveals the correct option after an answer', async () => {
+  await startQuiz('Practice');
   await pressRadio(WRONG_OPTION);
   expect(screen.getByLabelText(/A logbook entry. Correct answer/)).toBeOnTheScreen();
+});
+
+test('an explanation opens its authority', async () => {
+  const app = await startQuiz('Practice');
+  await pressRadio(WRONG_OPTION);
   await pressControl('link', /Long Voyages Act/);
   expect(app.getPathname()).toBe('/reader/long-voyages-act-2015');
+});
+
+test('the question grid of a mock names each course', async () => {
+  await renderApp({ initialUrl: '/study' });
+  await pressButton(/^Bar Finals mock/);
+  await pressButton('Start mock');
+  await pressButton('All questions');
+  expect(screen.getByRole('heading', { name: 'Professional Ethics' })).toBeOnTheScreen();
 });
 
 test('retries only the wrong questions', async () => {
@@ -98,7 +106,7 @@ test('a finished daily review leaves nothing due', async () => {
       seedAttempt(database, {
         questions: createQuestions(1),
         outcomes: [false],
-        startedAt: Date.now() - 2 * DAY_MS,
+        startedAt: Date.now() - 2 * millisecondsInDay,
       }),
   });
   await pressButton('Start review');

@@ -38,7 +38,7 @@ function buildSnapshot({ index = 0, ...changes } = {}) {
 }
 
 /** Connects to a scripted backend whose requests fail by default. */
-function openConnection() {
+function connectToScriptedBackend() {
   const sockets = [];
   const backend = {
     sendRequest: jest.fn().mockRejectedValue(new TypeError('Network request failed')),
@@ -50,7 +50,7 @@ function openConnection() {
     },
   };
   const connection = createRoomConnection({ backend, code: 'ABC234', deviceId: 'device' });
-  connection.connect();
+  connection.openConnection();
   const receiveMessage = (message) => sockets.at(-1).onMessage(JSON.stringify(message));
   const receiveSnapshot = (changes = {}) =>
     receiveMessage({ type: 'state', room: buildSnapshot(changes) });
@@ -61,14 +61,14 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('discards a snapshot with a lower revision', () => {
-  const { connection, receiveSnapshot } = openConnection();
+  const { connection, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot({ revision: 7, index: 1 });
   receiveSnapshot({ revision: 6, index: 0 });
   expect(connection.getState().room.round.index).toBe(1);
 });
 
 test('keeps server time when the phone’s clock changes', () => {
-  const { connection, receiveSnapshot } = openConnection();
+  const { connection, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   jest.setSystemTime(new Date('2031-01-01'));
   jest.advanceTimersByTime(1500);
@@ -76,7 +76,7 @@ test('keeps server time when the phone’s clock changes', () => {
 });
 
 test('does not move server time backwards for a delayed snapshot', () => {
-  const { connection, receiveSnapshot } = openConnection();
+  const { connection, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   jest.advanceTimersByTime(3000);
   receiveSnapshot({ revision: 6, serverTime: SERVER_TIME + 100 });
@@ -84,7 +84,7 @@ test('does not move server time backwards for a delayed snapshot', () => {
 });
 
 test('adds half of the round trip to server time', () => {
-  const { connection, receiveMessage, receiveSnapshot } = openConnection();
+  const { connection, receiveMessage, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   jest.advanceTimersByTime(800);
   receiveMessage({ type: 'pong' });
@@ -92,7 +92,7 @@ test('adds half of the round trip to server time', () => {
 });
 
 test('closes a socket that stops answering pings', () => {
-  const { connection, sockets, receiveMessage, receiveSnapshot } = openConnection();
+  const { connection, sockets, receiveMessage, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   receiveMessage({ type: 'pong' });
   jest.advanceTimersByTime(PING_INTERVAL_MS + PONG_TIMEOUT_MS - 1);
@@ -103,13 +103,13 @@ test('closes a socket that stops answering pings', () => {
 });
 
 test('times out a socket that delivers no snapshot', () => {
-  const { connection } = openConnection();
+  const { connection } = connectToScriptedBackend();
   jest.advanceTimersByTime(CONNECT_TIMEOUT_MS);
   expect(connection.getState().status).toBe('disconnected');
 });
 
 test('increases the reconnection delay up to the maximum', () => {
-  const { sockets } = openConnection();
+  const { sockets } = connectToScriptedBackend();
   const delaysMs = Array.from({ length: 30 }, () => {
     const closedAt = Date.now();
     sockets.at(-1).onClose();
@@ -123,15 +123,15 @@ test('increases the reconnection delay up to the maximum', () => {
 });
 
 test('ignores the events of a replaced socket', () => {
-  const { connection, sockets, receiveSnapshot } = openConnection();
-  connection.connect();
+  const { connection, sockets, receiveSnapshot } = connectToScriptedBackend();
+  connection.openConnection();
   receiveSnapshot();
   sockets[0].onClose();
   expect(connection.getState().status).toBe('connected');
 });
 
 test('ignores a malformed message', () => {
-  const { connection, sockets, receiveSnapshot } = openConnection();
+  const { connection, sockets, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   sockets[0].onMessage('<html>');
   expect(connection.getState()).toMatchObject({ status: 'connected', room: { revision: 5 } });
@@ -142,22 +142,22 @@ test.each([
   ['not_a_player', 1],
   ['unavailable', 2],
 ])('after the error %s the socket count is %i', (error, expectedSocketCount) => {
-  const { sockets, receiveMessage } = openConnection();
+  const { sockets, receiveMessage } = connectToScriptedBackend();
   receiveMessage({ type: 'error', error });
   jest.advanceTimersByTime(MAXIMUM_BACKOFF_MS);
   expect(sockets).toHaveLength(expectedSocketCount);
 });
 
 test('does not reconnect to a finished room', () => {
-  const { connection, sockets, receiveSnapshot } = openConnection();
+  const { connection, sockets, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot({ state: 'finished', round: null, finishReason: 'completed' });
-  connection.connect();
+  connection.openConnection();
   expect(sockets).toHaveLength(1);
   expect(jest.getTimerCount()).toBe(0);
 });
 
 test('repeats an answer until the server acknowledges it', async () => {
-  const { connection, backend, receiveSnapshot } = openConnection();
+  const { connection, backend, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   connection.submitAnswer(2);
   const body = buildSnapshot({ revision: 6, viewer: { playerId: 'p1', choice: 2 } });
@@ -168,7 +168,7 @@ test('repeats an answer until the server acknowledges it', async () => {
 });
 
 test('stops repeating an answer when its window closes', async () => {
-  const { connection, backend, receiveSnapshot } = openConnection();
+  const { connection, backend, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   connection.submitAnswer(2);
   await jest.advanceTimersByTimeAsync(3 * ROUND_MS);
@@ -176,7 +176,7 @@ test('stops repeating an answer when its window closes', async () => {
 });
 
 test('does not send an undelivered answer to the next question', async () => {
-  const { connection, backend, receiveSnapshot } = openConnection();
+  const { connection, backend, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   connection.submitAnswer(2);
   receiveSnapshot({ revision: 8, index: 1 });
@@ -186,17 +186,17 @@ test('does not send an undelivered answer to the next question', async () => {
 });
 
 test('keeps the first choice of a round', () => {
-  const { connection, receiveSnapshot } = openConnection();
+  const { connection, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   connection.submitAnswer(0);
   connection.submitAnswer(3);
   expect(connection.getState().localChoice).toBe(0);
 });
 
-test('leaves no timer after a disconnect', () => {
-  const { connection, receiveSnapshot } = openConnection();
+test('leaves no timer once it is suspended', () => {
+  const { connection, receiveSnapshot } = connectToScriptedBackend();
   receiveSnapshot();
   connection.submitAnswer(0);
-  connection.disconnect();
+  connection.suspendConnection();
   expect(jest.getTimerCount()).toBe(0);
 });

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { calculateSubjectScores } from '@/lib/study/attempt';
 import { getAttempt } from '@/lib/study/attemptStore';
 import { drawQuestions } from '@/lib/study/drawQuestions';
@@ -12,7 +14,7 @@ import {
 import { exportUserData } from '@/lib/userData/exportUserData';
 import { importUserData } from '@/lib/userData/importUserData';
 
-import { createQuestion, createQuestions, DAY_MS, seedAttempt } from '../../support/seedAttempt';
+import { createQuestion, createQuestions, seedAttempt } from '../../support/seedAttempt';
 import { openStudyDatabases } from './openStudyDatabases';
 
 const START_MS = Date.parse('2027-03-01T20:00:00+01:00');
@@ -27,7 +29,7 @@ function recordAnswers(dayIndex, outcomes, overrides = {}) {
     id: `attempt-${dayIndex}`,
     questions: createQuestions(outcomes.length),
     outcomes,
-    startedAt: START_MS + dayIndex * DAY_MS,
+    startedAt: START_MS + dayIndex * millisecondsInDay,
     ...overrides,
   });
 }
@@ -71,7 +73,7 @@ test('a missed question is due from the next midnight in Nigeria', async () => {
 test('a correct review lengthens the interval', async () => {
   await recordAnswers(0, [false]);
   await recordAnswers(1, [true]);
-  expect(await getNextDueAt()).toBeGreaterThan(START_MS + 2.5 * DAY_MS);
+  expect(await getNextDueAt()).toBeGreaterThan(START_MS + 2.5 * millisecondsInDay);
 });
 
 test('a correct answer before the due date leaves the schedule unchanged', async () => {
@@ -84,7 +86,7 @@ test('a correct answer before the due date leaves the schedule unchanged', async
 test('accepts an attempt dated before the last review', async () => {
   await recordAnswers(5, [false]);
   await recordAnswers(0, [false]);
-  expect(await getNextDueAt()).toBeGreaterThan(START_MS + 5 * DAY_MS);
+  expect(await getNextDueAt()).toBeGreaterThan(START_MS + 5 * millisecondsInDay);
 });
 
 test('leaves a removed question out of the review queue', async () => {
@@ -101,7 +103,9 @@ test('a trend lists scores oldest first, without retries', async () => {
 });
 
 test('ranks topics by the latest answer to each question, weakest first', async () => {
-  const questions = [1, 2].map((n) => createQuestion(n, { id: `corporate-balloon-meetings-${n}` }));
+  const questions = [1, 2].map((number) =>
+    createQuestion(number, { id: `corporate-balloon-meetings-${number}` }),
+  );
   await recordAnswers(0, [false, false, false]);
   await recordAnswers(1, [true, true, false]);
   await recordAnswers(2, [true, false], { questions });

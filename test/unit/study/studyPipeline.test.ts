@@ -14,6 +14,7 @@ import { createTemporaryDirectory } from '../../support/temporaryDirectories';
 
 const FRONT_MATTER = '---\ntitle: Kites: the basics\norder: 2\nsummary: About kites.\n---\n';
 const NOTE_PATH = 'notes/corporate/balloon-companies.md';
+const SETS_PATH = 'question-sets/property.json';
 const QUESTIONS_PATH = 'questions/civil/balloon-suits.json';
 
 const extractLinks = (body) =>
@@ -64,7 +65,9 @@ test.each([
     }),
   },
 ])('rejects biased $measure from 100 questions', ({ measure, getOverrides }) => {
-  const questions = Array.from({ length: 100 }, (_, i) => createQuestion(i, getOverrides(i)));
+  const questions = Array.from({ length: 100 }, (_, index) =>
+    createQuestion(index, getOverrides(index)),
+  );
   expect(listBiasErrors(questions)).toEqual([expect.stringContaining(measure)]);
   expect(listBiasErrors(questions.slice(1))).toEqual([]);
 });
@@ -89,6 +92,10 @@ test.each([
   [QUESTIONS_PATH, 'suits-2"', 'suits-1"', /duplicate question id/],
   [QUESTIONS_PATH, '"Turn back"', '"A logbook entry"', /distinct options/],
   [QUESTIONS_PATH, '202, Chidi passes waypoint 2', '201, Bello passes waypoint 1', /Near-dup/],
+  [SETS_PATH, '[2]', '[4]', /Gap marker mismatch/],
+  [SETS_PATH, 'out to sea', 'out to [1]', /Gap marker mismatch/],
+  [SETS_PATH, '"property-tear"', '"property-storm"', /distinct set ids/],
+  [SETS_PATH, '"balloon-leases"', '"kite-leases"', /note-property-kite-leases/],
 ])('the build rejects %s with "%s" replaced by "%s"', (file, text, replacement, expectedError) => {
   const inputs = writeFixtureInputs(createTemporaryDirectory());
   const filePath = path.join(inputs.contentDirectory, file);
