@@ -68,6 +68,8 @@ export const catalogueEntrySchema = z
     courtType: courtTypeSchema.nullable(),
     /** The short names that lawyers type, the usual one first. Instruments may share one. */
     aliases: z.array(textSchema).default([]),
+    /** True for rules that print "Order II". The library numbers every Order in arabic numerals. */
+    hasRomanOrders: z.literal(true).optional(),
     officialSource: z.strictObject({ name: textSchema, url: webUrlSchema }),
     /** Gives the status `repealed`. */
     repeal: z

@@ -61,6 +61,8 @@ export type RelatedInstrument = { documentId: string | null; title: string };
 /** The JSON in `instruments.details`. */
 export type InstrumentDetails = {
   officialSource: { name: string; url: string };
+  /** As in the catalogue. */
+  hasRomanOrders?: true;
   /** Why the instrument has its status, in the user's words. */
   statusNote: string;
   /** The held provision that repeals the instrument. */

@@ -3,8 +3,9 @@ import type { InstrumentKind, LibraryDocument, Section } from '@contracts/librar
 import type { Database } from 'better-sqlite3';
 
 import { DOCUMENT_COLUMNS, SECTION_COLUMNS } from '@/lib/library/documents';
-import { parseContentLink } from '@/lib/library/readerLocation';
 import type { ResultType } from '@/lib/search/indexLayout';
+
+import { countCitations, listTermsBySection } from './citingTexts';
 
 /** One possible search result. */
 export type SearchEntry = {
@@ -20,6 +21,8 @@ export type SearchEntry = {
   context: string;
   /** An instrument's short names, or the keywords of a provision's guide: "dying declaration". */
   keywords: string[];
+  /** The dictionary terms whose definition cites this provision before any other. */
+  terms: string[];
 };
 
 type DocumentRow = LibraryDocument & {
@@ -27,7 +30,8 @@ type DocumentRow = LibraryDocument & {
   aliases: string | null;
   court: CaseCourt | null;
 };
-type SectionRow = Section & { rowId: number; keywords: string | null; citationCount: number };
+type StoredSection = Section & { rowId: number; keywords: string | null };
+type SectionRow = StoredSection & { citationCount: number; terms: string[] };
 
 const WEIGHT_PERCENT = {
   constitution: 175,
@@ -39,8 +43,8 @@ const WEIGHT_PERCENT = {
 const ANCILLARY_WEIGHT_RATIO = 0.75;
 const DEFINITION_WEIGHT_RATIO = 1.2;
 const TITLE_ENTRY_WEIGHT_RATIO = 1.2;
-const MAXIMUM_CITATION_WEIGHT_RATIO = 1.4;
-const SATURATING_CITATION_COUNT = 8;
+const MAXIMUM_CITATION_WEIGHT_RATIO = 2;
+const SATURATING_CITATION_COUNT = 30;
 
 const isAbbreviation = (alias: string) => /^[A-Z]{3,}$/.test(alias);
 
@@ -55,22 +59,6 @@ function calculateDocumentWeight(document: DocumentRow, aliases: string[]): numb
 function getSectionWeightRatio({ kind, heading }: Section): number {
   if (['preamble', 'schedule', 'subsidiary'].includes(kind)) return ANCILLARY_WEIGHT_RATIO;
   return /^(definition|meaning) of\b|\bdefined$/i.test(heading) ? DEFINITION_WEIGHT_RATIO : 1;
-}
-
-/** Counts the judgments, and the passages of notes and terms, that cite each section. */
-function countCitations(database: Database): Map<string, number> {
-  const links = database
-    .prepare<[], string>(
-      `SELECT section_id FROM section_citations
-       UNION ALL SELECT link FROM (SELECT DISTINCT section_id, link FROM section_links)`,
-    )
-    .pluck()
-    .all();
-  const countsBySectionId = new Map<string, number>();
-  for (const { sectionId } of links.map(parseContentLink)) {
-    if (sectionId) countsBySectionId.set(sectionId, (countsBySectionId.get(sectionId) ?? 0) + 1);
-  }
-  return countsBySectionId;
 }
 
 /** Among provisions with similar headings, the one that courts and notes cite comes first. */
@@ -104,6 +92,7 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
       : otherNames,
     context: '',
     keywords: aliases,
+    terms: [],
   };
 
   const sectionEntries = sections.filter(isSeparate).map((section): SearchEntry => {
@@ -118,6 +107,7 @@ function listDocumentEntries(document: DocumentRow, sections: SectionRow[]): Sea
       passages: [section.body],
       context,
       keywords: section.keywords?.split('\n') ?? [],
+      terms: section.terms,
     };
   });
   return [documentEntry, ...sectionEntries];
@@ -133,16 +123,19 @@ export function listSearchEntries(database: Database): SearchEntry[] {
        ORDER BY documents.year DESC, documents.sort_key, documents.id`,
     )
     .all();
-  const selectSections = database.prepare<[string], Omit<SectionRow, 'citationCount'>>(
+  const selectSections = database.prepare<[string], StoredSection>(
     `SELECT row_id AS rowId, ${SECTION_COLUMNS}, guides.keywords
      FROM sections LEFT JOIN guides ON guides.section_id = sections.id
      WHERE document_id = ? ORDER BY position`,
   );
   const citationCounts = countCitations(database);
+  const termsBySectionId = listTermsBySection(database);
   return documents.flatMap((document) => {
-    const sections = selectSections
-      .all(document.id)
-      .map((section) => ({ ...section, citationCount: citationCounts.get(section.id) ?? 0 }));
+    const sections = selectSections.all(document.id).map((section) => ({
+      ...section,
+      citationCount: citationCounts.get(section.id) ?? 0,
+      terms: termsBySectionId.get(section.id) ?? [],
+    }));
     return listDocumentEntries(document, sections);
   });
 }

@@ -2,9 +2,10 @@ import { getStanding } from '@/lib/cases/caseRecords';
 import { listStandingLabels } from '@/lib/cases/labels';
 import { convertBodyToPlainText } from '@/lib/reader/sectionBody';
 import { describeGap } from '@/lib/references/describeGap';
-import type { ReferenceTarget } from '@/lib/references/resolveTypedReference';
+import type { ReferenceTarget } from '@/lib/references/referenceAnswer';
 import { MAXIMUM_QUERY_LENGTH } from '@/lib/search/parseQuery';
 import { searchLibrary } from '@/lib/search/searchLibrary';
+import { suggestSpelling } from '@/lib/search/suggestSpelling';
 import { NO_FILTERS, type SearchResult } from '@/lib/search/types';
 import type { SqlDatabase } from '@/services/types';
 
@@ -50,19 +51,19 @@ export const runSearchQuery: QueryMode = async (library, query, options) => {
       notices: [`A search can have at most ${MAXIMUM_QUERY_LENGTH} characters.`],
     };
   }
-  const { reference, groups } = await searchLibrary(library, {
-    query,
-    filters: NO_FILTERS,
-    ...options,
-  });
+  const request = { query, filters: NO_FILTERS, ...options };
+  const response = await searchLibrary(library, request);
+  const { reference, groups } = response;
   const results = [
     ...(reference?.targets.map(formatTarget) ?? []),
     ...(await Promise.all(
       groups.flatMap((group) => group.results.map((result) => formatMatch(library, result))),
     )),
   ];
-  const notices = reference?.gaps
+  const notices = (reference?.gaps ?? [])
     .map(describeGap)
     .map(({ title, message }) => `${title}. ${message}`);
-  return notices?.length ? { results, notices } : { results };
+  const suggestedQuery = await suggestSpelling(library, request, response);
+  if (suggestedQuery !== null) notices.push(`Did you mean “${suggestedQuery}”?`);
+  return notices.length > 0 ? { results, notices } : { results };
 };

@@ -57,6 +57,7 @@ export const instrumentsStage: BuildStage = {
     for (const { entry, copy } of instruments) {
       const details: InstrumentDetails = {
         officialSource: entry.officialSource,
+        hasRomanOrders: entry.hasRomanOrders,
         ...describeStatus(entry, entries, (sectionId) => labelStatement.get(sectionId)?.label),
         copy,
       };

@@ -3,6 +3,7 @@ import type { Database } from 'better-sqlite3';
 import {
   buildEntryId,
   buildIndexToken,
+  buildKeywordKey,
   getIndexTableName,
   isLegislation,
   RESULT_TYPES,
@@ -15,6 +16,7 @@ import type { BuildStage } from '../build/buildContext';
 import { listCompleteWords } from '../search/listCompleteWords';
 import { listSearchEntries, type SearchEntry } from '../search/listSearchEntries';
 import { writeDirectoryKeys } from '../search/writeDirectoryKeys';
+import { writeSpellingWords } from '../search/writeSpellingWords';
 
 type NumberedEntry = SearchEntry & { id: number };
 
@@ -26,7 +28,15 @@ const joinTokens = (words: string[]) => words.map(buildIndexToken).join(' ');
 const extractPassageWords = (passages: string[]) =>
   passages.flatMap((passage) => [PASSAGE_SEPARATOR].concat(extractWords(passage)));
 
-/** The tables store no text, and their words are already normalised by `extractWords`. */
+function hasAllWords(words: string[], text: string): boolean {
+  const singularWords = new Set(words.map(singularizeWord));
+  return extractWords(text).every((word) => singularWords.has(singularizeWord(word)));
+}
+
+/**
+ * The tables store no text, and their words are already normalized by `extractWords`. `context` holds the
+ * enclosing document's names in a text table, and each `buildKeywordKey` in a keywords table.
+ */
 function createIndexTable(database: Database, tableName: string) {
   database.exec(
     `CREATE VIRTUAL TABLE ${tableName} USING fts5(words, context, content='',
@@ -37,7 +47,8 @@ function createIndexTable(database: Database, tableName: string) {
   );
   return {
     addEntry(entryId: number, words: string[], contextWords: string[] = []) {
-      if (words.length > 0) insertRow.run(entryId, joinTokens(words), joinTokens(contextWords));
+      if (words.length + contextWords.length === 0) return;
+      insertRow.run(entryId, joinTokens(words), joinTokens(contextWords));
     },
     mergeSegments() {
       database.exec(`INSERT INTO ${tableName} (${tableName}) VALUES ('optimize')`);
@@ -58,15 +69,19 @@ function indexGroup(
       ? createIndexTable(database, getIndexTableName(type, 'keywords'))
       : null,
   };
-  for (const { id, title, passages, context, keywords } of entries) {
+  for (const { id, title, passages, context, keywords, terms } of entries) {
     const titleWords = extractWords(title);
     const words = titleWords.concat(extractPassageWords(passages));
     const keywordWords = extractPassageWords(keywords);
     // Matches are counted in the text table, so it must also hold every keyword.
     const addedWords = [...new Set(keywordWords)].filter((word) => !words.includes(word));
     tables.title.addEntry(id, titleWords);
-    tables.text.addEntry(id, words, extractWords(context).concat(addedWords));
-    tables.keywords?.addEntry(id, keywordWords);
+    const contextWords = extractWords(context).concat(addedWords);
+    // For the same reason, a term counts only where the text table holds its words.
+    const heldTerms = terms.filter((term) => hasAllWords(words.concat(contextWords), term));
+    const keywordKeys = [...keywords, ...heldTerms].map(extractWords).map(buildKeywordKey);
+    tables.text.addEntry(id, words, contextWords);
+    tables.keywords?.addEntry(id, keywordWords, keywordKeys);
     for (const word of new Set(words.map(singularizeWord))) {
       countsByWord.set(word, (countsByWord.get(word) ?? 0) + 1);
     }
@@ -108,6 +123,7 @@ export function writeSearchIndex(database: Database): void {
   const insertWord = database.prepare('INSERT INTO search_complete_words VALUES (?)');
   for (const word of listCompleteWords(countsByWord)) insertWord.run(word);
 
+  writeSpellingWords(database, entries);
   writeDirectoryKeys(database);
 }
 

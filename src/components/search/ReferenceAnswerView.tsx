@@ -1,22 +1,15 @@
 import { View } from 'react-native';
 
 import { StandingBadges } from '@/components/cases/StandingBadges';
-import { StatusBadge } from '@/components/library/StatusBadge';
 import { GroupTitle } from '@/components/ui/GroupTitle';
-import { Icon } from '@/components/ui/Icon';
 import { getRowEdges, ListRow, type RowEdges } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
 import { useSettings } from '@/context/SettingsContext';
 import type { ReaderLocation } from '@/lib/library/readerLocation';
-import { describeGap } from '@/lib/references/describeGap';
-import type {
-  ReferenceAnswer,
-  ReferenceGap,
-  ReferenceTarget,
-} from '@/lib/references/resolveTypedReference';
+import type { ReferenceAnswer, ReferenceTarget } from '@/lib/references/referenceAnswer';
 import { extractPinpointText, formatSectionTitle } from '@/lib/search/describeResult';
-import { createThemedStyles, radius, spacing } from '@/theme';
 
+import { GapNotice } from './GapNotice';
 import { SourceLine } from './SourceLine';
 
 type OpenHandler = { onOpen: (location: ReaderLocation) => void };
@@ -28,7 +21,7 @@ type TargetProps = RowEdges & OpenHandler & { target: ReferenceTarget; isCandida
 
 function TargetRow({ target, isCandidate, onOpen, ...edges }: TargetProps) {
   const { fontScale } = useSettings().settings;
-  const { document, section, pinpoint } = target;
+  const { document, section, pinpoint, highlight } = target;
   const names = section
     ? [formatSectionTitle(section, pinpoint ?? ''), document.shortTitle]
     : [document.title, document.subtitle];
@@ -39,7 +32,15 @@ function TargetRow({ target, isCandidate, onOpen, ...edges }: TargetProps) {
     <ListRow
       {...edges}
       title={title}
-      onPress={() => onOpen({ documentId: document.id, sectionId: section?.id, pinpoint })}
+      onPress={() =>
+        onOpen({
+          documentId: document.id,
+          sectionId: section?.id,
+          pinpoint,
+          highlight,
+          isExactPhrase: highlight !== undefined,
+        })
+      }
     >
       <SourceLine source={source} status={document.status} />
       {document.type === 'case' && <StandingBadges caseId={document.id} />}
@@ -53,41 +54,6 @@ function TargetRow({ target, isCandidate, onOpen, ...edges }: TargetProps) {
         </Typography>
       )}
     </ListRow>
-  );
-}
-
-function GapNotice({ gap, onOpen }: OpenHandler & { gap: ReferenceGap }) {
-  const styles = useStyles();
-  const { title, message, documents } = describeGap(gap);
-  return (
-    <View style={styles.gap}>
-      <View role="alert" style={styles.notice}>
-        <Icon name="alert-circle-outline" size={20} color="warning" />
-        <View style={styles.noticeTexts}>
-          <Typography variant="bodyStrong" color="warning">
-            {title}
-          </Typography>
-          <Typography variant="caption" color="warning">
-            {message}
-          </Typography>
-        </View>
-      </View>
-      {documents.length > 0 && (
-        <View>
-          {documents.map((document, index) => (
-            <ListRow
-              key={document.id}
-              {...getRowEdges(index, documents.length)}
-              title={document.title}
-              subtitle={document.subtitle}
-              badge={<StatusBadge status={document.status} />}
-              hasChevron
-              onPress={() => onOpen({ documentId: document.id })}
-            />
-          ))}
-        </View>
-      )}
-    </View>
   );
 }
 
@@ -112,15 +78,3 @@ export function ReferenceAnswerView({ answer: { targets, gaps, isAmbiguous }, on
     </View>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  gap: { gap: spacing.md, paddingTop: spacing.sm },
-  notice: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radius.md,
-    backgroundColor: colors.warningContainer,
-  },
-  noticeTexts: { flex: 1, gap: 2 },
-}));

@@ -10,14 +10,16 @@ import type { SearchResult } from '@/lib/search/types';
 import { HighlightedText } from './HighlightedText';
 import { SourceLine } from './SourceLine';
 
-type Highlight = { highlight: string; isExactPhrase: boolean };
-
-type Props = RowEdges &
-  Highlight & { result: SearchResult; onOpen: (location: ReaderLocation) => void };
+type Props = RowEdges & {
+  result: SearchResult;
+  highlight: string;
+  isExactPhrase: boolean;
+  onOpen: (location: ReaderLocation) => void;
+};
 
 export function ResultRow({ result, highlight, isExactPhrase, onOpen, ...edges }: Props) {
   const { fontScale } = useSettings().settings;
-  const { type, document, section, snippet } = result;
+  const { type, document, section, snippet, keyword } = result;
   const { title, source } = describeResult(result);
   const sourceLine = source !== '' && <SourceLine source={source} status={document.status} />;
 
@@ -37,6 +39,11 @@ export function ResultRow({ result, highlight, isExactPhrase, onOpen, ...edges }
       {section !== null && snippet.text !== '' && (
         <Typography variant="excerpt" scale={fontScale}>
           <HighlightedText {...snippet} isSerif />
+        </Typography>
+      )}
+      {keyword && (
+        <Typography variant="caption" color="textSecondary">
+          Model-written keyword: <HighlightedText {...keyword} />
         </Typography>
       )}
       {type === 'principle' && sourceLine}

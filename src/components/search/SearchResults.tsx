@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { GroupTitle } from '@/components/ui/GroupTitle';
-import { getRowEdges } from '@/components/ui/ListRow';
+import { getRowEdges, ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useRecordRecentSearch } from '@/hooks/search/useRecentSearches';
 import { useSearchResults } from '@/hooks/search/useSearchQueries';
 import { buildReaderHref, type ReaderLocation } from '@/lib/library/readerLocation';
 import { RESULT_TYPE_LABELS } from '@/lib/search/describeResult';
-import { buildSearchHref, type SearchInput } from '@/lib/search/filters';
+import { buildSearchHref, countActiveFilters, type SearchInput } from '@/lib/search/filters';
 import type { ResultGroup, SearchRequest, SearchResponse } from '@/lib/search/types';
 import { spacing } from '@/theme';
 
@@ -20,7 +20,9 @@ import { ResultRow } from './ResultRow';
 
 type Props = { request: SearchRequest; onChange: (changes: Partial<SearchInput>) => void };
 
-function ResponseView({ request, response, onChange }: Props & { response: SearchResponse }) {
+type ResponseProps = Props & { response: SearchResponse; suggestedQuery: string | null };
+
+function ResponseView({ request, response, suggestedQuery, onChange }: ResponseProps) {
   const { reference, groups, highlightQuery } = response;
   const { mutate: recordSearch } = useRecordRecentSearch();
 
@@ -59,10 +61,26 @@ function ResponseView({ request, response, onChange }: Props & { response: Searc
     );
   }
 
+  // A gap explains an empty result by itself, unless a filter may be hiding matches.
+  const isExplained =
+    reference !== null &&
+    (reference.targets.length > 0 || countActiveFilters(request.filters) === 0);
   return (
     <ScrollContent keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
       {referenceView}
-      {!reference && !firstGroup && <NoMatches input={request} onChange={onChange} />}
+      {suggestedQuery !== null && (
+        <View>
+          <GroupTitle title="Did you mean" />
+          <ListRow
+            isFirst
+            isLast
+            icon="search-outline"
+            title={suggestedQuery}
+            onPress={() => onChange({ query: suggestedQuery })}
+          />
+        </View>
+      )}
+      {!firstGroup && !isExplained && <NoMatches input={request} onChange={onChange} />}
       {groups.map((group) => (
         <View key={group.type}>
           <GroupTitle title={RESULT_TYPE_LABELS[group.type]} action={buildSeeAllAction(group)} />
@@ -82,9 +100,9 @@ function ResponseView({ request, response, onChange }: Props & { response: Searc
   );
 }
 
-/** The key returns the list to the top for each new search. */
 export function SearchResults({ request, onChange }: Props) {
   const query = useSearchResults(request);
+  // The key scrolls the list to the top for each new request.
   return (
     <QueryView query={query}>
       {(data) => <ResponseView key={JSON.stringify(data.request)} {...data} onChange={onChange} />}

@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/ui/BackButton';
 import { Notice } from '@/components/ui/Notice';
-import { Pill } from '@/components/ui/Pill';
 import { PillGroup } from '@/components/ui/PillGroup';
-import { PillRow } from '@/components/ui/PillRow';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
@@ -17,13 +15,12 @@ import { MAXIMUM_QUERY_LENGTH } from '@/lib/search/parseQuery';
 import { isSearchable } from '@/lib/search/searchLibrary';
 import { sizes, spacing } from '@/theme';
 
+import { FilterButton } from './FilterButton';
 import { FilterSheet } from './FilterSheet';
 import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 
 const DEBOUNCE_DELAY_MS = 150;
-/** On a narrower screen the icon would push the pill past the edge. */
-const MINIMUM_FILTER_ICON_WIDTH = 360;
 const MODE_OPTIONS = [
   { value: false, label: 'All words' },
   { value: true, label: 'Exact phrase' },
@@ -37,8 +34,6 @@ export function SearchScreen({ initialInput }: Props) {
   const [input, setInput] = useState(initialInput);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const debouncedQuery = useDebouncedValue(input.query, DEBOUNCE_DELAY_MS);
-  const { width } = useWindowDimensions();
-  const filterCount = countActiveFilters(input.filters);
 
   function updateInput(changes: Partial<SearchInput>) {
     setInput((current) => ({ ...current, ...changes }));
@@ -81,22 +76,21 @@ export function SearchScreen({ initialInput }: Props) {
           style={styles.field}
         />
       </View>
-      <PillRow>
-        <View style={styles.controls}>
+      <View style={styles.controls}>
+        <View style={styles.modes}>
           <PillGroup
+            isScrollable
             label="Search mode"
             options={MODE_OPTIONS}
             value={input.isExactPhrase}
             onChange={(isExactPhrase) => updateInput({ isExactPhrase })}
           />
-          <Pill
-            label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
-            icon={width < MINIMUM_FILTER_ICON_WIDTH ? undefined : 'options-outline'}
-            isSelected={filterCount > 0}
-            onPress={() => setIsFilterSheetOpen(true)}
-          />
         </View>
-      </PillRow>
+        <FilterButton
+          filterCount={countActiveFilters(input.filters)}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      </View>
       {renderBody()}
       <FilterSheet
         isOpen={isFilterSheetOpen}
@@ -119,9 +113,9 @@ const styles = StyleSheet.create({
   field: { flex: 1 },
   controls: {
     flexDirection: 'row',
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    alignItems: 'center',
+    paddingRight: sizes.screenMargin,
     paddingTop: spacing.sm,
   },
+  modes: { flex: 1 },
 });

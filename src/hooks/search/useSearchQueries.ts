@@ -3,6 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useLibrary } from '@/context/LibraryContext';
 import type { ResultType } from '@/lib/search/indexLayout';
 import { searchGroup, searchLibrary } from '@/lib/search/searchLibrary';
+import { suggestSpelling } from '@/lib/search/suggestSpelling';
 import type { SearchRequest } from '@/lib/search/types';
 
 const PAGE_SIZE = 25;
@@ -23,7 +24,11 @@ export function useSearchResults(request: SearchRequest) {
   const library = useLibrary();
   return useQuery({
     queryKey: searchKeys.results(request),
-    queryFn: async () => ({ request, response: await searchLibrary(library, request) }),
+    async queryFn() {
+      const response = await searchLibrary(library, request);
+      const suggestedQuery = await suggestSpelling(library, request, response);
+      return { request, response, suggestedQuery };
+    },
     placeholderData: keepPreviousData,
     gcTime: CACHE_TIME_MS,
   });

@@ -3,7 +3,7 @@ import type { LibraryDocument, Section } from '@contracts/library';
 
 import { formatJurisdiction } from '@/lib/library/labels';
 import { describeGap } from '@/lib/references/describeGap';
-import type { ReferenceAnswer } from '@/lib/references/resolveTypedReference';
+import type { ReferenceAnswer } from '@/lib/references/referenceAnswer';
 import type { SqlDatabase } from '@/services/types';
 
 import { analyzeQuestion } from './analyzeQuestion';

@@ -1,3 +1,4 @@
+import { listEdits } from '@/lib/search/listEdits';
 import type { SqlDatabase } from '@/services/types';
 
 import { stemWord, type Token } from './terms';
@@ -8,20 +9,6 @@ const MAXIMUM_WORD_LENGTH = 18;
 const MAXIMUM_CORRECTION_COUNT = 3;
 /** A term this rare in the library is usually a misprint itself. */
 const MINIMUM_PASSAGE_COUNT = 3;
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
-
-/** Lists the words one edit away from `word` that keep its first letter. */
-function listEdits(word: string): string[] {
-  return [...word].flatMap((_, index) => {
-    const start = word.slice(0, index + 1);
-    const end = word.slice(index + 1);
-    return [
-      start + end.slice(1),
-      start + end.slice(1, 2) + end.slice(0, 1) + end.slice(2),
-      ...LETTERS.flatMap((letter) => [start + letter + end, start + letter + end.slice(1)]),
-    ];
-  });
-}
 
 /** Returns, by misspelt term, the nearest term that headings and guides use. */
 export async function findCorrections(library: SqlDatabase, unknownTokens: Token[]) {

@@ -1,6 +1,6 @@
 import type { CaseCourt } from '@contracts/cases';
 
-import type { ReferenceGap } from '@/lib/references/resolveTypedReference';
+import type { ReferenceGap } from '@/lib/references/referenceAnswer';
 import type { SqlDatabase } from '@/services/types';
 
 import {

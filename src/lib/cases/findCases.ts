@@ -1,4 +1,4 @@
-import type { ReferenceAnswer, ReferenceGap } from '@/lib/references/resolveTypedReference';
+import type { ReferenceAnswer, ReferenceGap } from '@/lib/references/referenceAnswer';
 import type { SqlDatabase } from '@/services/types';
 
 import { type CaseDirectoryEntry, getCaseDirectory } from './caseDirectory';

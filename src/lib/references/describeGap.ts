@@ -1,6 +1,6 @@
 import type { LibraryDocument } from '@contracts/library';
 
-import type { ReferenceGap } from './resolveTypedReference';
+import type { ReferenceGap } from './referenceAnswer';
 
 export type GapDescription = {
   title: string;
@@ -9,7 +9,7 @@ export type GapDescription = {
   documents: LibraryDocument[];
 };
 
-/** Words a gap for the user. It speaks of our copy, which may lack what the Gazette has. */
+/** Returns the user's wording of `gap`. It refers to our copy, which may lack what the Gazette has. */
 export function describeGap(gap: ReferenceGap): GapDescription {
   switch (gap.kind) {
     case 'provision': {

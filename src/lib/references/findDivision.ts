@@ -3,10 +3,10 @@ import type { Section } from '@contracts/library';
 import { SECTION_COLUMNS } from '@/lib/library/documents';
 import type { SqlDatabase } from '@/services/types';
 
-import { cleanReferenceText } from './findProvisions';
+import { cleanReferenceText, normalizeNumber } from './findProvisions';
 import { getInstrumentDirectory } from './instrumentDirectory';
 import { parseInstrumentName } from './instrumentName';
-import type { ReferenceTarget } from './resolveTypedReference';
+import type { ReferenceTarget } from './referenceAnswer';
 import { formatRomanNumeral, parseRomanNumeral, ROMAN_NUMERAL_SOURCE } from './romanNumerals';
 import { selectInstruments } from './selectInstruments';
 
@@ -19,6 +19,10 @@ export const DIVISION_PATTERN = new RegExp(
 
 /** The paragraphs of a schedule have no ids, so a reference to one opens the schedule. */
 const SCHEDULE_ITEM_PATTERN = /\b(?:paragraph|para|item)\.? ?\d+(?: ?\(\w+\))*/;
+
+/** The "Part II" of "Part II of the Third Schedule". */
+const SCHEDULE_PART_PATTERN = new RegExp(`\\bpart (\\d\\d?|${ROMAN_NUMERAL_SOURCE})\\b`);
+const SCHEDULE_WORD_PATTERN = /\bsch(?:edule)?\b/;
 
 /** Returns the ways in which a division may be printed: "chapter 4", "chapter iv". */
 export function listPrintedNames([
@@ -42,14 +46,22 @@ export async function findDivision(
   library: SqlDatabase,
   query: string,
 ): Promise<ReferenceTarget | null> {
-  const text = cleanReferenceText(query).replace(/ +/g, ' ');
+  const cleanedQuery = cleanReferenceText(query).replace(/ +/g, ' ');
+  const [partText = '', partNumeral] =
+    (SCHEDULE_WORD_PATTERN.test(cleanedQuery) && SCHEDULE_PART_PATTERN.exec(cleanedQuery)) || [];
+  const text = cleanedQuery.replace(partText, '');
   const match = DIVISION_PATTERN.exec(text);
   if (match === null) return null;
   const name = parseInstrumentName(text.replace(match[0], ' ').replace(SCHEDULE_ITEM_PATTERN, ' '));
-  const reference = { provisions: [], name, isBareNumber: true };
+  const reference = { provisions: [], name, isBareNumber: true, hasRomanOrder: false };
   const directory = await getInstrumentDirectory(library);
   const [instrument, ...others] = selectInstruments(directory, reference, null).candidates;
   if (!instrument || others.length > 0) return null;
+
+  // A schedule's first Part has no label of its own.
+  const partNumber = partNumeral ? Number(normalizeNumber(partNumeral)) : 1;
+  const partSuffix = partNumber === 1 ? '' : `, part ${formatRomanNumeral(partNumber)}`;
+  const printedNames = listPrintedNames(match).map((printedName) => printedName + partSuffix);
 
   // Only the outermost division counts, because "Part II" recurs within Chapters and Schedules.
   const section = await library.getFirst<Section>(
@@ -58,7 +70,7 @@ export async function findDivision(
        AND (kind = 'schedule' AND label LIKE printed.value
          OR kind = 'provision' AND replace(division, char(10), ' ') || ' ' LIKE printed.value || ' %')
      ORDER BY position LIMIT 1`,
-    [JSON.stringify(listPrintedNames(match)), instrument.document.id],
+    [JSON.stringify(printedNames), instrument.document.id],
   );
   return section && { document: instrument.document, section, pinpoint: null };
 }

@@ -39,7 +39,7 @@ const RULE_NUMBER = `(?:${NUMBER}|\\b${ROMAN_NUMERAL_SOURCE}\\b)`;
 const MARKER_VALUE = '(?:\\d{1,2}[a-z]?|[ivx]{1,5}|[a-z]{1,2})';
 const MARKER = `(?: ?\\( ?${MARKER_VALUE} ?\\))`;
 const BARE_MARKER = '(?:\\d{1,2}|[a-z])\\b';
-const NAMED_MARKER = `(?:${SUBDIVISION_WORD}\\.?(?:${MARKER}+| ?\\d{1,2}\\b| ${BARE_MARKER}))`;
+const NAMED_MARKER = `(?:${SUBDIVISION_WORD}\\.?(?:${MARKER}+| ?\\d{1,2}[a-z]?\\b| ${BARE_MARKER}))`;
 const PINPOINT = `(?:${MARKER}|,? ${NAMED_MARKER}|(?<=\\))[a-z]\\b(?!\\.))*`;
 /** "paragraph (c) of subsection (6) of", before the number. */
 const LEADING_PINPOINT = `(?:${NAMED_MARKER} (?:of|to) ){0,3}`;
@@ -79,7 +79,8 @@ export function cleanReferenceText(text: string): string {
     .replace(/\s/g, ' ');
 }
 
-function normalizeNumber(number: string): string {
+/** Returns "36" for "036", "254C" for "254c" and "4" for "iv". */
+export function normalizeNumber(number: string): string {
   return /^\d/.test(number)
     ? number.replace(/^0+(?=\d)/, '').toUpperCase()
     : String(parseRomanNumeral(number));
@@ -109,7 +110,7 @@ function parseHead(match: RegExpExecArray): ProvisionMention {
   };
 }
 
-function matchAt(pattern: RegExp, text: string, offset: number) {
+function matchAtOffset(pattern: RegExp, text: string, offset: number) {
   pattern.lastIndex = offset;
   return pattern.exec(text);
 }
@@ -118,7 +119,7 @@ function parseList(text: string, head: ProvisionMention): ProvisionList {
   const mentions = [head];
   let end = head.end;
   while (head.number !== null) {
-    const match = matchAt(CONTINUATION_PATTERN, text, end);
+    const match = matchAtOffset(CONTINUATION_PATTERN, text, end);
     if (match === null) break;
     const [matchedText, lead = '', separator = '', number = '', pinpoint = ''] = match;
     mentions.push({
@@ -135,7 +136,7 @@ function parseList(text: string, head: ProvisionMention): ProvisionList {
   // "rule 2 of Order 5" names its Order last.
   const canTakeOrder = head.unit === 'rule' && head.order === null;
   const [suffix = '', order] =
-    matchAt(canTakeOrder ? LIST_END_PATTERN : FURTHER_MARKERS_PATTERN, text, end) ?? [];
+    matchAtOffset(canTakeOrder ? LIST_END_PATTERN : FURTHER_MARKERS_PATTERN, text, end) ?? [];
   return {
     start: head.start,
     end: end + suffix.length,
@@ -148,11 +149,11 @@ function parseList(text: string, head: ProvisionMention): ProvisionList {
 /** Finds the provisions named in `cleanedText`, the result of `cleanReferenceText`. */
 export function findProvisionLists(cleanedText: string): ProvisionList[] {
   const lists: ProvisionList[] = [];
-  let match = matchAt(HEAD_PATTERN, cleanedText, 0);
+  let match = matchAtOffset(HEAD_PATTERN, cleanedText, 0);
   while (match !== null) {
     const list = parseList(cleanedText, parseHead(match));
     lists.push(list);
-    match = matchAt(HEAD_PATTERN, cleanedText, list.end);
+    match = matchAtOffset(HEAD_PATTERN, cleanedText, list.end);
   }
   return lists;
 }

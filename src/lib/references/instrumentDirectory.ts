@@ -13,6 +13,7 @@ export type DirectoryEntry = {
   chapter: string | null;
   isAmending: boolean;
   hasAlias: boolean;
+  hasRomanOrders: boolean;
   /** The title, the short title and the aliases, each from `buildNameKey`. */
   nameKeys: string[];
   /** The title without its bracketed parts. */
@@ -27,7 +28,7 @@ export type DirectoryEntry = {
 };
 
 export type InstrumentRow = LibraryDocument &
-  Pick<DirectoryEntry, 'kind' | 'chapter'> & { aliases: string };
+  Pick<DirectoryEntry, 'kind' | 'chapter'> & { aliases: string; hasRomanOrders: number | null };
 
 const AMENDING_TITLE_PATTERN = /\bamendment\b|\balteration\b/i;
 
@@ -37,7 +38,7 @@ export function buildNameKey(words: string[]): string {
 }
 
 export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
-  const { kind, chapter, aliases: aliasesJson, ...document } = row;
+  const { kind, chapter, aliases: aliasesJson, hasRomanOrders, ...document } = row;
   const aliases = JSON.parse(aliasesJson) as string[];
   const hasShortTitle = !document.shortTitle.startsWith(document.title);
   const parsedNames = [
@@ -60,6 +61,7 @@ export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
     chapter,
     isAmending: AMENDING_TITLE_PATTERN.test(document.title),
     hasAlias: aliases.length > 0,
+    hasRomanOrders: hasRomanOrders === 1,
     nameKeys: names.map(buildNameKey),
     baseTitleKey: buildNameKey(baseWords),
     initials: (baseTitle.match(/(?<![\w'’])[A-Z]/g) ?? []).join('').toLowerCase(),
@@ -73,7 +75,8 @@ export function buildDirectoryEntry(row: InstrumentRow): DirectoryEntry {
 }
 
 /** Selects an `InstrumentRow` for every instrument. */
-export const INSTRUMENT_ROWS_SQL = `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.chapter, instruments.aliases
+export const INSTRUMENT_ROWS_SQL = `SELECT ${DOCUMENT_COLUMNS}, instruments.kind, instruments.chapter, instruments.aliases,
+    instruments.details ->> 'hasRomanOrders' AS hasRomanOrders
   FROM instruments JOIN documents ON documents.id = instruments.document_id`;
 
 type StoredEntryRow = LibraryDocument & { keys: string };

@@ -32,7 +32,9 @@ const CATEGORIES = new Map<string, InstrumentName['category']>([
   ['law', 'law'],
 ]);
 const FILLER_WORDS = new Set(
-  'a an and does etc for in nigeria nigerian no of on say see state the to under what'.split(' '),
+  'a an and does etc for in nigeria nigerian no of on proviso say see state the to under what'.split(
+    ' ',
+  ),
 );
 const EXPANSIONS = new Map([
   ['abuja', 'fct'],

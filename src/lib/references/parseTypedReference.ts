@@ -6,6 +6,7 @@ import {
   type InstrumentName,
 } from './instrumentName';
 import { replaceNumberWords } from './numberWords';
+import { ROMAN_NUMERAL_SOURCE } from './romanNumerals';
 
 /** A search query read as a reference. */
 export type TypedReference = {
@@ -14,6 +15,8 @@ export type TypedReference = {
   name: InstrumentName;
   /** True for "ACJA 306", where no word says that the number is a provision. */
   isBareNumber: boolean;
+  /** True for "Order II", which suggests rules that number their Orders in that way. */
+  hasRomanOrder: boolean;
 };
 
 /** The "254 C" of "s 254 C(1)". Later letters are left alone, since they start "r 2" or "s 18". */
@@ -22,6 +25,9 @@ const SPACED_LETTER_PATTERN = /(?<=(?<!\d)\d{1,3})[ -]([a-k])(?= ?\(|[ ,]|$)/g;
 const SPACED_PARAGRAPH_PATTERN = /(?<=\d\)) ([a-n])(?=[ ,]|$)/g;
 /** The "'99" of "CFRN '99". A number in quotation marks is left alone. */
 const SHORT_YEAR_PATTERN = /(?<=[a-z] ?)'(\d\d)(?![\w'(])(?!.*')/;
+/** The "(2)" of "Order 5(2)", which is its Rule 2. */
+const BRACKETED_RULE_PATTERN = /(?<=\b(?:order|ord|o)\.? ?\d{1,2}) ?\((\d{1,2})\)/g;
+const ROMAN_ORDER_PATTERN = new RegExp(`\\b(?:order|ord|or|o)[. ]+${ROMAN_NUMERAL_SOURCE}`);
 const FINAL_YEAR_PATTERN = /[a-z)],? (?:18|19|20)\d\d ?$/;
 const BARE_NUMBER_PATTERN = /(?<![a-z\d(]|\d,|\bno\.? )\d{1,3}(?!\d| act\b)/;
 
@@ -35,8 +41,30 @@ function cleanQuery(query: string): string {
     .replace(/\((\w{1,3})$/, '($1)')
     .replace(/(?<=(?<!\d)\d{1,3})\.(\d{1,2})\b/g, '($1)')
     .replace(/(?<=[a-z]{3})(?=\d)/g, ' ')
+    .replace(BRACKETED_RULE_PATTERN, ' rule $1')
     .replace(SPACED_PARAGRAPH_PATTERN, '($1)')
     .replace(SPACED_LETTER_PATTERN, '$1');
+}
+
+/** Splits "s 36 CFRN and s 84 Evidence Act" into one text for each instrument. */
+export function splitTypedReferences(query: string): string[] {
+  const text = cleanQuery(query);
+  // The chapter is blanked, because "Cap S6" is not section 6.
+  const lists = findProvisionLists(
+    text.replace(CHAPTER_PATTERN, (chapter) => ' '.repeat(chapter.length)),
+  );
+  if (lists.length < 2) return [query];
+  const hasName = (start?: number, end?: number) =>
+    parseInstrumentName(text.slice(start, end)).words.length > 0;
+  const isNameLast = hasName(lists.at(-1)?.end);
+  if (!isNameLast && !hasName(0, lists[0]?.start)) return [query];
+
+  const splitOffsets = lists.flatMap(({ end }, index) => {
+    const nextStart = lists[index + 1]?.start;
+    if (nextStart === undefined || !hasName(end, nextStart)) return [];
+    return isNameLast ? nextStart : end;
+  });
+  return [0, ...splitOffsets].map((start, index) => text.slice(start, splitOffsets[index]));
 }
 
 /** Returns null when `query` names no provision, chapter or edition. */
@@ -59,5 +87,6 @@ export function parseTypedReference(query: string): TypedReference | null {
     provisions: lists.flatMap((list) => list.mentions),
     name: parseInstrumentName(`${nameText} ${chapterText}`),
     isBareNumber,
+    hasRomanOrder: ROMAN_ORDER_PATTERN.test(text),
   };
 }

@@ -44,9 +44,14 @@ function matchEditions(directory: DirectoryEntry[], reference: TypedReference): 
   return provision ? preferEntries(matches, fitsUnit) : matches;
 }
 
-function sortByLikelihood(entries: DirectoryEntry[], homeState: Jurisdiction | null) {
+function sortByLikelihood(
+  entries: DirectoryEntry[],
+  { hasRomanOrder }: TypedReference,
+  homeState: Jurisdiction | null,
+) {
   const listSortKeys = (entry: DirectoryEntry) => [
     Number(isRepealed(entry)),
+    Number(hasRomanOrder && !entry.hasRomanOrders),
     Number(entry.document.jurisdiction !== homeState),
     Number(entry.kind !== 'constitution'),
     Number(!entry.hasAlias),
@@ -69,7 +74,7 @@ export function selectInstruments(
   reference: TypedReference,
   homeState: Jurisdiction | null,
 ): InstrumentSelection {
-  const editions = sortByLikelihood(matchEditions(directory, reference), homeState);
+  const editions = sortByLikelihood(matchEditions(directory, reference), reference, homeState);
   const candidates = namesEdition(reference.name)
     ? filterByEdition(editions, reference.name)
     : preferEntries(editions, (entry) => !isRepealed(entry));

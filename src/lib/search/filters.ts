@@ -1,6 +1,8 @@
 import { jurisdictionSchema } from '@contracts/jurisdictions';
 import { z } from 'zod';
 
+import type { ReferenceAnswer, ReferenceTarget } from '@/lib/references/referenceAnswer';
+
 import { RESULT_TYPES } from './indexLayout';
 import type { SearchFilters, SearchRequest } from './types';
 
@@ -41,6 +43,25 @@ export function countActiveFilters({
   toYear,
 }: SearchFilters): number {
   return [type, jurisdiction, fromYear ?? toYear].filter((value) => value !== null).length;
+}
+
+function passesFilters({ document }: ReferenceTarget, filters: SearchFilters): boolean {
+  const { type, jurisdiction, fromYear, toYear } = filters;
+  return (
+    (type === null || document.type === type) &&
+    (jurisdiction === null || document.jurisdiction === jurisdiction) &&
+    (fromYear === null || (document.year !== null && document.year >= fromYear)) &&
+    (toYear === null || (document.year !== null && document.year <= toYear))
+  );
+}
+
+/** Keeps the targets that pass `filters`. Returns null when they exclude every target. */
+export function filterReferenceAnswer(
+  answer: ReferenceAnswer,
+  filters: SearchFilters,
+): ReferenceAnswer | null {
+  const targets = answer.targets.filter((target) => passesFilters(target, filters));
+  return targets.length === 0 && answer.targets.length > 0 ? null : { ...answer, targets };
 }
 
 /** What the user sets on the Search screen. */

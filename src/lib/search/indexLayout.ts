@@ -1,4 +1,4 @@
-import { singularizeWord } from './words';
+import { isFunctionWord, singularizeWord } from './words';
 
 /** The result groups, in the order that the Search screen shows them. */
 export const RESULT_TYPES = ['act', 'rule', 'case', 'principle', 'note', 'term'] as const;
@@ -19,6 +19,9 @@ export function getIndexTableName(type: ResultType, field: IndexField): string {
   return `search_${type}_${field}`;
 }
 
+/** A shorter word is one edit away from too many others to be corrected or suggested. */
+export const MINIMUM_SPELLING_LENGTH = 4;
+
 export const TOKEN_SEPARATOR = '_';
 
 /**
@@ -30,7 +33,20 @@ export function buildIndexToken(word: string): string {
   return singularWord + TOKEN_SEPARATOR + (word === singularWord ? '' : word);
 }
 
-const MAXIMUM_WEIGHT_PERCENT = 250;
+/** The words that turn a topic into a question: "what is the meaning of bail". */
+const QUESTION_WORDS = new Set('can definition do does get how i meaning my what'.split(' '));
+
+/**
+ * Returns one word that stands for a whole keyword. It is equal for keywords that differ only in
+ * word order, plurals, function words or question words: "burden of proof" and "proof burdens".
+ */
+export function buildKeywordKey(words: string[]): string {
+  const topicWords = words.filter((word) => !isFunctionWord(word) && !QUESTION_WORDS.has(word));
+  // The suffix keeps the key apart from every printed word.
+  return `${topicWords.map(singularizeWord).sort().join('')}·`;
+}
+
+const MAXIMUM_WEIGHT_PERCENT = 350;
 const IDS_PER_WEIGHT = 1_000_000;
 
 /**

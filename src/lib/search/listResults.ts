@@ -8,8 +8,8 @@ import {
   getHighestWindowScore,
   type SnippetWindow,
 } from './buildSnippet';
-import type { ResultType } from './indexLayout';
-import { createPhraseMatcher } from './matchRanges';
+import { isLegislation, type ResultType } from './indexLayout';
+import type { PhraseMatcher } from './matchRanges';
 import { buildRankingQuery, type IndexQuery } from './rankEntries';
 import type { HighlightedText, SearchResult } from './types';
 
@@ -22,6 +22,8 @@ type ResultRow = {
   subtitle: string;
   year: number | null;
   status: LegalStatus | null;
+  /** Of the provision's guide, one a line. */
+  keywords: string | null;
 } & (
   | { sectionId: string; number: string | null; label: string; heading: string; body: string }
   | { sectionId: null }
@@ -34,7 +36,36 @@ function getSectionJoin(type: ResultType): string {
     : 'sections.row_id = search_entries.section_row_id';
 }
 
-function buildResult(type: ResultType, row: ResultRow, snippet: HighlightedText): SearchResult {
+function getKeywordsColumn(type: ResultType): string {
+  return isLegislation(type)
+    ? '(SELECT keywords FROM guides WHERE section_id = sections.id)'
+    : 'NULL';
+}
+
+/** Returns the shortest keyword with the most query phrases, if it has one that `shownText` lacks. */
+function findMatchedKeyword(
+  keywords: string,
+  shownText: string,
+  matchPhrases: PhraseMatcher,
+): HighlightedText | null {
+  const shownIndexes = new Set(matchPhrases(shownText).map(({ phraseIndex }) => phraseIndex));
+  const [keyword = null] = keywords
+    .split('\n')
+    .map((text) => ({ text, ranges: matchPhrases(text) }))
+    .filter(({ ranges }) => ranges.some(({ phraseIndex }) => !shownIndexes.has(phraseIndex)))
+    .sort(
+      (first, second) =>
+        second.ranges.length - first.ranges.length || first.text.length - second.text.length,
+    );
+  return keyword;
+}
+
+function buildResult(
+  type: ResultType,
+  row: ResultRow,
+  snippet: HighlightedText,
+  matchPhrases: PhraseMatcher,
+): SearchResult {
   const { entryId, documentId, title, shortTitle, subtitle, year, status } = row;
   return {
     entryId,
@@ -45,6 +76,14 @@ function buildResult(type: ResultType, row: ResultRow, snippet: HighlightedText)
         ? null
         : { id: row.sectionId, number: row.number, label: row.label, heading: row.heading },
     snippet,
+    keyword:
+      row.sectionId === null || row.keywords === null
+        ? null
+        : findMatchedKeyword(
+            row.keywords,
+            `${shortTitle} ${row.heading} ${snippet.text}`,
+            matchPhrases,
+          ),
     isTitleMatch: row.isTitleMatch === 1,
   };
 }
@@ -53,7 +92,7 @@ function buildResult(type: ResultType, row: ResultRow, snippet: HighlightedText)
 export async function listResults(
   library: SqlDatabase,
   type: ResultType,
-  indexQuery: IndexQuery,
+  indexQuery: IndexQuery & { matchPhrases: PhraseMatcher },
   page: { offset: number; limit: number },
 ): Promise<SearchResult[]> {
   const ranking = buildRankingQuery(type, indexQuery, page);
@@ -61,7 +100,8 @@ export async function listResults(
     `SELECT ranking.entry_id AS entryId, ranking.is_title_match AS isTitleMatch,
        documents.id AS documentId, documents.title,
        documents.short_title AS shortTitle, documents.subtitle, documents.year, documents.status,
-       sections.id AS sectionId, sections.number, sections.label, sections.heading, sections.body
+       sections.id AS sectionId, sections.number, sections.label, sections.heading, sections.body,
+       ${getKeywordsColumn(type)} AS keywords
      FROM (${ranking.sql}) AS ranking
      CROSS JOIN search_entries ON search_entries.id = ranking.entry_id
      CROSS JOIN documents ON documents.id = coalesce(search_entries.document_id,
@@ -71,7 +111,7 @@ export async function listResults(
     ranking.parameters,
   );
 
-  const matchPhrases = createPhraseMatcher(indexQuery.parsedQuery);
+  const { matchPhrases } = indexQuery;
   const phraseCount = indexQuery.parsedQuery.phrases.length;
   const highestScore = getHighestWindowScore(phraseCount);
   const bestByEntryId = new Map<number, { row: ResultRow; text: string; window: SnippetWindow }>();
@@ -85,6 +125,6 @@ export async function listResults(
       bestByEntryId.set(row.entryId, { row, text, window });
   }
   return [...bestByEntryId.values()].map(({ row, text, window }) =>
-    buildResult(type, row, buildSnippet(text, window, matchPhrases)),
+    buildResult(type, row, buildSnippet(text, window, matchPhrases), matchPhrases),
   );
 }

@@ -1,5 +1,5 @@
-import { buildIndexToken, TOKEN_SEPARATOR } from './indexLayout';
-import { extractWords, hasPluralForm, singularizeWord } from './words';
+import { buildIndexToken, buildKeywordKey, TOKEN_SEPARATOR } from './indexLayout';
+import { extractWords, isFunctionWord, singularizeWord } from './words';
 
 export const MINIMUM_QUERY_LENGTH = 2;
 export const MAXIMUM_QUERY_LENGTH = 300;
@@ -35,9 +35,10 @@ export function parseQuery(query: string, isExactPhrase: boolean): ParsedQuery {
 
 /** Returns an FTS5 expression. Each word is quoted, so no input is read as FTS5 syntax. */
 export function buildMatchExpression({ phrases, isExact, isPrefix }: ParsedQuery): string {
+  // A function word has no plural, and a prefix query for one would read most of the index.
   const terms = phrases.map((phrase) =>
     phrase.map((word) =>
-      isExact || !hasPluralForm(word)
+      isExact || isFunctionWord(word)
         ? `"${buildIndexToken(word)}"`
         : `"${word}${TOKEN_SEPARATOR}"*`,
     ),
@@ -47,4 +48,9 @@ export function buildMatchExpression({ phrases, isExact, isPrefix }: ParsedQuery
   const expression = terms.map((phraseTerms) => phraseTerms.join(' + ')).join(' ');
   // An exact phrase must be in the entry's own words, not in its document's name.
   return isExact ? `words : (${expression})` : expression;
+}
+
+/** Returns an FTS5 expression for the entries that have the whole query as one of their keywords. */
+export function buildKeywordExpression({ phrases }: ParsedQuery): string {
+  return `context : "${buildIndexToken(buildKeywordKey(phrases.flat()))}"`;
 }

@@ -1,15 +1,17 @@
 import type { SqlDatabase, SqlValue } from '@/services/types';
 
 import { ENTRY_WEIGHT_SQL, getIndexTableName, isLegislation, type ResultType } from './indexLayout';
-import { buildMatchExpression, type ParsedQuery } from './parseQuery';
+import { buildKeywordExpression, buildMatchExpression, type ParsedQuery } from './parseQuery';
 import type { SearchFilters } from './types';
 
 /** A title match scores twice as high as the same match in the text. */
 const TITLE_WEIGHT = 2;
 /** Of a match in the name of the enclosing document. */
 const CONTEXT_WEIGHT = 0.3;
-/** Of the query as one of an entry's keywords, or as part of one. */
-const KEYWORD_WEIGHT = 1.5;
+/** Of the query within one of an entry's keywords: "fair hearing" in "secretary's fair hearing". */
+const KEYWORD_WEIGHT = 1;
+/** Added when the query is a whole keyword, in BM25 units. It is about that of a heading match. */
+const WHOLE_KEYWORD_SCORE = 15;
 /** Added when the words occur side by side, in BM25 units. */
 const ADJACENCY_SCORE = 3;
 /**
@@ -17,6 +19,8 @@ const ADJACENCY_SCORE = 3;
  * which bounds the cost of a word such as "shall".
  */
 const SCORED_MATCH_LIMIT = 250;
+/** Lower, because the text has the most matches and adds the least to a leading result's score. */
+const SCORED_TEXT_MATCH_LIMIT = 100;
 
 type SqlFragment = { sql: string; parameters: SqlValue[] };
 
@@ -98,7 +102,12 @@ export function buildRankingQuery(
 
   const scores = [
     selectScores(titleTable, allWords, `-${TITLE_WEIGHT} * bm25(${titleTable})`),
-    selectScores(textTable, allWords, `-bm25(${textTable}, 1, ${CONTEXT_WEIGHT})`),
+    selectScores(
+      textTable,
+      allWords,
+      `-bm25(${textTable}, 1, ${CONTEXT_WEIGHT})`,
+      SCORED_TEXT_MATCH_LIMIT,
+    ),
   ];
   if (parsedQuery.phrases.length > 1) {
     scores.push(selectScores(textTable, `words : (${adjacentWords})`, `${ADJACENCY_SCORE}`));
@@ -106,10 +115,15 @@ export function buildRankingQuery(
   if (isLegislation(type) && !parsedQuery.isExact) {
     const keywordTable = getIndexTableName(type, 'keywords');
     scores.push(
-      selectScores(keywordTable, adjacentWords, `-${KEYWORD_WEIGHT} * bm25(${keywordTable})`),
+      selectScores(
+        keywordTable,
+        `words : (${adjacentWords})`,
+        `-${KEYWORD_WEIGHT} * bm25(${keywordTable})`,
+      ),
+      selectScores(keywordTable, buildKeywordExpression(parsedQuery), `${WHOLE_KEYWORD_SCORE}`),
     );
   }
-  if (page.offset + page.limit > SCORED_MATCH_LIMIT) {
+  if (page.offset + page.limit > SCORED_TEXT_MATCH_LIMIT) {
     scores.push(selectScores(textTable, allWords, '0', -1));
   }
 

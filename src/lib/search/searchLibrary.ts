@@ -2,15 +2,17 @@ import { resolveTypedCase } from '@/lib/cases/findCases';
 import { resolveTypedReference } from '@/lib/references/resolveTypedReference';
 import type { SqlDatabase } from '@/services/types';
 
+import { filterReferenceAnswer } from './filters';
 import { isLegislation, RESULT_TYPES, type ResultType } from './indexLayout';
 import { listResults } from './listResults';
+import { createPhraseMatcher } from './matchRanges';
 import { orderGroups } from './orderGroups';
 import { MAXIMUM_QUERY_LENGTH, MINIMUM_QUERY_LENGTH, parseQuery } from './parseQuery';
 import { countMatches } from './rankEntries';
 import type { SearchRequest, SearchResponse, SearchResult } from './types';
 import { singularizeWord } from './words';
 
-export const GROUP_PREVIEW_COUNT = 3;
+const GROUP_PREVIEW_COUNT = 3;
 const UNFINISHED_WORD_PATTERN = /[a-z]{2}$/i;
 
 export function isSearchable(query: string): boolean {
@@ -32,7 +34,8 @@ async function markUnfinishedWord(library: SqlDatabase, { query, isExactPhrase }
 async function prepareIndexQuery(library: SqlDatabase, request: SearchRequest) {
   const highlightQuery = await markUnfinishedWord(library, request);
   const parsedQuery = parseQuery(highlightQuery, request.isExactPhrase);
-  return { highlightQuery, parsedQuery, filters: request.filters };
+  const matchPhrases = createPhraseMatcher(parsedQuery);
+  return { highlightQuery, parsedQuery, matchPhrases, filters: request.filters };
 }
 
 /** Answers `request.query` as a reference if it is one, and returns the best matches of each group. */
@@ -42,14 +45,15 @@ export async function searchLibrary(
 ): Promise<SearchResponse> {
   if (!isSearchable(request.query)) return { reference: null, groups: [], highlightQuery: '' };
   const typedCase = await resolveTypedCase(library, request.query);
-  const reference =
+  const answer =
     typedCase?.answer ?? (await resolveTypedReference(library, request.query, request.homeState));
   const indexQuery = await prepareIndexQuery(library, request);
   const { highlightQuery, parsedQuery, filters } = indexQuery;
+  const reference = answer && filterReferenceAnswer(answer, filters);
   if (parsedQuery.phrases.length === 0) return { reference, groups: [], highlightQuery };
 
   // Under a reference, another provision that shares its words would read as the answer.
-  const hidesLegislation = reference !== null;
+  const hidesLegislation = answer !== null;
   const types = RESULT_TYPES.filter(
     (type) =>
       (filters.type === null || filters.type === type) &&

@@ -1,7 +1,7 @@
 import type { Jurisdiction } from '@contracts/jurisdictions';
 import type { LibraryDocument, Section } from '@contracts/library';
 
-import type { ReferenceAnswer } from '@/lib/references/resolveTypedReference';
+import type { ReferenceAnswer } from '@/lib/references/referenceAnswer';
 
 import type { ResultType } from './indexLayout';
 import type { MatchRange } from './matchRanges';
@@ -37,6 +37,8 @@ export type SearchResult = {
   /** Null when only the document's title matched. */
   section: Pick<Section, 'id' | 'number' | 'label' | 'heading'> | null;
   snippet: HighlightedText;
+  /** The guide's keyword that holds words of the query which the heading and the snippet lack. */
+  keyword: HighlightedText | null;
   /** True when the query is in the title, the heading or a keyword, and not only in the text. */
   isTitleMatch: boolean;
 };

@@ -66,12 +66,11 @@ export function singularizeWord(word: string): string {
   return word.slice(0, -1);
 }
 
-/** The most frequent words that have no plural. Looking for one would read most of the index. */
 const FUNCTION_WORDS = new Set(
   `a an and any are as at be by for from has have if in is it made may no not of on or shall such
   that the this to under was where which who with`.split(/\s+/),
 );
 
-export function hasPluralForm(word: string): boolean {
-  return !FUNCTION_WORDS.has(word);
+export function isFunctionWord(word: string): boolean {
+  return FUNCTION_WORDS.has(word);
 }

@@ -72,6 +72,31 @@ test('"No matches" clears the filters', async () => {
   expect(await screen.findByText(RIGHTS_RESULT)).toBeOnTheScreen();
 });
 
+test('a reference that the filters exclude offers to clear them', async () => {
+  await renderApp({ initialUrl: '/search?query=s1%20APA&jurisdiction=Kano' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+  expect(await screen.findByText(RIGHTS_RESULT)).toBeOnTheScreen();
+});
+
+test('a suggested spelling is searched only when it is pressed', async () => {
+  await renderApp({ initialUrl: '/search?query=passanger' });
+  await screen.findByText('No matches');
+
+  fireEvent.press(screen.getByRole('button', { name: 'passenger' }));
+
+  expect(await screen.findByRole('heading', { name: 'Acts' })).toBeOnTheScreen();
+});
+
+test('a case that is not held links to the list of cases', async () => {
+  const app = await renderApp({ initialUrl: '/search?query=Nobody%20v%20Noone' });
+
+  fireEvent.press(await screen.findByText('Browse the cases we hold'));
+
+  expect(app.getPathname()).toBe('/library');
+});
+
 test('the filter sheet rejects a reversed year range', async () => {
   await renderApp({ initialUrl: '/search?query=kite&fromYear=2020' });
   fireEvent.press(await screen.findByRole('button', { name: 'Filters · 1' }));

@@ -1,5 +1,12 @@
 /** Real titles and short names, which are what users type, over placeholder text. */
-const BODY = ['(1)\tOne.', '\t(a)\tOne a.', '(2)\tTwo.', '(6)\tSix.', '\t(c)\tSix c.'].join('\n');
+const BODY = [
+  '(1)\tOne.',
+  '\t(a)\tOne a.',
+  '\t(b)\tOne b.',
+  '(2)\tTwo.',
+  '(6)\tSix.',
+  '\t(c)\tSix c.',
+].join('\n');
 
 const createSections = (...numbers) => numbers.map((number) => ({ number, body: BODY }));
 const COMMON_SECTIONS = createSections('1', '5', '18', '84', '84A', '85', '97', '98');
@@ -30,6 +37,7 @@ export const REFERENCE_DOCUMENTS = [
       { number: '33', division: 'Chapter IV · Rights' },
       ...createSections('36', '254', '254C'),
       { kind: 'schedule', slug: 'sch-2', label: 'Second Schedule' },
+      { kind: 'schedule', slug: 'sch-2-part-ii', label: 'Second Schedule, Part II' },
     ],
   }),
   createAct('cama', 'Companies and Allied Matters Act', 2020, { aliases: ['CAMA'] }),
@@ -57,6 +65,23 @@ export const REFERENCE_DOCUMENTS = [
   createAct('ndlea', 'National Drug Law Enforcement Agency Act', 1989),
   createAct('niger-delta', 'Niger-Delta Development Commission (Establishment, etc.) Act', 2000),
   createAct('appeal-act', 'Court of Appeal Act', 1976),
+  createAct('treaty', 'Balloon Charter Act', 1983, {
+    sections: [
+      { number: '7', body: BODY },
+      {
+        kind: 'schedule',
+        slug: 'sch-1',
+        label: 'Schedule',
+        body: 'Article 6\nSix.\nArticle 7 of the Annex applies.',
+      },
+      {
+        kind: 'schedule',
+        slug: 'sch-1-part-ii',
+        label: 'Schedule, Part II',
+        body: 'Article 7 1. Seven.\nARTICLE 8\nEight.',
+      },
+    ],
+  }),
   createAct('mediation', 'Arbitration and Mediation Act', 2023, { sections: [] }),
   createAct('tenancy', 'Lagos State Tenancy Law', 2011, {
     kind: 'state_law',
@@ -77,7 +102,8 @@ export const REFERENCE_DOCUMENTS = [
   }),
   createRules('frep', 'Fundamental Rights (Enforcement Procedure) Rules', 2009, {
     aliases: ['FREP'],
-    sections: createSections('Order II Rule 1'),
+    hasRomanOrders: true,
+    sections: createSections('Order 2 Rule 1'),
   }),
   createRules('rpc', 'Rules of Professional Conduct for Legal Practitioners', 2023, {
     aliases: ['RPC', 'Rules of Professional Conduct'],

@@ -80,6 +80,8 @@ const SPELLINGS_BY_TARGET = {
       ['cfrn', 'the 1999 Constitution'],
     ),
     'cfrn s.36(6)(c',
+    's 36(6c) cfrn',
+    'section 36 subsection 6c cfrn',
   ],
   'cfrn/33': ['Chapter IV CFRN', 'chapter 4 of the 1999 Constitution'],
   'cfrn/sch-2': [
@@ -87,12 +89,17 @@ const SPELLINGS_BY_TARGET = {
     '2nd schedule cfrn',
     'item 5 of the Second Schedule, CFRN',
     'cfrn schedule 2',
+    'part 1 second schedule cfrn',
   ],
+  'cfrn/sch-2-part-ii': ['Part II of the Second Schedule, CFRN', '2nd schedule part 2 cfrn'],
+  'cfrn/36(1)(a)': ['s 36(1)(a)(b) cfrn'],
   'cfrn/36(1)': [
     's 36(1) and (2) cfrn',
     'section 36(1)-(2) of the constitution',
     's.36.1 cfrn',
     's 36 sub 1 cfrn',
+    's 36(1)(2) cfrn',
+    'proviso to s 36(1) of the constitution',
   ],
   'cfrn/254C(1)': combineSpellings(
     ['s.254C(1)', 's 254c (1)', 'section 254 C(1)', 's.254(C)(1)', 's 254-C(1)'],
@@ -197,9 +204,10 @@ const SPELLINGS_BY_TARGET = {
     'O.5 r.2 FHC',
     'Order 5 Rule 2 Federal High Court Rules',
     'o5 r2 fed high ct',
+    'Order 5(2) FHC',
   ],
   'appeal-rules/Order 5 Rule 2': ['Order 5 Rule 2 Court of Appeal', 'O 5 r 2 COA Rules 2021'],
-  'frep/Order II Rule 1': [
+  'frep/Order 2 Rule 1': [
     'Order II Rule 1 FREP',
     'O.2 r.1 FREP Rules',
     'order ii rule 1 fundamental rights rules',
@@ -227,6 +235,9 @@ test.each([
   ['s.97 & s.98 SCPA', ['scpa/97', 'scpa/98']],
   ['sections 84 to 85 evidence act', ['evidence/84', 'evidence/84A', 'evidence/85']],
   ['Order 5 Rules 1 and 2 Lagos', ['lagos/Order 5 Rule 1', 'lagos/Order 5 Rule 2']],
+  ['s 36 cfrn and s 5 evidence act', ['cfrn/36', 'evidence/5']],
+  ['CFRN s.36; Evidence Act s.5', ['cfrn/36', 'evidence/5']],
+  ['s 97 and s 98 Sheriffs and Civil Process Act, s 5 LUA', ['scpa/97', 'scpa/98', 'lua/5']],
 ])('%j lists %j', async (query, expectedTargets) => {
   expect(await listTargets(query)).toEqual(expectedTargets);
 });
@@ -247,6 +258,35 @@ test.each([
   expect([targets[0].document.id, isAmbiguous]).toEqual([documentId, true]);
 });
 
+test('an Order typed in roman numerals offers the rules that print them first', async () => {
+  const [firstTarget] = await listTargets('Order II Rule 1', 'Lagos');
+  expect(firstTarget).toBe('frep/Order 2 Rule 1');
+});
+
+test('an Order typed in arabic numerals offers the rules of the home State first', async () => {
+  const [firstTarget] = await listTargets('Order 2 Rule 1', 'Lagos');
+  expect(firstTarget).toBe('lagos/Order 2 Rule 1');
+});
+
+test('an article of a treaty opens its schedule and quotes only that article', async () => {
+  const { targets } = await resolveTypedReference(library, 'Art 7 Balloon Charter', null);
+  expect(targets).toMatchObject([
+    {
+      section: { id: 'treaty/sch-1-part-ii', label: 'Schedule, Article 7', body: '1. Seven.' },
+      highlight: 'Article 7',
+    },
+  ]);
+});
+
+test('a range of articles includes those between its ends', async () => {
+  const { targets } = await resolveTypedReference(library, 'arts 6-8 Balloon Charter', null);
+  expect(targets.map(({ highlight }) => highlight)).toEqual([
+    'Article 6',
+    'Article 7',
+    'ARTICLE 8',
+  ]);
+});
+
 test('candidates come with a gap when the rules of the home State are not held', async () => {
   const { gaps } = await resolveTypedReference(library, 'Order 5 Rule 2 High Court', 'Kano');
   expect(gaps).toEqual([{ kind: 'state', state: 'Kano' }]);
@@ -255,6 +295,7 @@ test('candidates come with a gap when the rules of the home State are not held',
 test.each([
   ['s 999 CAMA', 'provision'],
   ['s 84B evidence act', 'provision'],
+  ['Article 9 Balloon Charter', 'provision'],
   ['Order 5 Rule 9 Lagos', 'provision'],
   ['s 36 1979 Constitution', 'edition'],
   ['s 84 Evidence Act 2023', 'edition'],

@@ -37,7 +37,10 @@ function insertDocument(database, document) {
       kind: document.kind ?? (type === 'rule' ? 'rules' : 'act'),
       chapter: document.chapter ?? null,
       aliases: JSON.stringify(document.aliases ?? []),
-      details: JSON.stringify({ amends: document.amends ?? [] }),
+      details: JSON.stringify({
+        amends: document.amends ?? [],
+        hasRomanOrders: document.hasRomanOrders,
+      }),
     });
   }
   if (type === 'case') {
@@ -65,8 +68,8 @@ function insertDocument(database, document) {
       division: section.division ?? '',
       body,
     });
-    for (const link of section.links ?? []) {
-      insertRow(database, 'section_links', { section_id: sectionId, link });
+    for (const [rowIndex, link] of (section.links ?? []).entries()) {
+      insertRow(database, 'section_links', { section_id: sectionId, link, row_index: rowIndex });
     }
     if (section.keywords) {
       insertRow(database, 'guides', {
@@ -84,7 +87,8 @@ export function createTestLibrary(documents, version = 1) {
   createCaseTables(database);
   database.exec(`
     CREATE TABLE guides (section_id TEXT PRIMARY KEY, keywords TEXT NOT NULL);
-    CREATE TABLE section_links (section_id TEXT NOT NULL, link TEXT NOT NULL);
+    CREATE TABLE section_links (section_id TEXT NOT NULL, link TEXT NOT NULL,
+      row_index INTEGER, text_index INTEGER DEFAULT 0, start_offset INTEGER DEFAULT 0);
   `);
   insertRow(database, 'content_meta', { version, built_at: '' });
   for (const document of documents) insertDocument(database, document);

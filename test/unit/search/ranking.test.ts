@@ -13,6 +13,14 @@ const library = createTestLibrary([
       { heading: 'Ballast', body: 'Sand is carried.' },
       { heading: 'Disputes', body: 'A lantern hearing follows.' },
       { heading: 'Use of the Lantern Rules', body: 'They apply.' },
+      { heading: 'Crew', body: 'They are paid.', keywords: ['crew soft landing'] },
+      {
+        heading: 'Descent',
+        body: 'It is slow.',
+        keywords: ['what is a landing, soft', 'soft landing fee', 'drop'],
+      },
+      { heading: 'Tether', body: 'A rope is tied.' },
+      { heading: 'Tether', body: 'A rope is tied.' },
     ],
   },
   {
@@ -27,20 +35,47 @@ const library = createTestLibrary([
     title: 'Weights',
     sections: [{ kind: 'text', body: 'See the Act.', links: ['balloon/3(1)'] }],
   },
+  {
+    id: 'term',
+    type: 'term',
+    title: 'Tethers',
+    sections: [{ kind: 'text', body: 'A line.', links: ['balloon/9', 'balloon/8'] }],
+  },
   { id: 'appeal', type: 'case', title: 'Kite v Mast', court: 'appeal', year: 2010 },
   { id: 'supreme', type: 'case', title: 'Kite v Mast', court: 'supreme', year: 2000 },
 ]);
 
-async function listResultIds(query, isExactPhrase = false) {
+async function listResults(query, isExactPhrase = false) {
   const request = { query, isExactPhrase, filters: NO_FILTERS, homeState: null };
   const { groups } = await searchLibrary(library, request);
-  return groups.flatMap(({ results }) =>
-    results.map(({ document, section }) => (section ?? document).id),
-  );
+  return groups.flatMap(({ results }) => results);
+}
+
+async function listResultIds(query, isExactPhrase = false) {
+  const results = await listResults(query, isExactPhrase);
+  return results.map(({ document, section }) => (section ?? document).id);
 }
 
 test('finds a provision by a keyword of its guide', async () => {
   expect(await listResultIds('falling declarations')).toEqual(['balloon/1']);
+});
+
+test('highlights the keyword through which a provision matched', async () => {
+  const [{ keyword }] = await listResults('falling');
+  expect(keyword).toMatchObject({ text: 'falling declaration', ranges: [{ start: 0, end: 7 }] });
+});
+
+test('omits the keyword when the heading holds the query', async () => {
+  const [{ keyword }] = await listResults('crew');
+  expect(keyword).toBeNull();
+});
+
+test('ranks a whole keyword above a part of one', async () => {
+  expect(await listResultIds('soft landing')).toEqual(['balloon/7', 'balloon/6']);
+});
+
+test('ranks first the provision that the dictionary cites first for the term', async () => {
+  expect(await listResultIds('tether')).toEqual(['balloon/9', 'balloon/8', 'term/1']);
 });
 
 test('does not match a keyword as an exact phrase', async () => {
