@@ -12,7 +12,7 @@ beforeAll(async () => {
 });
 afterAll(() => backend?.stop());
 
-async function updateWithBookmark(documentId) {
+async function installUpdateWithBookmark(documentId) {
   const phone = await openApp({
     backend,
     initialUrl: '/settings',
@@ -34,7 +34,7 @@ async function updateWithBookmark(documentId) {
 }
 
 test('a bookmark opens the same provision after an update', async () => {
-  const page = await updateWithBookmark('kite-flying-act-2020');
+  const page = await installUpdateWithBookmark('kite-flying-act-2020');
 
   await page.getByText('Kite Flying Act 2020').click();
 
@@ -43,7 +43,7 @@ test('a bookmark opens the same provision after an update', async () => {
 });
 
 test('a bookmark of a removed instrument says that it is no longer available', async () => {
-  const page = await updateWithBookmark(REMOVED_DOCUMENT_ID);
+  const page = await installUpdateWithBookmark(REMOVED_DOCUMENT_ID);
 
   const row = page.getByText('Item no longer available');
   await row.waitFor();

@@ -1,4 +1,4 @@
-import { listSubdirectories } from './content/editionCatalogue';
+import { listSubdirectories } from './content/editionCatalog';
 import { createApp } from './http/createApp';
 import { applyMigrations } from './postgres/applyMigrations';
 import { createPostgresStore } from './postgres/createPostgresStore';

@@ -11,7 +11,7 @@ import {
 } from '@contracts/rooms';
 
 import { parseInput } from './apiError';
-import type { EditionCatalogue } from './content/editionCatalogue';
+import type { EditionCatalog } from './content/editionCatalog';
 import type { VerifyPurchase } from './premium/purchaseVerifier';
 import type { ConsumeQuota } from './quotas';
 import type { Room } from './rooms/room';
@@ -31,13 +31,13 @@ export type Route = {
   url: string;
   /** 200 when absent. */
   successStatusCode?: number;
-  handle(request: RouteRequest): Promise<object>;
+  handleRequest(request: RouteRequest): Promise<object>;
 };
 
 type RouteDependencies = {
   store: Store;
   rooms: RoomService;
-  editions: EditionCatalogue;
+  editions: EditionCatalog;
   verifyPurchase: VerifyPurchase;
 };
 
@@ -51,7 +51,7 @@ export function createRoutes({ store, rooms, editions, verifyPurchase }: RouteDe
     return {
       method: 'POST',
       url: `/rooms/:code/${action}`,
-      async handle({ params: { code = '' }, body: input, consumeQuota }) {
+      async handleRequest({ params: { code = '' }, body: input, consumeQuota }) {
         const body = parseInput(bodySchema, input);
         const caller = { code, deviceId: body.deviceId, consumeQuota };
         return rooms.runCommand(caller, (room, times) => applyRule(room, body, times));
@@ -63,13 +63,13 @@ export function createRoutes({ store, rooms, editions, verifyPurchase }: RouteDe
     {
       method: 'GET',
       url: '/health',
-      handle: async () => ({ status: 'ok', serverTime: await store.getTime() }),
+      handleRequest: async () => ({ status: 'ok', serverTime: await store.getTime() }),
     },
     {
       method: 'POST',
       url: '/rooms',
       successStatusCode: 201,
-      async handle({ body, consumeQuota }) {
+      async handleRequest({ body, consumeQuota }) {
         const request = parseInput(createRoomRequestSchema, body);
         await consumeQuota('roomCreation');
         return rooms.createRoom(request);
@@ -78,7 +78,7 @@ export function createRoutes({ store, rooms, editions, verifyPurchase }: RouteDe
     {
       method: 'GET',
       url: '/rooms/:code',
-      async handle({ params: { code = '' }, headers, consumeQuota }) {
+      async handleRequest({ params: { code = '' }, headers, consumeQuota }) {
         const deviceId = parseInput(deviceIdSchema.optional(), headers[DEVICE_ID_HEADER]) ?? null;
         return rooms.runCommand({ code, deviceId, consumeQuota }, (room) => room);
       },
@@ -91,11 +91,15 @@ export function createRoutes({ store, rooms, editions, verifyPurchase }: RouteDe
     createCommandRoute('leave', playerRequestSchema, (room, { deviceId }, { nowMs }) =>
       leaveRoom(room, deviceId, nowMs),
     ),
-    { method: 'GET', url: '/content/version', handle: async () => editions.getLatestVersion() },
+    {
+      method: 'GET',
+      url: '/content/version',
+      handleRequest: async () => editions.getLatestVersion(),
+    },
     {
       method: 'POST',
       url: '/premium/verify',
-      async handle({ body, consumeQuota }): Promise<VerifyPremiumResponse> {
+      async handleRequest({ body, consumeQuota }): Promise<VerifyPremiumResponse> {
         const { token } = parseInput(verifyPremiumRequestSchema, body);
         await consumeQuota('purchaseCheck');
         return { premium: await verifyPurchase(token) };

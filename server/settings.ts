@@ -9,11 +9,11 @@ import { DEFAULT_TIMINGS } from './rooms/room';
 /** A fault that the operator can correct. It is printed without a stack. */
 export class StartupError extends Error {}
 
-/** A text setting that `convert` turns into a value, or rejects by throwing. */
-function createConvertedSchema<Value>(expectation: string, convert: (text: string) => Value) {
+/** A text setting that `parseValue` turns into a value, or rejects by throwing. */
+function createConvertedSchema<Value>(expectation: string, parseValue: (text: string) => Value) {
   return z.string(expectation).transform((text, context) => {
     try {
-      return convert(text);
+      return parseValue(text);
     } catch {
       context.addIssue(expectation);
       return z.NEVER;

@@ -1,4 +1,4 @@
-import { createEditionCatalogue } from './content/editionCatalogue';
+import { createEditionCatalog } from './content/editionCatalog';
 import type { Logger } from './logger';
 import type { VerifyPurchase } from './premium/purchaseVerifier';
 import { createBroadcaster } from './rooms/broadcaster';
@@ -30,7 +30,7 @@ export async function startApi(options: ApiOptions, logger: Logger) {
   const { store, listEditionDirectories, verifyPurchase } = options;
   const rooms = createRoomService(store, { ...DEFAULT_TIMINGS, ...options.timings });
   const broadcaster = createBroadcaster(store, logger);
-  const editions = createEditionCatalogue({ store, listEditionDirectories, logger });
+  const editions = createEditionCatalog({ store, listEditionDirectories, logger });
 
   await editions.scanEditions();
   const unsubscribe = await store.subscribe(
@@ -45,9 +45,9 @@ export async function startApi(options: ApiOptions, logger: Logger) {
   }
 
   const taskStoppers = [
-    { name: 'advanceDueRooms', intervalMs: SWEEP_INTERVAL_MS, run: rooms.advanceDueRooms },
-    { name: 'recordHeartbeat', intervalMs: HEARTBEAT_INTERVAL_MS, run: recordHeartbeat },
-    { name: 'scanEditions', intervalMs: EDITION_SCAN_INTERVAL_MS, run: editions.scanEditions },
+    { name: 'advanceDueRooms', intervalMs: SWEEP_INTERVAL_MS, runTask: rooms.advanceDueRooms },
+    { name: 'recordHeartbeat', intervalMs: HEARTBEAT_INTERVAL_MS, runTask: recordHeartbeat },
+    { name: 'scanEditions', intervalMs: EDITION_SCAN_INTERVAL_MS, runTask: editions.scanEditions },
   ].map((task) => startPeriodicTask({ ...task, logger }));
 
   return {

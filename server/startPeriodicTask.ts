@@ -1,12 +1,12 @@
 import type { Logger } from './logger';
 
-type TaskOptions = { name: string; intervalMs: number; logger: Logger; run(): Promise<void> };
+type TaskOptions = { name: string; intervalMs: number; logger: Logger; runTask(): Promise<void> };
 
 /**
- * Calls `run` `intervalMs` after its previous call has settled. Only the first of consecutive
+ * Calls `runTask` `intervalMs` after its previous call has settled. Only the first of consecutive
  * failures is logged. Returns a function that stops the task and awaits a call in progress.
  */
-export function startPeriodicTask({ name, intervalMs, logger, run }: TaskOptions) {
+export function startPeriodicTask({ name, intervalMs, logger, runTask }: TaskOptions) {
   let isStopped = false;
   let isFailing = false;
   let currentRun: Promise<void> | undefined;
@@ -14,7 +14,7 @@ export function startPeriodicTask({ name, intervalMs, logger, run }: TaskOptions
 
   async function runOnce() {
     try {
-      await run();
+      await runTask();
       if (isFailing) logger.info({ task: name }, 'Periodic task recovered');
       isFailing = false;
     } catch (error) {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY } from '../../pipeline/build/directories';
 import { runCommand } from '../../pipeline/build/runCommand';
-import { listSubdirectories } from '../../server/content/editionCatalogue';
+import { listSubdirectories } from '../../server/content/editionCatalog';
 import { createStandIn } from './createStandIn';
 
 const EDITIONS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/editions');

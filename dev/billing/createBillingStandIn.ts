@@ -7,6 +7,8 @@ export const PURCHASE_OUTCOMES = ['Succeed', 'Cancel', 'Fail'] as const;
 export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 export const STORE_DIALOG_TITLE = 'Test store: choose the outcome';
 
+/** With any value stored under this key, the store has no price, as in a release without billing. */
+export const STORE_UNAVAILABLE_KEY = 'dev.storeUnavailable';
 const RECEIPT_KEY = 'dev.storeReceipt';
 
 /** A store whose purchase has the outcome that the developer chooses. */
@@ -15,14 +17,15 @@ export function createBillingStandIn(
   chooseOutcome: () => Promise<PurchaseOutcome>,
 ): BillingService {
   return {
-    getPrice: async () => '₦5,000',
-    async purchase() {
+    getPrice: async () =>
+      (await storage.getItem(STORE_UNAVAILABLE_KEY)) === null ? '₦5,000' : null,
+    async startPurchase() {
       const outcome = await chooseOutcome();
       if (outcome === 'Cancel') return { status: 'cancelled' };
       if (outcome === 'Fail') throw new Error('Test store declined the purchase');
       await storage.setItem(RECEIPT_KEY, DEV_PURCHASE_TOKEN);
       return { status: 'purchased', token: DEV_PURCHASE_TOKEN };
     },
-    restore: () => storage.getItem(RECEIPT_KEY),
+    restorePurchase: () => storage.getItem(RECEIPT_KEY),
   };
 }

@@ -4,10 +4,10 @@ import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { ApiError } from '../apiError';
-import { ARCHIVE_ROUTE } from '../content/editionCatalogue';
+import { ARCHIVE_ROUTE } from '../content/editionCatalog';
 import type { RouteRequest } from '../routes';
 import { type Api, type ApiOptions, startApi } from '../startApi';
-import { handleError, serialiseError } from './errors';
+import { handleError, serializeError } from './errors';
 import { registerLiveRoute } from './liveRoute';
 import { type CreateQuotaConsumer, registerRateLimits } from './rateLimits';
 
@@ -22,14 +22,14 @@ export type AppOptions = ApiOptions & {
 };
 
 function registerJsonRoutes(app: FastifyInstance, api: Api, createConsumer: CreateQuotaConsumer) {
-  for (const { method, url, successStatusCode = 200, handle } of api.routes) {
+  for (const { method, url, successStatusCode = 200, handleRequest } of api.routes) {
     app.route<{ Params: RouteRequest['params'] }>({
       method,
       url,
       async handler(request, reply) {
         const { params, headers, body } = request;
         reply.code(successStatusCode).header('cache-control', 'no-store');
-        return handle({ params, headers, body, consumeQuota: createConsumer(request) });
+        return handleRequest({ params, headers, body, consumeQuota: createConsumer(request) });
       },
     });
   }
@@ -49,7 +49,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     logger: {
       level: options.logLevel,
-      serializers: { err: serialiseError },
+      serializers: { err: serializeError },
       // The WebSocket plugin logs the `path` of a refused upgrade, which can hold a room code.
       redact: ['path'],
     },

@@ -3,7 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../apiError';
 
 /** Omits other properties, because a PostgreSQL error's `detail` can quote a row. */
-export function serialiseError({ name, message, code, stack = '', cause }: FastifyError) {
+export function serializeError({ name, message, code, stack = '', cause }: FastifyError) {
   return { type: name, message, code, stack, cause: cause && String(cause) };
 }
 

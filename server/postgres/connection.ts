@@ -1,6 +1,6 @@
 import { type ClientConfig, DatabaseError } from 'pg';
 
-const TIMEOUT_MS = 5_000;
+const DATABASE_TIMEOUT_MS = 5_000;
 
 /** SQLSTATE classes: connection exception, rollback, insufficient resources, operator intervention. */
 const OUTAGE_CLASS_PATTERN = /^(08|40|53|57)/;
@@ -9,8 +9,8 @@ export function getClientConfig(databaseUrl: string): ClientConfig {
   return {
     connectionString: databaseUrl,
     application_name: 'coram',
-    connectionTimeoutMillis: TIMEOUT_MS,
-    query_timeout: TIMEOUT_MS,
+    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+    query_timeout: DATABASE_TIMEOUT_MS,
   };
 }
 

@@ -46,7 +46,7 @@ export async function listenForRoomChanges(
     name: 'ensureListening',
     intervalMs: CHECK_INTERVAL_MS,
     logger,
-    run: ensureListening,
+    runTask: ensureListening,
   });
   return () => stopTask().then(closeClient);
 }

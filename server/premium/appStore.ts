@@ -51,10 +51,10 @@ async function readSignedTransaction(token: string, root: X509Certificate) {
   const { payload } = await compactVerify(token, leaf.publicKey, { algorithms: ['ES256'] });
   const transaction = transactionSchema.parse(JSON.parse(Buffer.from(payload).toString()));
   // Judged at signing, because a stored purchase outlives the certificate that signed it.
-  const isInDate = [leaf, intermediate, root].every((certificate) =>
+  const wasValidAtSigning = [leaf, intermediate, root].every((certificate) =>
     isValidAt(certificate, transaction.signedDate),
   );
-  return isInDate ? transaction : null;
+  return wasValidAtSigning ? transaction : null;
 }
 
 /** `token` is a StoreKit signed transaction: a JWS with its certificate chain in `x5c`. */

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { questionSchema, subjectIdSchema } from '@contracts/questions';
@@ -15,8 +16,8 @@ export type Timings = z.infer<typeof timingsSchema>;
 export const DEFAULT_TIMINGS: Timings = {
   roundMs: 20_000,
   leaderboardMs: 5_000,
-  lifetimeMs: 30 * 60_000,
-  lobbyHostTimeoutMs: 5 * 60_000,
+  lifetimeMs: 30 * millisecondsInMinute,
+  lobbyHostTimeoutMs: 5 * millisecondsInMinute,
   playingHostTimeoutMs: 20_000,
 };
 
@@ -85,7 +86,7 @@ export function getHostTimeoutMs({ state, timings }: Room): number {
 
 /** An answer to an open round is the only change that other players cannot see. */
 export function hasVisibleChange(previousRoom: Room, room: Room): boolean {
-  const serialiseVisibleFields = ({ state, players, currentIndex, closedRoundCount }: Room) =>
+  const serializeVisibleFields = ({ state, players, currentIndex, closedRoundCount }: Room) =>
     JSON.stringify([state, players, currentIndex, closedRoundCount]);
-  return serialiseVisibleFields(previousRoom) !== serialiseVisibleFields(room);
+  return serializeVisibleFields(previousRoom) !== serializeVisibleFields(room);
 }

@@ -4,7 +4,7 @@ export type PurchaseResult = { status: 'purchased'; token: string } | { status: 
 export type BillingService = {
   /** Returns the store's formatted price, or null when purchases are unavailable. */
   getPrice(): Promise<string | null>;
-  purchase(): Promise<PurchaseResult>;
+  startPurchase(): Promise<PurchaseResult>;
   /** Returns the token of this store account's earlier purchase, or null if it has none. */
-  restore(): Promise<string | null>;
+  restorePurchase(): Promise<string | null>;
 };

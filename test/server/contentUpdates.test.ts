@@ -7,7 +7,7 @@ import Database from 'better-sqlite3';
 
 import { contentVersionSchema } from '@contracts/contentUpdates';
 
-import { listSubdirectories } from '../../server/content/editionCatalogue';
+import { listSubdirectories } from '../../server/content/editionCatalog';
 import { createTemporaryDirectory } from '../support/temporaryDirectories';
 import {
   getFixtureQuestions,

@@ -234,14 +234,14 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
   });
 
   describe('leaving', () => {
-    test('frees a seat in the lobby', async () => {
+    test('removes the player from the lobby', async () => {
       const { host, guest } = await openLobby(await startServer());
       await guest.leave();
       const message = await host.waitForMessage(({ room }) => room.players.length === 1);
       expect(message.type).toBe('state');
     });
 
-    test('closes a round in which only the leaver had not answered', async () => {
+    test('closes a round in which only the player who left had not answered', async () => {
       const { host, guest } = await openGame(await startServer());
       await host.answer(0, 'correct');
       const room = await guest.leave();

@@ -20,7 +20,7 @@ type Props = { status: PremiumStatus };
 export function PremiumOffer({ status }: Props) {
   const styles = useStyles();
   const priceQuery = usePriceQuery();
-  const { purchase, restore, runningAction } = usePremiumActions();
+  const { startPurchase, restorePurchase, runningAction } = usePremiumActions();
 
   return (
     <ScrollContent>
@@ -61,7 +61,7 @@ export function PremiumOffer({ status }: Props) {
               ) : (
                 <Button
                   label={`Upgrade for ${price}`}
-                  onPress={purchase}
+                  onPress={startPurchase}
                   isBusy={runningAction === 'purchase'}
                   isDisabled={runningAction !== null}
                 />
@@ -72,7 +72,7 @@ export function PremiumOffer({ status }: Props) {
         <Button
           variant="secondary"
           label={status === 'pending' ? 'Check again' : 'Restore purchase'}
-          onPress={restore}
+          onPress={restorePurchase}
           isBusy={runningAction === 'restore'}
           isDisabled={runningAction !== null}
         />

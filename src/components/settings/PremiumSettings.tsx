@@ -14,7 +14,7 @@ const STATUS_TEXTS = {
 
 export function PremiumSettings() {
   const status = usePremiumStatusQuery().data;
-  const { restore, runningAction } = usePremiumActions();
+  const { restorePurchase, runningAction } = usePremiumActions();
   return (
     <View>
       <GroupTitle title="Premium" />
@@ -31,7 +31,7 @@ export function PremiumSettings() {
         icon="refresh-outline"
         title="Restore purchase"
         subtitle={runningAction ? 'Checking…' : undefined}
-        onPress={runningAction ? undefined : restore}
+        onPress={runningAction ? undefined : restorePurchase}
       />
     </View>
   );

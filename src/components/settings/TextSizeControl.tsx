@@ -9,9 +9,9 @@ import { sizes, useColors } from '@/theme';
 
 const convertToPercentage = (scale: number) => Math.round(scale * 100);
 
-const MINIMUM = convertToPercentage(FONT_SCALE.minimum);
-const MAXIMUM = convertToPercentage(FONT_SCALE.maximum);
-const STEP = convertToPercentage(FONT_SCALE.step);
+const MINIMUM_PERCENTAGE = convertToPercentage(FONT_SCALE.minimum);
+const MAXIMUM_PERCENTAGE = convertToPercentage(FONT_SCALE.maximum);
+const STEP_PERCENTAGE = convertToPercentage(FONT_SCALE.step);
 
 export function TextSizeControl() {
   const colors = useColors();
@@ -31,17 +31,17 @@ export function TextSizeControl() {
         <IconButton
           icon="remove"
           label="Smaller text"
-          isDisabled={percentage <= MINIMUM}
-          onPress={() => setPercentage(percentage - STEP)}
+          isDisabled={percentage <= MINIMUM_PERCENTAGE}
+          onPress={() => setPercentage(percentage - STEP_PERCENTAGE)}
         />
         <Slider
           accessibilityLabel="Text size"
-          aria-valuemin={MINIMUM}
-          aria-valuemax={MAXIMUM}
+          aria-valuemin={MINIMUM_PERCENTAGE}
+          aria-valuemax={MAXIMUM_PERCENTAGE}
           aria-valuenow={percentage}
-          minimumValue={MINIMUM}
-          maximumValue={MAXIMUM}
-          step={STEP}
+          minimumValue={MINIMUM_PERCENTAGE}
+          maximumValue={MAXIMUM_PERCENTAGE}
+          step={STEP_PERCENTAGE}
           value={percentage}
           onValueChange={setPercentage}
           minimumTrackTintColor={colors.primary}
@@ -52,8 +52,8 @@ export function TextSizeControl() {
         <IconButton
           icon="add"
           label="Larger text"
-          isDisabled={percentage >= MAXIMUM}
-          onPress={() => setPercentage(percentage + STEP)}
+          isDisabled={percentage >= MAXIMUM_PERCENTAGE}
+          onPress={() => setPercentage(percentage + STEP_PERCENTAGE)}
         />
       </View>
     </View>

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { useServices } from '@/context/ServicesContext';
 import { useUserDatabase } from '@/context/UserDatabaseContext';
@@ -11,10 +12,7 @@ import {
 } from '@/lib/premium/premium';
 import type { AdPlacement } from '@/services/ads';
 
-const DAY_MS = 86_400_000;
-const PENDING_RETRY_MS = 60_000;
-
-export const premiumQueryKeys = {
+const premiumQueryKeys = {
   status: ['premium', 'status'] as const,
   verification: ['premium', 'verification'] as const,
   price: ['premium', 'price'] as const,
@@ -44,7 +42,7 @@ export function usePremiumVerification() {
     enabled: status === 'pending' || status === 'premium',
     networkMode: 'online',
     refetchOnReconnect: status === 'pending' && 'always',
-    refetchInterval: status === 'pending' ? PENDING_RETRY_MS : DAY_MS,
+    refetchInterval: status === 'pending' ? millisecondsInMinute : millisecondsInDay,
     async queryFn() {
       const outcome = await verifyStoredToken(dependencies);
       await queryClient.invalidateQueries({ queryKey: premiumQueryKeys.status });

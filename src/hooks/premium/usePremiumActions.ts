@@ -23,8 +23,8 @@ export function usePremiumActions() {
   }
 
   return {
-    purchase: () => mutate('purchase', { onSuccess: reportOutcome }),
-    restore: () => mutate('restore', { onSuccess: reportOutcome }),
+    startPurchase: () => mutate('purchase', { onSuccess: reportOutcome }),
+    restorePurchase: () => mutate('restore', { onSuccess: reportOutcome }),
     runningAction: isPending ? variables : null,
   };
 }

@@ -1,8 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-const MINUTE_MS = 60_000;
-
 export function formatElapsedTime(epochMs: number, nowEpochMs = Date.now()): string {
-  if (nowEpochMs - epochMs < MINUTE_MS) return 'just now';
+  if (nowEpochMs - epochMs < millisecondsInMinute) return 'just now';
   return formatDistanceStrict(epochMs, nowEpochMs, { addSuffix: true, roundingMethod: 'floor' });
 }

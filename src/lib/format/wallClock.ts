@@ -1,7 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 export const NIGERIA_TIME_ZONE = 'Africa/Lagos';
 
 /** Nigeria has no daylight saving time. */
-const NIGERIA_UTC_OFFSET_MS = 3_600_000;
+const NIGERIA_UTC_OFFSET_MS = millisecondsInHour;
 
 /** Converts YYYY-MM-DD to DD/MM/YYYY. */
 export function formatWallClockDate(date: string): string {

@@ -5,11 +5,11 @@ import type { BillingService } from '../billing';
 /** The app has no StoreKit or Play Billing module. docs/release.md says what a release must add. */
 export const billing: BillingService = {
   getPrice: async () => null,
-  async purchase() {
+  async startPurchase() {
     throw new UserFacingError(
       'No store billing module is installed',
       'Purchases aren’t available in this version of Coram.',
     );
   },
-  restore: async () => null,
+  restorePurchase: async () => null,
 };

@@ -27,7 +27,7 @@ export function createInProcessTransport(api: Api): Transport {
           const params = route.method === method && matchPath(route.url, path);
           if (!params) continue;
           const request = { params, headers, body: copyAsJson(body), consumeQuota };
-          const responseBody = copyAsJson(await route.handle(request));
+          const responseBody = copyAsJson(await route.handleRequest(request));
           return { status: route.successStatusCode ?? 200, body: responseBody };
         }
         throw new ApiError('route_not_found', `No route: method=${method}, path=${path}`);

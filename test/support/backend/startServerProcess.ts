@@ -16,7 +16,7 @@ export async function startListeningProcess(scriptPath: string, settings: Record
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exit = once(childProcess, 'close');
+  const exitPromise = once(childProcess, 'close');
   const logLines: string[] = [];
   childProcess.stderr.on('data', (data) => logLines.push(String(data)));
 
@@ -26,7 +26,7 @@ export async function startListeningProcess(scriptPath: string, settings: Record
       const match = /listening at (http:[^"]+)/.exec(line);
       if (match) resolve(match[1]!);
     });
-    void exit.then(([exitCode]) =>
+    void exitPromise.then(([exitCode]) =>
       reject(new Error(`Process exited: exitCode=${exitCode}, output=${logLines.join('\n')}`)),
     );
   });
@@ -38,7 +38,7 @@ export async function startListeningProcess(scriptPath: string, settings: Record
     /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
       childProcess.kill(signal);
-      return (await exit)[0];
+      return (await exitPromise)[0];
     },
   };
 }

@@ -36,7 +36,10 @@ test('treats unknown connectivity as online', () => {
   expect(listener).toHaveBeenCalledWith(true);
 });
 
-test('the phone billing adapter yields no token', async () => {
-  await expect(billing.purchase()).rejects.toThrow('No store billing module');
-  expect(await billing.restore()).toBeNull();
+test('the phone billing adapter refuses a purchase', async () => {
+  await expect(billing.startPurchase()).rejects.toThrow('No store billing module');
+});
+
+test('the phone billing adapter restores no token', async () => {
+  expect(await billing.restorePurchase()).toBeNull();
 });

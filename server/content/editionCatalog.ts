@@ -11,7 +11,7 @@ import { type Edition, readEdition } from './readEdition';
 
 export const ARCHIVE_ROUTE = `/content/editions/:version/${ARCHIVE_FILE_NAME}`;
 
-type CatalogueOptions = {
+type CatalogOptions = {
   store: Store;
   listEditionDirectories(): Promise<string[]>;
   logger: Logger;
@@ -20,7 +20,7 @@ type CatalogueOptions = {
 /** `edition` is null when the directory's files were rejected. */
 type ScanResult = { fingerprint: string; edition: Edition | null };
 
-export type EditionCatalogue = ReturnType<typeof createEditionCatalogue>;
+export type EditionCatalog = ReturnType<typeof createEditionCatalog>;
 
 export async function listSubdirectories(directory: string): Promise<string[]> {
   const entries = await fs.readdir(directory, { withFileTypes: true });
@@ -38,11 +38,7 @@ async function calculateFingerprint(editionDirectory: string): Promise<string> {
 }
 
 /** The editions whose archives have been checked and whose questions are in the answer key. */
-export function createEditionCatalogue({
-  store,
-  listEditionDirectories,
-  logger,
-}: CatalogueOptions) {
+export function createEditionCatalog({ store, listEditionDirectories, logger }: CatalogOptions) {
   let resultsByDirectory = new Map<string, ScanResult>();
 
   async function publishEdition(editionDirectory: string): Promise<Edition | null> {
