@@ -12,7 +12,8 @@ export const exportFileSchema = z.object({
   format: z.literal(EXPORT_FORMAT),
   /** The number of user.db migrations applied when the file was written. */
   schemaVersion: z.int().positive(),
-  exportedAt: z.iso.datetime(),
+  /** An ISO 8601 time. The import does not use it, so any spelling is accepted. */
+  exportedAt: z.string(),
   tables: z.record(z.string(), z.array(rowSchema)),
   checksum: z.string(),
 });

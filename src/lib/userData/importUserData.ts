@@ -17,7 +17,7 @@ import {
 import { USER_MIGRATIONS } from './migrations';
 import { listUserTables, type UserTable } from './userTables';
 
-const DAMAGED_FILE_MESSAGE = 'That export is damaged, so nothing was imported.';
+const DAMAGED_FILE_MESSAGE = 'That export is damaged or has been edited, so nothing was imported.';
 
 /**
  * Adds an export's records to user.db, all or none, and returns how many the file holds. Where both
