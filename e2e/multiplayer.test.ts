@@ -71,7 +71,7 @@ describe.each(['postgres', 'stand-in'] as const)('against the %s backend', (kind
   test('acceptance check 11: an unknown code and a full room give their messages', async () => {
     const { page: hostPage, code } = await createRoom();
     for (let index = 2; index <= 8; index++)
-      await backend.createPlayer(`Player ${index}`).join(code);
+      await backend.createPlayer(`Player ${index}`).joinRoom(code);
     await hostPage.getByText('Players: 8 of 8').waitFor();
     const { page } = await openMenuItem('Bola', 'Join room');
 
@@ -85,21 +85,21 @@ describe.each(['postgres', 'stand-in'] as const)('against the %s backend', (kind
   test('delivers an answer after an outage, on a phone whose clock is wrong', async () => {
     const host = backend.createPlayer('Ada');
     const { code } = await host.createRoom();
-    await host.connect();
+    await host.openSocket();
     const { page, setOnline } = await openMenuItem('Bola', 'Join room');
     await page.clock.setSystemTime(Date.now() + millisecondsInHour);
     await submitCode(page, code);
     await page.getByText('Waiting for the host to start').waitFor();
-    await host.start();
+    await host.startGame();
     await page.getByRole('timer', { name: /^(20|1\d) seconds left/ }).waitFor();
 
     await setOnline(false);
     await page.getByText('Multiplayer needs a connection').filter({ visible: true }).waitFor();
     await page.getByRole('radio', CORRECT_OPTION).click();
     await setOnline(true);
-    await host.answer(0, 'wrong');
+    await host.sendAnswer(0, 'wrong');
 
     expect(await readScores(page)).toMatchObject([{ name: 'Bola' }, { name: 'Ada', score: 0 }]);
-    host.disconnect();
+    host.closeSocket();
   });
 });

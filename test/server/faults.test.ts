@@ -102,7 +102,7 @@ test.each(['closeListeners', 'silenceListeners'])(
     const server = await startInstance();
     const { code, host } = await openLobby(server, 1);
     proxy[faultName]();
-    await server.createPlayer('Bola').join(code);
+    await server.createPlayer('Bola').joinRoom(code);
     const message = await host.waitForMessage(({ room }) => room.players.length === 2, 1);
     expect(message.room.players[1].name).toBe('Bola');
   },
@@ -121,13 +121,13 @@ test('SIGTERM closes the sockets and exits with code 0', async () => {
 test('logs are JSON and hold no device id, name or room code', async () => {
   const server = await startInstance();
   const { code, host, guest } = await openLobby(server);
-  await expect(guest.start()).rejects.toMatchObject({ status: 403 });
+  await expect(guest.startGame()).rejects.toMatchObject({ status: 403 });
   await new Promise((onClose) =>
     server.transport.openSocket(`/rooms/${code}`, { onOpen() {}, onMessage() {}, onClose }),
   );
-  await host.start();
+  await host.startGame();
   proxy.stop();
-  await expect(guest.answer(0, 1)).rejects.toMatchObject({ status: 503 });
+  await expect(guest.sendAnswer(0, 1)).rejects.toMatchObject({ status: 503 });
   await server.stop();
 
   const entries = server.logLines.map((line) => JSON.parse(line));

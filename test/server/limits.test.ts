@@ -45,7 +45,7 @@ describe('request bodies', () => {
 
   test.each([-1, 4, 1.5])('refuses the choice %d', async (choice) => {
     const { guest } = await openGame(await startServer());
-    await expect(guest.answer(0, choice)).rejects.toMatchObject({ status: 400 });
+    await expect(guest.sendAnswer(0, choice)).rejects.toMatchObject({ status: 400 });
   });
 });
 
@@ -92,7 +92,7 @@ describe('sockets', () => {
 
   test("closes a player's oldest socket when they open a fourth", async () => {
     const { host } = await openLobby(await startServer(), 1);
-    for (let count = 0; count < 3; count++) await host.connect();
+    for (let count = 0; count < 3; count++) await host.openSocket();
     expect(await host.waitForMessage(({ type }) => type === 'error')).toEqual({
       type: 'error',
       error: 'rate_limited',
@@ -106,7 +106,7 @@ describe('rate limits', () => {
     for (let roomIndex = 0; roomIndex < 50; roomIndex++) {
       for (let count = 0; count < 12; count++) expect(await requestUnknownRoom(server)).toBe(404);
       const { players } = await openGame(server, 6);
-      await Promise.all(players.map((player) => player.answer(0, 0)));
+      await Promise.all(players.map((player) => player.sendAnswer(0, 0)));
     }
   });
 
@@ -115,14 +115,14 @@ describe('rate limits', () => {
     const { code } = await openLobby(server);
     await exhaustLookups(server);
     expect(await requestUnknownRoom(server)).toBe(429);
-    await expect(server.createPlayer('Late').join(code)).rejects.toMatchObject({ status: 429 });
+    await expect(server.createPlayer('Late').joinRoom(code)).rejects.toMatchObject({ status: 429 });
   });
 
   test('let a game continue on an address whose lookups are exhausted', async () => {
     const server = await startServer();
     const { guest } = await openGame(server);
     await exhaustLookups(server);
-    expect((await guest.answer(0, 1)).viewer.choice).toBe(1);
+    expect((await guest.sendAnswer(0, 1)).viewer.choice).toBe(1);
   });
 
   test.each([

@@ -63,7 +63,7 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
       'acceptance check 11: the unknown code %j gives 404',
       async (code) => {
         const player = (await startServer()).createPlayer('Ada');
-        await expect(player.join(code)).rejects.toMatchObject({
+        await expect(player.joinRoom(code)).rejects.toMatchObject({
           status: 404,
           error: 'room_not_found',
         });
@@ -73,7 +73,7 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
     test('acceptance check 11: a ninth player gets 409', async () => {
       const server = await startServer();
       const { code } = await openLobby(server, 8);
-      await expect(server.createPlayer('Ninth').join(code)).rejects.toMatchObject({
+      await expect(server.createPlayer('Ninth').joinRoom(code)).rejects.toMatchObject({
         status: 409,
         error: 'room_full',
       });
@@ -83,7 +83,7 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
       const server = await startServer();
       const { code } = await openLobby(server, 1);
       const typedCode = ` ${code.slice(0, 3)} ${code.slice(3)} `.toLowerCase();
-      expect((await server.createPlayer('Ada').join(typedCode)).code).toBe(code);
+      expect((await server.createPlayer('Ada').joinRoom(typedCode)).code).toBe(code);
     });
 
     test('admits exactly seven of twenty simultaneous joins over two instances', async () => {
@@ -91,7 +91,7 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
       const { code, host } = await openLobby(servers[0], 1);
       const results = await Promise.allSettled(
         Array.from({ length: 20 }, (_, index) =>
-          servers[index % 2].createPlayer(`Guest ${index}`).join(code),
+          servers[index % 2].createPlayer(`Guest ${index}`).joinRoom(code),
         ),
       );
       const statuses = results.map(({ reason }) => reason?.status ?? 200).sort();
@@ -101,21 +101,21 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
 
     test('sends player_joined to a player on another instance', async () => {
       const { code, host } = await openLobby(await startServer(), 1);
-      await (await startServer()).createPlayer('Bola').join(code);
+      await (await startServer()).createPlayer('Bola').joinRoom(code);
       const { room } = await waitForEvent(host, 'player_joined');
       expect(room.players.map(({ name }) => name)).toEqual(['Player 1', 'Bola']);
     });
 
     test('returns a player to a full, running room with their answer', async () => {
       const { code, guest } = await openGame(await startServer(), 8);
-      const { viewer } = await guest.answer(0, 2);
-      expect(await guest.join(code)).toMatchObject({ state: 'playing', viewer });
+      const { viewer } = await guest.sendAnswer(0, 2);
+      expect(await guest.joinRoom(code)).toMatchObject({ state: 'playing', viewer });
     });
 
     test('refuses a new player once the game has started', async () => {
       const server = await startServer();
       const { code } = await openGame(server);
-      await expect(server.createPlayer('Late').join(code)).rejects.toMatchObject({
+      await expect(server.createPlayer('Late').joinRoom(code)).rejects.toMatchObject({
         error: 'game_started',
       });
     });
@@ -124,19 +124,19 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
   describe('starting', () => {
     test('refuses anyone but the host', async () => {
       const { guest } = await openLobby(await startServer());
-      await expect(guest.start()).rejects.toMatchObject({ status: 403, error: 'not_host' });
+      await expect(guest.startGame()).rejects.toMatchObject({ status: 403, error: 'not_host' });
     });
 
     test('refuses a host who is alone', async () => {
       const { host } = await openLobby(await startServer(), 1);
-      await expect(host.start()).rejects.toMatchObject({ error: 'not_enough_players' });
+      await expect(host.startGame()).rejects.toMatchObject({ error: 'not_enough_players' });
     });
 
     test('does not restart the clock when it is repeated', async () => {
       const { host } = await openLobby(await startServer());
-      const { round } = await host.start();
+      const { round } = await host.startGame();
       expect(round.endsAt - round.startedAt).toBe(20_000);
-      expect((await host.start()).round).toEqual(round);
+      expect((await host.startGame()).round).toEqual(round);
     });
   });
 
@@ -147,9 +147,9 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
       const guestEvent = await waitForEvent(guest, 'question');
       expect(guestEvent.room.round).toEqual(hostEvent.room.round);
 
-      await guest.answer(0, 'correct');
+      await guest.sendAnswer(0, 'correct');
       await sleep(50);
-      await host.answer(0, 'correct');
+      await host.sendAnswer(0, 'correct');
       const [first, second] = (await waitForEvent(host, 'leaderboard')).room.players;
       expect(first).toMatchObject({ name: 'Player 2', rank: 1 });
       expect(first.score).toBeGreaterThan(second.score);
@@ -157,14 +157,14 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
 
     test('counts the first answer', async () => {
       const { guest } = await openGame(await startServer());
-      await guest.answer(0, 1);
-      expect((await guest.answer(0, 2)).viewer.choice).toBe(1);
+      await guest.sendAnswer(0, 1);
+      expect((await guest.sendAnswer(0, 2)).viewer.choice).toBe(1);
     });
 
     test('loses none of eight simultaneous answers', async () => {
       const { host, players } = await openGame(await startServer(), 8);
       const { correctIndex } = getFixtureQuestions().find(({ subject }) => subject === 'civil');
-      await Promise.all(players.map((player) => player.answer(0, correctIndex)));
+      await Promise.all(players.map((player) => player.sendAnswer(0, correctIndex)));
       const { room } = await waitForEvent(host, 'leaderboard');
       expect(room.players.map(({ correctCount }) => correctCount)).toEqual(Array(8).fill(1));
     });
@@ -172,12 +172,12 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
     test('refuses an answer after the window', async () => {
       const { guest } = await openGame(await startServer({ roundMs: 100 }));
       await waitForEvent(guest, 'leaderboard');
-      await expect(guest.answer(0, 1)).rejects.toMatchObject({ error: 'round_closed' });
+      await expect(guest.sendAnswer(0, 1)).rejects.toMatchObject({ error: 'round_closed' });
     });
 
     test('refuses an answer to a later question', async () => {
       const { guest } = await openGame(await startServer());
-      await expect(guest.answer(1, 1)).rejects.toMatchObject({ error: 'round_closed' });
+      await expect(guest.sendAnswer(1, 1)).rejects.toMatchObject({ error: 'round_closed' });
     });
 
     test('refuses an answer from a device that has not joined', async () => {
@@ -191,7 +191,7 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
     test('reveals no answer or score while the round is open', async () => {
       const server = await startServer();
       const { code, host, guest } = await openGame(server);
-      await guest.answer(0, 'correct');
+      await guest.sendAnswer(0, 'correct');
       const { body } = await server.sendRequest({ method: 'GET', path: `/rooms/${code}` });
       expect(JSON.stringify([body, host.messages])).not.toMatch(/correctIndex|explanation/);
       expect(body.players.map(({ score }) => score)).toEqual([0, 0]);
@@ -200,7 +200,7 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
     test('sends no device id to anyone', async () => {
       const server = await startServer();
       const { code, host, guest } = await openGame(server);
-      await host.leave();
+      await host.leaveRoom();
       await waitForEvent(guest, 'finished');
       const response = await server.sendRequest({ method: 'GET', path: `/rooms/${code}` });
       const sentText = JSON.stringify([response, host.messages, guest.messages]);
@@ -209,16 +209,16 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
 
     test('gives a reconnecting player the current round', async () => {
       const { host, guest } = await openLobby(await startServer());
-      guest.disconnect();
-      const { round } = await host.start();
-      expect(await guest.connect()).toMatchObject({ type: 'state', room: { round } });
+      guest.closeSocket();
+      const { round } = await host.startGame();
+      expect(await guest.openSocket()).toMatchObject({ type: 'state', room: { round } });
     });
 
     test('finishes after ten questions, with a review that adds up to the score', async () => {
       const { host, guest } = await openGame(await startServer({ leaderboardMs: 0 }));
       for (let index = 0; index < 10; index++) {
         await waitForQuestion(guest, index);
-        await Promise.all([guest.answer(index, 'correct'), host.answer(index, 'wrong')]);
+        await Promise.all([guest.sendAnswer(index, 'correct'), host.sendAnswer(index, 'wrong')]);
       }
       const { room } = await waitForEvent(guest, 'finished');
       const expectedScore = room.review.reduce(
@@ -236,29 +236,29 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
   describe('leaving', () => {
     test('removes the player from the lobby', async () => {
       const { host, guest } = await openLobby(await startServer());
-      await guest.leave();
+      await guest.leaveRoom();
       const message = await host.waitForMessage(({ room }) => room.players.length === 1);
       expect(message.type).toBe('state');
     });
 
     test('closes a round in which only the player who left had not answered', async () => {
       const { host, guest } = await openGame(await startServer());
-      await host.answer(0, 'correct');
-      const room = await guest.leave();
+      await host.sendAnswer(0, 'correct');
+      const room = await guest.leaveRoom();
       expect(room.round.result).not.toBeNull();
       expect(room.players[1]).toMatchObject({ name: 'Player 2', hasLeft: true });
     });
 
     test('finishes the room when the host leaves, without scoring the open round', async () => {
       const { host, guest } = await openGame(await startServer());
-      await host.leave();
+      await host.leaveRoom();
       const { room } = await waitForEvent(guest, 'finished');
       expect(room).toMatchObject({ finishReason: 'host_left', review: [] });
     });
 
     test('finishes the room when the host stays disconnected', async () => {
       const { host, guest } = await openGame(await startServer({ playingHostTimeoutMs: 2_000 }));
-      host.disconnect();
+      host.closeSocket();
       expect((await waitForEvent(guest, 'finished')).room.finishReason).toBe('host_dropped');
     });
   });
@@ -297,7 +297,7 @@ describe.each(STORE_KINDS)('rooms on the %s store', (kind) => {
     test('finishes the room, refuses its code and deletes it', async () => {
       const { code, host } = await openLobby(await startServer({ lifetimeMs: 3_000 }), 1);
       expect((await waitForEvent(host, 'finished')).room.finishReason).toBe('expired');
-      await expect(host.join(code)).rejects.toMatchObject({ status: 404 });
+      await expect(host.joinRoom(code)).rejects.toMatchObject({ status: 404 });
       await waitUntil(async () => (await testStore.store.readRoom(code)) === null);
     });
   });

@@ -30,21 +30,21 @@ test.each([
 test('accepts an answer in the last millisecond of the 20000 ms window', async () => {
   const { guest } = await openGame(backend);
   await advanceTime(19_999);
-  expect((await guest.answer(0, 1)).viewer.choice).toBe(1);
+  expect((await guest.sendAnswer(0, 1)).viewer.choice).toBe(1);
 });
 
 test('rejects an answer received after the 20000 ms window', async () => {
   const { guest } = await openGame(backend);
   jest.setSystemTime(Date.now() + 20_001);
-  await expect(guest.answer(0, 1)).rejects.toMatchObject({ error: 'round_closed' });
+  await expect(guest.sendAnswer(0, 1)).rejects.toMatchObject({ error: 'round_closed' });
 });
 
 test('ranks equal scores by less total answer time', async () => {
   const { host, guest } = await openGame(backend);
   await advanceTime(12_000);
-  await guest.answer(0, 'correct');
+  await guest.sendAnswer(0, 'correct');
   await advanceTime(3_000);
-  expect((await host.answer(0, 'correct')).players).toMatchObject([
+  expect((await host.sendAnswer(0, 'correct')).players).toMatchObject([
     { name: 'Player 2', score: 500, rank: 1 },
     { name: 'Player 1', score: 500, rank: 2 },
   ]);
@@ -52,8 +52,8 @@ test('ranks equal scores by less total answer time', async () => {
 
 test('gives one rank to players who are equal in score and time', async () => {
   const { host, guest } = await openGame(backend);
-  await guest.answer(0, 'correct');
-  expect((await host.answer(0, 'correct')).players.map(({ rank }) => rank)).toEqual([1, 1]);
+  await guest.sendAnswer(0, 'correct');
+  expect((await host.sendAnswer(0, 'correct')).players.map(({ rank }) => rank)).toEqual([1, 1]);
 });
 
 test('plays ten rounds by the clock alone while the host is connected', async () => {
@@ -69,7 +69,7 @@ test.each([
 ])('drops a disconnected host %s only after the timeout', async (_name, openRoom, timeoutMs) => {
   const { host, guest } = await openRoom(backend);
   await advanceTime(1_900);
-  host.disconnect();
+  host.closeSocket();
   await advanceTime(timeoutMs);
   expect((await guest.getRoom()).finishReason).toBeNull();
   await advanceTime(2_000);
@@ -79,25 +79,25 @@ test.each([
 test('restarts the host timeout on each reconnection', async () => {
   const { host, guest } = await openGame(backend);
   for (let dropCount = 0; dropCount < 4; dropCount++) {
-    host.disconnect();
+    host.closeSocket();
     await advanceTime(18_000);
-    await host.connect();
+    await host.openSocket();
   }
   expect((await guest.getRoom()).state).toBe('playing');
 });
 
 test('does not count time away from the lobby against a host who then starts', async () => {
   const { host } = await openLobby(backend);
-  host.disconnect();
+  host.closeSocket();
   await advanceTime(120_000);
-  await host.start();
+  await host.startGame();
   await advanceTime(5_000);
   expect((await host.getRoom()).state).toBe('playing');
 });
 
 test('neither drops the host nor skips a question for server downtime', async () => {
   const { host, guest } = await openGame(backend);
-  host.disconnect();
+  host.closeSocket();
   jest.setSystemTime(Date.now() + 600_000);
   await advanceTime(6_000);
   expect(await guest.getRoom()).toMatchObject({ state: 'playing', round: { index: 1 } });

@@ -8,7 +8,7 @@ const startServer = setUpServers();
 test('times an answer from its receipt when a write conflict delays it', async () => {
   const store = createMemoryStore();
   const { host, guest } = await openGame(await startServer({ store }));
-  await host.answer(0, 0);
+  await host.sendAnswer(0, 0);
   const { readRoom } = store;
   jest.spyOn(store, 'replaceRoom').mockImplementationOnce(async () => {
     jest.spyOn(store, 'readRoom').mockImplementationOnce(async (code) => {
@@ -18,7 +18,7 @@ test('times an answer from its receipt when a write conflict delays it', async (
     return false;
   });
 
-  const { round, serverTime } = await guest.answer(0, 0);
+  const { round, serverTime } = await guest.sendAnswer(0, 0);
 
   expect(round.result.msTaken).toBeLessThanOrEqual(serverTime - round.startedAt - RETRY_DELAY_MS);
 });

@@ -24,8 +24,8 @@ async function joinLobby(page: Page, phone: Phone, leaderboardMs?: number) {
   const host = backend.createPlayer('Tunde');
   const guests = GUEST_NAMES.map((name) => backend.createPlayer(name));
   const { code } = await host.createRoom('corporate');
-  await host.connect();
-  for (const guest of guests) await guest.join(code);
+  await host.openSocket();
+  for (const guest of guests) await guest.joinRoom(code);
   await submitCode(page, code);
   await page.getByText('Waiting for the host to start').waitFor();
   return { host, guests };
@@ -33,7 +33,7 @@ async function joinLobby(page: Page, phone: Phone, leaderboardMs?: number) {
 
 async function startGame(page: Page, phone: Phone, leaderboardMs?: number) {
   const { host, guests } = await joinLobby(page, phone, leaderboardMs);
-  await host.start();
+  await host.startGame();
   await page.getByRole('timer').waitFor();
   return [host, ...guests];
 }
@@ -45,7 +45,7 @@ async function playRound(
 ) {
   await page.getByText(`Question ${roundIndex + 1} of`).waitFor();
   for (const [playerIndex, player] of players.entries()) {
-    await player.answer(
+    await player.sendAnswer(
       roundIndex,
       (roundIndex + 1) % (playerIndex + 1) === 0 ? 'correct' : 'wrong',
     );
@@ -110,7 +110,7 @@ export const scenes: Scene[] = [
     const backend = await connectStandInBackend(phone, '/multiplayer/join');
     const { code } = await backend.createPlayer('Tunde').createRoom();
     for (let number = 2; number <= MAXIMUM_PLAYER_COUNT; number++) {
-      await backend.createPlayer(`Player ${number}`).join(code);
+      await backend.createPlayer(`Player ${number}`).joinRoom(code);
     }
     await submitCode(page, code);
     await page.getByText('Room full').waitFor();
@@ -128,12 +128,12 @@ export const scenes: Scene[] = [
   defineScene('lobby-guest', joinLobby),
   defineScene('host-left', async (page, phone) => {
     const { host } = await joinLobby(page, phone);
-    await host.leave();
+    await host.leaveRoom();
     await page.getByText('The host left the room.').waitFor();
   }),
   defineScene('lobby', async (page, phone) => {
     const { backend, code } = await createRoom(page, phone);
-    for (const name of GUEST_NAMES) await backend.createPlayer(name).join(code);
+    for (const name of GUEST_NAMES) await backend.createPlayer(name).joinRoom(code);
     await page.getByText('Players: 4 of 8').waitFor();
   }),
   defineScene('round', startGame),
@@ -161,7 +161,7 @@ export const scenes: Scene[] = [
     const players = await startGame(page, phone);
     await playRound(page, players, 0);
     await page.getByText('Leaderboard').waitFor();
-    await players[0]?.leave();
+    await players[0]?.leaveRoom();
     await page.getByText('The game ended early').waitFor();
   }),
   defineScene('podium', playGame),

@@ -15,7 +15,8 @@ test('acceptance check 11: an unknown code gives "Room not found"', async () => 
 test('acceptance check 11: a room with 8 players gives "Room full"', async () => {
   const { backend } = await openMultiplayer();
   const { code } = await createHostedRoom(backend);
-  for (let index = 2; index <= 8; index++) await backend.createPlayer(`Player ${index}`).join(code);
+  for (let index = 2; index <= 8; index++)
+    await backend.createPlayer(`Player ${index}`).joinRoom(code);
   await submitCode(code);
   expect(await screen.findByText('Room full')).toBeOnTheScreen();
 });
@@ -55,7 +56,7 @@ test('enables Start once a second player has joined', async () => {
   const { backend } = await openMultiplayer();
   const code = await createRoomInApp();
   expect(screen.getByRole('button', { name: 'Start game' })).toBeDisabled();
-  await act(() => backend.createPlayer('Bola').join(code));
+  await act(() => backend.createPlayer('Bola').joinRoom(code));
   await screen.findByText('Bola');
   await pressButton('Start game');
   expect(await screen.findByText('Question 1 of 10')).toBeOnTheScreen();

@@ -17,7 +17,7 @@ test('acceptance check 10: both players see one question, and the faster correct
 
   await answerCorrectly();
   await advanceTime(4000);
-  await act(() => host.answer(0, 'correct'));
+  await act(() => host.sendAnswer(0, 'correct'));
 
   const [first, second] = (await host.getRoom()).players;
   expect(first.score).toBeGreaterThan(second.score);
@@ -32,7 +32,7 @@ test('ends with a podium and a review with explanations', async () => {
   const { host } = await startGameAsGuest();
   for (let index = 0; index < 10; index++) {
     await answerCorrectly();
-    await act(() => host.answer(index, 'wrong'));
+    await act(() => host.sendAnswer(index, 'wrong'));
     await advanceTime(LEADERBOARD_WAIT_MS);
   }
   expect(await screen.findByText('You won!')).toBeOnTheScreen();
@@ -125,7 +125,7 @@ test('ends the game when the host confirms leaving', async () => {
   const { backend } = await openMultiplayer();
   const code = await createRoomInApp();
   const guest = backend.createPlayer('Bola');
-  await act(() => guest.join(code));
+  await act(() => guest.joinRoom(code));
   await pressButton('Back');
   await pressButton('End game');
   expect((await guest.getRoom()).finishReason).toBe('host_left');
@@ -133,7 +133,7 @@ test('ends the game when the host confirms leaving', async () => {
 
 test('tells a guest that the host dropped', async () => {
   const { host } = await startGameAsGuest();
-  host.disconnect();
+  host.closeSocket();
   await advanceTime(23_000);
   expect(await screen.findByText('The host lost their connection.')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export async function openMultiplayer(options = {}) {
 export async function createHostedRoom(backend) {
   const host = backend.createPlayer('Bola');
   const { code } = await host.createRoom();
-  await host.connect();
+  await host.openSocket();
   return { host, code };
 }
 
@@ -45,7 +45,7 @@ export async function startGameAsGuest(options = {}) {
   const { host, code } = await createHostedRoom(app.backend);
   await submitCode(code);
   await screen.findByText('Waiting for the host to start');
-  await act(() => host.start());
+  await act(() => host.startGame());
   await screen.findByText('Question 1 of 10');
   return { ...app, host, code };
 }

@@ -97,7 +97,7 @@ test('multiplayer sends only a random device id, the name, the questions and the
   await submitCode('ZZZZ99');
   await pressButton('Back');
   const code = await createRoomInApp();
-  await act(() => backend.createPlayer('Bola').join(code));
+  await act(() => backend.createPlayer('Bola').joinRoom(code));
   await pressButton('Start game');
   await pressControl('radio', /^B\./);
   await pressButton('Leave game');

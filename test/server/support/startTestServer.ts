@@ -50,14 +50,14 @@ export async function openLobby(server, playerCount = 2) {
   );
   const [host, guest] = players;
   const { code } = await host.createRoom();
-  for (const player of players.slice(1)) await player.join(code);
-  await Promise.all(players.map((player) => player.connect()));
+  for (const player of players.slice(1)) await player.joinRoom(code);
+  await Promise.all(players.map((player) => player.openSocket()));
   return { code, host, guest, players };
 }
 
 export async function openGame(server, playerCount = 2) {
   const lobby = await openLobby(server, playerCount);
-  await lobby.host.start();
+  await lobby.host.startGame();
   return lobby;
 }
 

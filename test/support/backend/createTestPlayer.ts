@@ -77,17 +77,17 @@ export function createTestPlayer(transport: Transport, questions: Question[], na
       return room;
     },
 
-    join(roomCode: string) {
+    joinRoom(roomCode: string) {
       code = roomCode;
       return sendCommand('join', { name });
     },
-    start: () => sendCommand('start'),
-    leave: () => sendCommand('leave'),
-    answer: async (index: number, choice: number | 'correct' | 'wrong') =>
+    startGame: () => sendCommand('start'),
+    leaveRoom: () => sendCommand('leave'),
+    sendAnswer: async (index: number, choice: number | 'correct' | 'wrong') =>
       sendCommand('answer', { index, choice: await resolveChoice(choice) }),
 
     /** Opens a socket, and resolves to its first message. */
-    connect() {
+    openSocket() {
       const firstMessage = waitForMessage(() => true, messages.length);
       const newSocket = transport.openSocket(`/rooms/${encodeURIComponent(code)}/live`, {
         onOpen: () => newSocket.send(JSON.stringify({ type: 'identify', deviceId })),
@@ -100,6 +100,6 @@ export function createTestPlayer(transport: Transport, questions: Question[], na
       socket = newSocket;
       return firstMessage;
     },
-    disconnect: () => socket?.close(),
+    closeSocket: () => socket?.close(),
   };
 }
