@@ -1,22 +1,31 @@
 import type { Scene } from '../scene';
-
-function createScene(name: string, url: string, expectedText: string | RegExp): Scene {
-  return { name, url, prepare: (page) => page.getByText(expectedText).first().waitFor() };
-}
+import { createQueryStateScenes, createTextScene } from '../sceneFactories';
 
 const CASE_URL = '/reader/madukolu-v-nkemdilim-1962';
+const JUDGMENT_URL = '/judgment/madukolu-v-nkemdilim-1962';
+const LIST_URL = '/library?category=cases';
+
+function createCaseLookupScene(name: string, input: string, expectedText: string | RegExp): Scene {
+  return {
+    name,
+    url: LIST_URL,
+    async prepare(page) {
+      await page.getByLabel('Name, appeal number or citation').fill(input);
+      await page.getByText(expectedText).waitFor();
+    },
+  };
+}
 
 export const scenes: Scene[] = [
-  createScene('digest-card', '/', 'Today’s digest'),
-  createScene('digest-week', '/digest', 'Yesterday'),
-  createScene('list', '/library?category=cases', /newest first/),
-  createScene('subjects', '/library?category=principles', 'Appeals'),
-  createScene('topics', '/principles/evidence', 'Confessions'),
-  createScene('principles', '/principles/evidence/confessions', 'Supreme Court'),
-  createScene('summary', '/reader/akpaji-v-udemba-2009', 'Read the full judgment'),
-  createScene('reversed', '/reader/adava-v-the-state-2002', /Reversed/),
-  createScene('doubted', '/reader/mojekwu-v-mojekwu-1997', 'Read the full judgment'),
-  createScene(
+  createTextScene('digest-week', '/digest', 'Yesterday'),
+  createTextScene('list', LIST_URL, /newest first/),
+  createTextScene('subjects', '/library?category=principles', 'Appeals'),
+  createTextScene('topics', '/principles/evidence', 'Confessions'),
+  createTextScene('principles', '/principles/evidence/confessions', 'Supreme Court'),
+  createTextScene('summary', '/reader/akpaji-v-udemba-2009', 'Read the full judgment'),
+  createTextScene('reversed', '/reader/adava-v-the-state-2002', /Reversed/),
+  createTextScene('doubted', '/reader/mojekwu-v-mojekwu-1997', 'Read the full judgment'),
+  createTextScene(
     'principle',
     `${CASE_URL}?sectionId=madukolu-v-nkemdilim-1962/p-1`,
     'Read in judgment',
@@ -51,17 +60,90 @@ export const scenes: Scene[] = [
       await page.getByText(/See all \d/).waitFor();
     },
   },
-  createScene(
+  createTextScene(
     'section-link',
     '/reader/evidence-act-2011?sectionId=evidence-act-2011/s-132',
     'Cases that cite this section',
   ),
-  createScene(
+  createTextScene(
     'section-cases',
     '/citations?relation=citesSection&subjectId=constitution-1999/s-36',
     /does not mean approval/,
   ),
-  createScene('search-name', '/search?query=adekunle%20vs.%20state', 'Which do you mean?'),
-  createScene('search-not-held', '/search?query=Adekunle%20v%20Okafor', /not in this library/),
-  createScene('withheld', '/judgment/idi-v-the-state-2020', 'Judgment not included'),
+  createTextScene('search-name', '/search?query=adekunle%20vs.%20state', 'Which do you mean?'),
+  createTextScene('search-not-held', '/search?query=Adekunle%20v%20Okafor', /not in this library/),
+  createTextScene('withheld', '/judgment/idi-v-the-state-2020', 'Judgment not included'),
+  createTextScene(
+    'search-unconfirmed',
+    '/search?query=Amaechi%20v%20INEC%20(2008)%205%20NWLR%20(Pt.%201080)%20227',
+    /confirm that citation/,
+  ),
+  ...['Court', 'Year', 'Subject'].map((filterName): Scene => ({
+    name: `list-${filterName.toLowerCase()}-sheet`,
+    url: LIST_URL,
+    async prepare(page) {
+      await page.getByRole('button', { name: filterName, exact: true }).click();
+      await page.getByRole('dialog').waitFor();
+    },
+  })),
+  {
+    name: 'list-filtered',
+    url: LIST_URL,
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Court', exact: true }).click();
+      await page.getByRole('radio', { name: 'Court of Appeal' }).click();
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    },
+  },
+  createCaseLookupScene('list-not-held', 'Okafor v Nweke', 'Not in this library'),
+  createCaseLookupScene('list-similar-names', 'Ade v State', /^No exact match/),
+  createCaseLookupScene(
+    'list-unconfirmed',
+    'Amaechi v INEC (2008) 5 NWLR (Pt. 1080) 227',
+    /confirm that citation/,
+  ),
+  ...createQueryStateScenes('list', LIST_URL, 'FROM cases JOIN documents'),
+  createTextScene(
+    'long-name',
+    '/reader/incorporated-trustees-of-nigeria-association-of-general-practice-pharm-2011',
+    'Outcome',
+  ),
+  createTextScene(
+    'former-law',
+    '/reader/asonibare-v-mamodu-2013?sectionId=asonibare-v-mamodu-2013/p-3',
+    'Obiter',
+  ),
+  {
+    name: 'cite',
+    url: `${CASE_URL}?sectionId=madukolu-v-nkemdilim-1962/p-1`,
+    async prepare(page) {
+      await page.getByText('Read in judgment').first().waitFor();
+      await page.getByRole('button', { name: 'Cite', exact: true }).click();
+      await page.getByText('Copy citation').waitFor();
+    },
+  },
+  createTextScene('judgment-dissent', '/judgment/adesanoye-v-adewole-2006', /dissented\. Check/),
+  {
+    name: 'judgment-text-size',
+    url: JUDGMENT_URL,
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Text size' }).click();
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  createTextScene('judgment-unavailable', '/judgment/removed-case', 'Item no longer available'),
+  ...createQueryStateScenes('judgment', JUDGMENT_URL, 'FROM judgments'),
+  createTextScene('principles-empty', '/principles/evidence/removed-topic', 'No principles here'),
+  ...createQueryStateScenes('principles', '/principles/evidence/confessions', 'body AS text'),
+  createTextScene(
+    'cited-by',
+    '/citations?relation=citedBy&subjectId=madukolu-v-nkemdilim-1962',
+    /does not mean approval/,
+  ),
+  createTextScene(
+    'citations-empty',
+    '/citations?relation=citedBy&subjectId=removed-case',
+    'No citations found',
+  ),
+  ...createQueryStateScenes('digest-week', '/digest', 'FROM digest_items'),
 ];

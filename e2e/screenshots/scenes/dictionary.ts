@@ -1,4 +1,5 @@
 import type { Scene } from '../scene';
+import { createQueryStateScenes, createTextScene } from '../sceneFactories';
 
 const LIST_URL = '/library?category=dictionary';
 
@@ -33,4 +34,6 @@ export const scenes: Scene[] = [
         .first()
         .waitFor(),
   },
+  createTextScene('all-terms', LIST_URL, 'A fortiori'),
+  ...createQueryStateScenes('terms', LIST_URL, 'AS preview'),
 ];

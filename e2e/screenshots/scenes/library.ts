@@ -1,6 +1,7 @@
 import { getRelativeEpochMs, seedDiary } from '../../../test/support/seedDiary';
 import { seedSavedItems } from '../../../test/support/seedSavedItems';
 import type { Scene } from '../scene';
+import { createQueryStateScenes, createTextScene } from '../sceneFactories';
 
 const seedBusyHome: Scene['seed'] = async (userDatabase) => {
   await seedDiary(userDatabase, [
@@ -109,4 +110,34 @@ export const scenes: Scene[] = [
       await page.getByText('Delete all your data?').waitFor();
     },
   },
+  {
+    name: 'acts-long-title',
+    url: '/library',
+    async prepare(page) {
+      await page.getByLabel('Filter by title').fill('ratification enforcement treaty');
+      await page.getByText(/^Treaty on Mutual/).waitFor();
+    },
+  },
+  {
+    name: 'rules-court-filter',
+    url: '/library?category=rules',
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Court', exact: true }).click();
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'rules-filtered',
+    url: '/library?category=rules',
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Jurisdiction' }).click();
+      await page.getByRole('radio', { name: /Lagos/ }).click();
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    },
+  },
+  ...createQueryStateScenes('home', '/', 'FROM digest_items'),
+  ...createQueryStateScenes('acts', '/library', 'AS letter'),
+  ...createQueryStateScenes('rules', '/library?category=rules', 'court_type = ?'),
+  ...createQueryStateScenes('coverage', '/coverage', 'AS actCount'),
+  createTextScene('not-found', '/unknown', 'That link leads nowhere'),
 ];

@@ -1,20 +1,25 @@
 import type { Page } from 'playwright-core';
 
+import { seedSavedItems } from '../../../test/support/seedSavedItems';
 import type { Scene } from '../scene';
+import { createQueryStateScenes, createTextScene } from '../sceneFactories';
 
 const SECTION_36_URL = '/reader/constitution-1999?sectionId=constitution-1999/s-36';
+const FAULTY_SECTION_URL = '/reader/penal-code-1960?sectionId=penal-code-1960/s-96';
+const LONG_TITLE_URL =
+  '/reader/treaty-on-mutual-legal-assitance-in-criminal-matters-between-the-government-of-t-2004';
 
-const waitForText = (page: Page) => page.getByTestId('reader-row').first().waitFor();
+const waitForFirstRow = (page: Page) => page.getByTestId('reader-row').first().waitFor();
 
 async function pressButton(page: Page, name: string) {
-  await waitForText(page);
+  await waitForFirstRow(page);
   await page.getByRole('button', { name, exact: true }).click();
 }
 
 export const scenes: Scene[] = [
-  { name: 'section', url: `${SECTION_36_URL}&highlight=fair+hearing`, prepare: waitForText },
-  { name: 'subsection', url: `${SECTION_36_URL}&pinpoint=(6)(c)`, prepare: waitForText },
-  { name: 'title', url: '/reader/constitution-1999', prepare: waitForText },
+  { name: 'section', url: `${SECTION_36_URL}&highlight=fair+hearing`, prepare: waitForFirstRow },
+  { name: 'subsection', url: `${SECTION_36_URL}&pinpoint=(6)(c)`, prepare: waitForFirstRow },
+  { name: 'title', url: '/reader/constitution-1999', prepare: waitForFirstRow },
   {
     name: 'contents',
     url: SECTION_36_URL,
@@ -82,4 +87,77 @@ export const scenes: Scene[] = [
     url: '/reader/removed-act',
     prepare: (page) => page.getByText('Item no longer available').waitFor(),
   },
+  createTextScene(
+    'repealed',
+    '/reader/evidence-act-1945?sectionId=evidence-act-1945/s-91',
+    /^Repealed\./,
+  ),
+  createTextScene(
+    'rule',
+    '/reader/lagos-high-court-2019?sectionId=lagos-high-court-2019/o-5-r-2',
+    'Form of Writ',
+  ),
+  createTextScene(
+    'schedule',
+    '/reader/constitution-1999?sectionId=constitution-1999/sch-2',
+    'Legislative Powers',
+  ),
+  createTextScene('long-title', LONG_TITLE_URL, 'Preamble'),
+  createTextScene('known-fault', FAULTY_SECTION_URL, /lost a negative/),
+  createTextScene(
+    'known-fault-subsection',
+    `${FAULTY_SECTION_URL}&pinpoint=(2)`,
+    /lost a negative/,
+  ),
+  {
+    name: 'known-faults-details',
+    url: '/reader/evidence-act-2011',
+    async prepare(page) {
+      await pressButton(page, 'Details');
+      await page.getByText('Known faults').evaluate((heading) => heading.scrollIntoView());
+    },
+  },
+  createTextScene('missing-subsection', `${SECTION_36_URL}&pinpoint=(40)`, /has no \(40\)/),
+  createTextScene(
+    'missing-section',
+    '/reader/constitution-1999?sectionId=constitution-1999/s-900',
+    /no longer available/,
+  ),
+  {
+    name: 'contents-filtered',
+    url: SECTION_36_URL,
+    async prepare(page) {
+      await pressButton(page, 'Contents');
+      await page.getByLabel('Go to section').fill('chapter 4');
+      await page.getByRole('dialog').getByText('Right to life').waitFor();
+    },
+  },
+  {
+    name: 'find-no-matches',
+    url: SECTION_36_URL,
+    async prepare(page) {
+      await pressButton(page, 'Find');
+      await page.getByLabel('Find in document').fill('zeppelin');
+      await page.getByText('No matches').waitFor();
+    },
+  },
+  {
+    name: 'bookmarked',
+    url: SECTION_36_URL,
+    async prepare(page) {
+      await waitForFirstRow(page);
+      await page.getByRole('switch', { name: 'Bookmark' }).click();
+      await page.getByText('Section 36 bookmarked').waitFor();
+    },
+  },
+  {
+    ...createTextScene(
+      'with-note',
+      '/reader/constitution-1999?sectionId=constitution-1999/s-37',
+      'Your note',
+    ),
+    seed: (userDatabase) =>
+      seedSavedItems(userDatabase, [['constitution-1999', 'Constitution 1999', '37']]),
+  },
+  ...createQueryStateScenes('section', SECTION_36_URL, 'AS previousDivision'),
 ];

@@ -4,11 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AnchoredList } from '@/components/reader/AnchoredList';
 import { FindBar } from '@/components/reader/FindBar';
-import { TextSizeControl } from '@/components/settings/TextSizeControl';
+import { ReadingSettingsSheet } from '@/components/reader/ReadingSettingsSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { Sheet } from '@/components/ui/Sheet';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useJudgmentWindow } from '@/hooks/cases/useJudgmentWindow';
 import { useFind } from '@/hooks/reader/useFind';
@@ -87,9 +86,7 @@ export function JudgmentReader({ record, paragraphs, passage }: Props) {
           )}
         />
       </View>
-      <Sheet title="Text size" isOpen={isTextSizeOpen} onClose={() => setIsTextSizeOpen(false)}>
-        <TextSizeControl />
-      </Sheet>
+      <ReadingSettingsSheet isOpen={isTextSizeOpen} onClose={() => setIsTextSizeOpen(false)} />
     </ScreenFrame>
   );
 }

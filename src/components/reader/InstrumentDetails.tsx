@@ -118,7 +118,7 @@ function CopyWarnings({ warnings }: { warnings: string[] }) {
   if (warnings.length === 0) return null;
   return (
     <View>
-      <GroupTitle title="Known faults" />
+      <GroupTitle title="Known faults and notes" />
       {warnings.map((warning, index) => (
         <ListRow
           key={warning}

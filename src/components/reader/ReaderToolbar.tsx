@@ -5,15 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LibraryDocument } from '@contracts/library';
 
-import { TextSizeControl } from '@/components/settings/TextSizeControl';
-import { ThemeControl } from '@/components/settings/ThemeControl';
-import { Sheet } from '@/components/ui/Sheet';
 import { useSavedToggle } from '@/hooks/saved/useSavedToggle';
 import type { ReaderRow } from '@/lib/reader/readerRows';
 import { buildNoteHref } from '@/lib/saved/notes';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 import { CiteSheet } from './CiteSheet';
+import { ReadingSettingsSheet } from './ReadingSettingsSheet';
 import { ToolbarButton } from './ToolbarButton';
 
 type Props = {
@@ -67,10 +65,7 @@ export function ReaderToolbar({ document, currentRow, pinpoint = '' }: Props) {
         onClose={closeSheet}
         target={{ document, section, pinpoint }}
       />
-      <Sheet title="Reading settings" isOpen={openSheet === 'textSize'} onClose={closeSheet}>
-        <TextSizeControl />
-        <ThemeControl />
-      </Sheet>
+      <ReadingSettingsSheet isOpen={openSheet === 'textSize'} onClose={closeSheet} />
     </View>
   );
 }
