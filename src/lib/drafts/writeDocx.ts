@@ -32,9 +32,8 @@ const A4_TWIPS = { width: 11906, height: 16838 };
 const MARGIN_TWIPS = PAGE_MARGIN_POINTS * TWIPS_PER_POINT;
 const TEXT_WIDTH_TWIPS = A4_TWIPS.width - 2 * MARGIN_TWIPS;
 const LIST_INDENT_TWIPS = LIST_INDENT_POINTS * TWIPS_PER_POINT;
-const MAXIMUM_TRAILING_WIDTH_TWIPS = TEXT_WIDTH_TWIPS * 0.6;
 /** The mean width of a bold capital, as a fraction of the font size. */
-const CAPITAL_WIDTH_RATIO = 0.72;
+const CAPITAL_WIDTH_RATIO = 0.7;
 
 const LIST_LEVELS: ILevelsOptions[] = [
   { format: LevelFormat.DECIMAL, text: '%1.' },
@@ -83,11 +82,10 @@ function createTextRuns(runs: Run[]): TextRun[] {
   );
 }
 
-/** Returns the right indent that keeps the leading text clear of `trailingRuns`. */
-function estimateTrailingWidthTwips(trailingRuns: Run[], fontSizePoints: number): number {
-  const characterCount = trailingRuns.reduce((count, { text }) => count + text.length, 0);
-  const widthPoints = characterCount * fontSizePoints * CAPITAL_WIDTH_RATIO;
-  return Math.round(Math.min(widthPoints * TWIPS_PER_POINT, MAXIMUM_TRAILING_WIDTH_TWIPS));
+/** An estimate for `runs` in bold capitals. */
+function isWiderThanLine(runs: Run[], fontSizePoints: number): boolean {
+  const characterCount = runs.reduce((count, { text }) => count + text.length, 0);
+  return characterCount * fontSizePoints * CAPITAL_WIDTH_RATIO * TWIPS_PER_POINT > TEXT_WIDTH_TWIPS;
 }
 
 function createParagraph(
@@ -97,8 +95,11 @@ function createParagraph(
   // Word stretches a justified line that ends in a line break.
   const isJustificationUnsafe =
     BLOCK_STYLES[style].alignment === 'justify' && runs.some(({ text }) => text.includes('\n'));
+  // A role that wrapped after its tab would be split, and would continue at the left margin.
+  const isRoleOnOwnLine =
+    style === 'party' && isWiderThanLine([...runs, ...(trailingRuns ?? [])], fontSizePoints);
   const trailingChildren = trailingRuns && [
-    new TextRun({ children: [new Tab()] }),
+    new TextRun({ break: isRoleOnOwnLine ? 1 : 0, children: [new Tab()] }),
     ...createTextRuns(trailingRuns),
   ];
   return new Paragraph({
@@ -112,7 +113,6 @@ function createParagraph(
       level: numbering.level,
       custom: true,
     },
-    indent: trailingRuns && { right: estimateTrailingWidthTwips(trailingRuns, fontSizePoints) },
     tabStops: trailingRuns && [
       { type: TabStopType.RIGHT, position: TEXT_WIDTH_TWIPS, leader: LeaderType.DOT },
     ],

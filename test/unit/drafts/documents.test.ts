@@ -143,9 +143,14 @@ test('restarts the numbering for the grounds of a motion', () => {
 test.each([
   ['an A4 page', '<w:pgSz w:w="11906" w:h="16838"'],
   ['named styles', '<w:pStyle w:val="Draft-title"/>'],
-  ['a right indent that reserves the width of a party’s role', '<w:ind w:right="'],
 ])('gives the DOCX %s', async (_description, expectedXml) => {
   expect((await exportExample('motion-on-notice')).readXml('document')).toContain(expectedXml);
+});
+
+test('puts the role of a party with a long name on its own line', async () => {
+  const item = 'The Registered Trustees of the Riverside Traders Association';
+  const { paragraphs } = await exportExample('statement-of-claim', { claimants: [{ item }] });
+  expect(paragraphs).toContain(`${item}\nClaimant`);
 });
 
 test('gives the DOCX one Word list for each numbered list', async () => {
