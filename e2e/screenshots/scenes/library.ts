@@ -101,15 +101,6 @@ export const scenes: Scene[] = [
     url: '/coverage',
     prepare: (page) => page.getByText(/^The judgments are/).scrollIntoViewIfNeeded(),
   },
-  { name: 'settings', url: '/settings', prepare: (page) => page.getByText('Theme').waitFor() },
-  {
-    name: 'delete-data',
-    url: '/settings',
-    async prepare(page) {
-      await page.getByText('Delete my data').click();
-      await page.getByText('Delete all your data?').waitFor();
-    },
-  },
   {
     name: 'acts-long-title',
     url: '/library',

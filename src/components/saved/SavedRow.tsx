@@ -23,6 +23,7 @@ export function SavedRow({ kind, item, ...rowProps }: Props) {
     <ListRow
       {...rowProps}
       title={item.title}
+      titleLineCount={3}
       subtitle={[item.sectionLabel, formatElapsedTime(item.savedAtEpochMs)]
         .filter(Boolean)
         .join(' · ')}
