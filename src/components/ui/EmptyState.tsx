@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PagesDrawing } from '@/svgs/PagesDrawing';
 import { radius, spacing, type Tone, TONE_COLORS, useColors } from '@/theme';
@@ -19,7 +19,13 @@ export function EmptyState({ icon, title, message, tone = 'primary', action }: P
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
   return (
-    <View style={styles.container}>
+    // It scrolls only where its parent is too short for it, as at large text on a small phone.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.container}
+    >
       <View aria-hidden>
         <PagesDrawing backdropColor={colors[background]} />
         <View style={[styles.emblem, { backgroundColor: colors[foreground] }]}>
@@ -33,11 +39,12 @@ export function EmptyState({ icon, title, message, tone = 'primary', action }: P
         {message}
       </Typography>
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   container: {
     alignItems: 'center',
     gap: spacing.sm,
