@@ -25,7 +25,14 @@ export function DamagedDataState({ onRecovered }: Props) {
     if (!recovery.isPending) recovery.mutate();
   }
 
-  if (recovery.isError) return <ErrorState error={recovery.error} onRetry={startRecovery} />;
+  if (recovery.isError)
+    return (
+      <ErrorState
+        title="Your saved data isn’t repaired yet"
+        error={recovery.error}
+        onRetry={startRecovery}
+      />
+    );
   return (
     <QueryView query={copyQuery}>
       {(hasCopy) => (

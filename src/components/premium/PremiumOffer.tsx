@@ -69,13 +69,15 @@ export function PremiumOffer({ status }: Props) {
             }
           </QueryView>
         )}
-        <Button
-          variant="secondary"
-          label={status === 'pending' ? 'Check again' : 'Restore purchase'}
-          onPress={restorePurchase}
-          isBusy={runningAction === 'restore'}
-          isDisabled={runningAction !== null}
-        />
+        {status !== 'premium' && (
+          <Button
+            variant="secondary"
+            label={status === 'pending' ? 'Check again' : 'Restore purchase'}
+            onPress={restorePurchase}
+            isBusy={runningAction === 'restore'}
+            isDisabled={runningAction !== null}
+          />
+        )}
       </View>
     </ScrollContent>
   );

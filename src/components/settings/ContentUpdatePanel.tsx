@@ -34,7 +34,8 @@ export function ContentUpdatePanel() {
     return (
       <>
         <Typography variant="caption" color="textSecondary">
-          {STEP_LABELS[step]} edition {state.edition.version} · {Math.floor(ratio * 100)}%
+          {STEP_LABELS[step]} edition {state.edition.version}
+          {step === 'verifying' ? '…' : ` · ${Math.floor(ratio * 100)}%`}
         </Typography>
         <ProgressBar label={STEP_LABELS[step]} ratio={ratio} />
         <Button
