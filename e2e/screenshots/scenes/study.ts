@@ -96,7 +96,16 @@ const overviewScenes: Scene[] = [
     url: '/reader/note-civil-appeals?sectionId=note-civil-appeals/the-record-and-the-briefs',
     prepare: (page) => page.getByRole('link', { name: 'Order 8 Rules 1' }).waitFor(),
   },
-  createStudyScene('stats', '/study/stats', 'Trend'),
+  createStudyScene('stats', '/study/stats', /^By subject/),
+  {
+    ...createTextScene('stats-first-attempt', '/study/stats', /^By subject/),
+    seed: (userDatabase) =>
+      seedAttempt(userDatabase, {
+        title: TITLE,
+        questions: QUESTIONS.slice(0, 2),
+        outcomes: [true],
+      }),
+  },
   createTextScene('stats-empty', '/study/stats', 'No attempts yet'),
   ...createQueryStateScenes('stats', '/study/stats', 'json_group_array'),
 ];
@@ -161,7 +170,10 @@ const resultScenes: Scene[] = [
     'scenario-review',
     'scenario',
     { outcomes: [true], isFinished: true },
-    (page) => page.getByRole('button', { name: 'Show the facts' }).first().scrollIntoViewIfNeeded(),
+    (page) =>
+      page
+        .getByRole('heading', { name: 'Question 1' })
+        .evaluate((heading) => heading.scrollIntoView()),
   ),
 ];
 

@@ -40,10 +40,17 @@ export function QuestionGridSheet({ attempt, onSelect, onSubmit, ...sheetState }
   const { items, currentIndex } = attempt;
   return (
     <Sheet title="All questions" {...sheetState}>
-      <Typography variant="caption" color="textSecondary">
-        {items.filter(isAnswered).length} of {items.length} answered ·{' '}
-        {items.filter((item) => item.isFlagged).length} flagged
-      </Typography>
+      <View style={styles.summary}>
+        <Typography variant="caption" color="textSecondary" style={styles.counts}>
+          {items.filter(isAnswered).length} of {items.length} answered ·{' '}
+          {items.filter((item) => item.isFlagged).length} flagged
+        </Typography>
+        <Button
+          variant="secondary"
+          label={isTimed(attempt) ? 'Submit now' : 'Finish now'}
+          onPress={onSubmit}
+        />
+      </View>
       <View style={styles.grid}>
         {items.map((item, index) => {
           const { label, tone, icon } = getCellState(attempt, item);
@@ -81,12 +88,13 @@ export function QuestionGridSheet({ attempt, onSelect, onSubmit, ...sheetState }
           );
         })}
       </View>
-      <Button label={isTimed(attempt) ? 'Submit now' : 'Finish now'} onPress={onSubmit} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  counts: { flexGrow: 1, flexBasis: 120 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   courseTitle: { width: '100%', padding: spacing.xs, paddingTop: spacing.sm },
   slot: { width: '20%', padding: spacing.xs },

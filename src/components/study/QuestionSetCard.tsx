@@ -59,7 +59,7 @@ export function QuestionSetCard({ questionSet, range, gapAnswer, isCollapsed, on
     <Card style={styles.card}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Typography variant="small" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <Typography variant="small" color="textSecondary" maxFontSizeMultiplier={1.1}>
             {name}
             {range &&
               range.lastIndex > range.firstIndex &&

@@ -89,7 +89,7 @@ function StatisticsSummary({ attempts, topicProgress }: Props) {
           onPress={() => router.push(buildReaderHref({ documentId: topic.id }))}
         />
       ))}
-      {trends.length > 0 && <GroupTitle title="Trend" />}
+      {trends.length > 0 && <GroupTitle title="By subject, weakest first" />}
       <View style={styles.trends}>
         {trends.map((trend) => (
           <TrendCard key={trend.subject} trend={trend} />

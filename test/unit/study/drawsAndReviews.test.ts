@@ -11,10 +11,9 @@ import {
   listTopicProgress,
   selectWeakestTopics,
 } from '@/lib/study/statistics';
-import { exportUserData } from '@/lib/userData/exportUserData';
-import { importUserData } from '@/lib/userData/importUserData';
 
 import { createQuestion, createQuestions, seedAttempt } from '../../support/seedAttempt';
+import { exportText, importText } from '../userData/storedDatabase';
 import { openStudyDatabases } from './openStudyDatabases';
 
 const START_MS = Date.parse('2027-03-01T20:00:00+01:00');
@@ -132,8 +131,7 @@ test('an unreadable attempt does not break the list', async () => {
 test('an attempt survives export and import', async () => {
   await recordAnswers(0, [true, false]);
   const { userDatabase } = await openStudyDatabases();
-  const { bytes } = await exportUserData(databases.userDatabase);
-  await importUserData(userDatabase, Buffer.from(bytes).toString());
+  await importText(userDatabase, await exportText(databases.userDatabase));
   expect(await getAttempt(userDatabase, 'attempt-0')).toEqual(
     await getAttempt(databases.userDatabase, 'attempt-0'),
   );
