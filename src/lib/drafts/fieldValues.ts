@@ -24,7 +24,7 @@ const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const UNPRINTABLE_PATTERN =
   /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0-\x08\x0E-\x1F\x7F-\x9F\xAD\u200B\u2060\uD800-\uDFFF\uFEFF\uFFFE\uFFFF]/g;
 
-export function cleanMultilineText(text: string): string {
+function cleanMultilineText(text: string): string {
   return text
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(UNPRINTABLE_PATTERN, '$1')
