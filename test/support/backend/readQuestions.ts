@@ -14,5 +14,7 @@ export function readQuestions(libraryDirectory: string): Question[] {
 }
 
 export function selectRoomQuestions(questions: Question[], subject: SubjectId = 'civil') {
-  return questions.filter((question) => question.subject === subject).slice(0, ROOM_QUESTION_COUNT);
+  return questions
+    .filter((question) => question.subject === subject && !question.questionSet)
+    .slice(0, ROOM_QUESTION_COUNT);
 }
