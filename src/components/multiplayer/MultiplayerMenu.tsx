@@ -47,7 +47,7 @@ export function MultiplayerMenu() {
           }}
         />
       )}
-      <GameIntroduction />
+      {/* First, so that the keyboard cannot cover it on a small screen. */}
       <FormTextField
         control={control}
         name="displayName"
@@ -76,6 +76,7 @@ export function MultiplayerMenu() {
           onPress={() => saveNameAndNavigate('/multiplayer/join')}
         />
       </View>
+      <GameIntroduction />
     </ScrollContent>
   );
 }

@@ -42,7 +42,7 @@ export function QuestionGridSheet({ attempt, onSelect, onSubmit, ...sheetState }
     <Sheet title="All questions" {...sheetState}>
       <View style={styles.summary}>
         <Typography variant="caption" color="textSecondary" style={styles.counts}>
-          {items.filter(isAnswered).length} of {items.length} answered ·{' '}
+          {items.filter(isAnswered).length} of {items.length} answered{'\n'}
           {items.filter((item) => item.isFlagged).length} flagged
         </Typography>
         <Button

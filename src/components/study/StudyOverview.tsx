@@ -38,7 +38,7 @@ export function StudyOverview({ unfinishedAttempts, reviewQueue, topicProgress }
     const isConfirmed = await requestConfirmation({
       title: 'Start the Bar Finals mock?',
       message:
-        'You have 60 minutes for 100 questions, 20 from each course, including scenarios and passages with gaps. The clock keeps running if you leave. Answers are shown at the end.',
+        '100 questions in 60 minutes, marked at the end. The clock keeps running if you leave.',
       confirmLabel: 'Start mock',
     });
     if (isConfirmed) startQuiz({ type: 'mock' });
