@@ -12,6 +12,19 @@ function createSearchScene(name: string, query: string, expectedText: string | R
   return createTextScene(name, buildSearchUrl(query), expectedText);
 }
 
+/** Types `query` on the empty screen and opens its first target in the Reader. */
+function createOpenedScene(name: string, query: string, targetName: RegExp): Scene {
+  return {
+    name,
+    url: '/search',
+    async prepare(page) {
+      await page.getByLabel('Search the library').pressSequentially(query);
+      await page.getByRole('button', { name: targetName }).first().click();
+      await page.getByRole('button', { name: /^Find/ }).waitFor();
+    },
+  };
+}
+
 async function openFilterSheet(page: Page) {
   await page.getByRole('button', { name: /^Filters/ }).click();
   await page.getByRole('button', { name: 'Apply' }).waitFor();
@@ -27,7 +40,7 @@ export const scenes: Scene[] = [
     },
   },
   createSearchScene('results', 'fair hearing', 'See all'),
-  createSearchScene('keyword', 'electronic evidence', 'Model-written keyword'),
+  createSearchScene('keyword', 'dying declaration', 'Model-written keyword'),
   createTextScene('one-group', '/search?query=substituted%20service&type=rule', /\d matches/),
   createTextScene('exact-phrase', '/search?query=locus%20standi&mode=phrase', 'See all'),
   ...createQueryStateScenes('results', buildSearchUrl('bail'), 'search_act_text'),
@@ -43,6 +56,10 @@ export const scenes: Scene[] = [
     ...createSearchScene('ambiguous', 'Order 5 Rule 2', 'Which do you mean?'),
     settings: { homeState: 'Kano' },
   },
+
+  createOpenedScene('reference-opened', 's. 251(1)(p)(q) CFRN', /^Section 251\(1\)\(p\)/),
+  createOpenedScene('rule-opened', 'Order II Rule 1', /^FREP Rules/),
+  createOpenedScene('treaty-article-opened', 'Art 7 African Charter', /^Schedule, Article 7/),
 
   createSearchScene('missing-provision', 's 999 CAMA', 'Section 999 not found'),
   createSearchScene('missing-subsection', 's 36(19) CFRN', 'Section 36(19) not found'),

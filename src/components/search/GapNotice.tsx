@@ -20,9 +20,14 @@ const LIBRARY_LINKS: Partial<Record<ReferenceGap['kind'], LibraryLink>> = {
   state: { category: 'rules', title: 'Browse the court rules we hold' },
 };
 
-type Props = { gap: ReferenceGap; onOpen: (location: ReaderLocation) => void };
+type Props = {
+  gap: ReferenceGap;
+  /** True when provisions or cases are listed below, which makes a link to the Library needless. */
+  hasTargets: boolean;
+  onOpen: (location: ReaderLocation) => void;
+};
 
-export function GapNotice({ gap, onOpen }: Props) {
+export function GapNotice({ gap, hasTargets, onOpen }: Props) {
   const styles = useStyles();
   const { title, message, documents } = describeGap(gap);
   const libraryLink = LIBRARY_LINKS[gap.kind];
@@ -39,7 +44,7 @@ export function GapNotice({ gap, onOpen }: Props) {
           </Typography>
         </View>
       </View>
-      {libraryLink && (
+      {libraryLink && !hasTargets && (
         <ListRow
           isFirst
           isLast

@@ -63,7 +63,7 @@ export function ReferenceAnswerView({ answer: { targets, gaps, isAmbiguous }, on
   return (
     <View>
       {gaps.map((gap, index) => (
-        <GapNotice key={index} gap={gap} onOpen={onOpen} />
+        <GapNotice key={index} gap={gap} hasTargets={targets.length > 0} onOpen={onOpen} />
       ))}
       {targets.length > 0 && <GroupTitle title={isAmbiguous ? 'Which do you mean?' : 'Go to'} />}
       {targets.map((target, index) => (

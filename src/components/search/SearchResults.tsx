@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { GroupTitle } from '@/components/ui/GroupTitle';
 import { getRowEdges, ListRow } from '@/components/ui/ListRow';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useRecordRecentSearch } from '@/hooks/search/useRecentSearches';
@@ -104,10 +105,20 @@ export function SearchResults({ request, onChange }: Props) {
   const query = useSearchResults(request);
   // The key scrolls the list to the top for each new request.
   return (
-    <QueryView query={query}>
+    <QueryView
+      query={query}
+      skeleton={
+        <View style={styles.skeleton}>
+          <ListSkeleton />
+        </View>
+      }
+    >
       {(data) => <ResponseView key={JSON.stringify(data.request)} {...data} onChange={onChange} />}
     </QueryView>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: 0 },
+  skeleton: { paddingTop: spacing.sm },
+});
