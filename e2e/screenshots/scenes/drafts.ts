@@ -2,25 +2,43 @@ import type { Page } from 'playwright-core';
 
 import { seedExampleDraft } from '../../../test/support/seedDrafts';
 import type { Scene } from '../scene';
+import { createQueryStateScenes, createTextScene } from '../sceneFactories';
 
+const MY_DRAFTS_URL = '/drafts?view=saved';
 const MOTION_URL = '/drafts/edit?templateId=motion-on-notice';
+const CLAIM_URL = '/drafts/edit?draftId=statement-of-claim';
+const NOTICE_URL = '/drafts/edit?draftId=notice-to-quit';
 
 const seed: Scene['seed'] = async (userDatabase) => {
   await seedExampleDraft(userDatabase, 'bill-of-charges');
+  await seedExampleDraft(userDatabase, 'bail-application');
   await seedExampleDraft(userDatabase, 'statement-of-claim', {
     title: 'Okonkwo v Harbour Foods: claim',
   });
   await seedExampleDraft(userDatabase, 'notice-to-quit', {
     title:
-      'Notice to the occupiers of Flat 3, 18 Sample Road, Yaba, on behalf of the estate of the late Chief Ọ̀ṣunlana and the other members of the family',
+      'Notice to the occupiers of Flat 3, 18 Sample Road, Yaba, on behalf of the estate of the late Chief Ọ̀ṣunlana and the other members of the Ọ̀ṣunlana family',
     values: { tenant: '', arrears: '1.500' },
   });
 };
 
-function pressAndWait(buttonName: string, expectedText: string) {
+/** Every later write to `drafts` fails as it does on a full disk. */
+const seedWriteFailure: Scene['seed'] = (userDatabase) =>
+  userDatabase.run(
+    "CREATE TRIGGER fail_write BEFORE INSERT ON drafts BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END",
+  );
+
+function clickAndWait(buttonName: string | RegExp, expectedText: string) {
   return async (page: Page) => {
-    await page.getByRole('button', { name: buttonName }).click();
+    await page.getByRole('button', { name: buttonName }).first().click();
     await page.getByText(expectedText).last().waitFor();
+  };
+}
+
+function fillAndWait(label: string, text: string, expectedText: string) {
+  return async (page: Page) => {
+    await page.getByLabel(label, { exact: true }).fill(text);
+    await page.getByText(expectedText).waitFor();
   };
 }
 
@@ -29,48 +47,99 @@ function scrollToLabel(label: string) {
     page.getByLabel(label, { exact: true }).evaluate((view) => view.scrollIntoView());
 }
 
-export const scenes: Scene[] = [
+const listScenes: Scene[] = [
+  createTextScene('templates', '/drafts', 'Writ of Summons'),
   {
-    name: 'templates',
+    name: 'no-matching-template',
     url: '/drafts',
-    prepare: (page) => page.getByText('Writ of Summons').waitFor(),
+    prepare: fillAndWait('Search templates', 'zebra', 'No matching template'),
   },
+  ...createQueryStateScenes('templates', '/drafts', 'FROM templates ORDER BY'),
+  { ...createTextScene('my-drafts', MY_DRAFTS_URL, 'Bill of Charges'), seed },
+  createTextScene('empty', MY_DRAFTS_URL, 'No drafts yet'),
   {
-    name: 'my-drafts',
-    url: '/drafts?view=saved',
+    name: 'no-matching-draft',
+    url: MY_DRAFTS_URL,
     seed,
-    prepare: (page) => page.getByText('Bill of Charges').waitFor(),
+    prepare: fillAndWait('Search my drafts', 'zebra', 'No matching draft'),
   },
+  ...createQueryStateScenes('my-drafts', MY_DRAFTS_URL, 'AS templateTitle'),
+  { name: 'actions', url: MY_DRAFTS_URL, seed, prepare: clickAndWait(/^Actions for/, 'Duplicate') },
   {
-    name: 'empty',
-    url: '/drafts?view=saved',
-    prepare: (page) => page.getByText('No drafts yet').waitFor(),
-  },
-  { name: 'new', url: MOTION_URL, prepare: (page) => page.getByLabel('Draft title').waitFor() },
-  {
-    name: 'blocked',
-    url: '/drafts/edit?draftId=notice-to-quit',
+    name: 'deleted',
+    url: MY_DRAFTS_URL,
     seed,
-    prepare: pressAndWait('Export PDF', 'Fill this in'),
+    async prepare(page) {
+      await clickAndWait(/^Actions for/, 'Duplicate')(page);
+      await clickAndWait('Delete', 'Draft deleted')(page);
+    },
   },
+];
+
+const editorScenes: Scene[] = [
+  createTextScene('new', MOTION_URL, 'Draft title'),
+  { name: 'choice-sheet', url: MOTION_URL, prepare: clickAndWait(/^Court:/, 'Another court') },
+  { name: 'blocked', url: NOTICE_URL, seed, prepare: clickAndWait('Export PDF', 'Fill this in') },
+  { name: 'invalid-amount', url: NOTICE_URL, seed, prepare: scrollToLabel('Arrears of rent') },
+  { name: 'parties', url: CLAIM_URL, seed, prepare: scrollToLabel('Claimants') },
+  { name: 'lists', url: CLAIM_URL, seed, prepare: scrollToLabel('Material facts') },
   {
-    name: 'lists',
-    url: '/drafts/edit?draftId=statement-of-claim',
+    name: 'compound-list',
+    url: '/drafts/edit?draftId=bill-of-charges',
     seed,
-    prepare: scrollToLabel('Material facts'),
+    prepare: scrollToLabel('Professional fees'),
   },
-  { name: 'preview', url: MOTION_URL, prepare: pressAndWait('Go to preview', 'Preview') },
-  { name: 'example', url: MOTION_URL, prepare: pressAndWait('Worked example', 'are invented') },
+  { name: 'preview', url: MOTION_URL, prepare: clickAndWait('Go to preview', 'Preview') },
+  {
+    name: 'preview-numbering',
+    url: CLAIM_URL,
+    seed,
+    prepare: (page) => page.getByText('WHEREFORE').evaluate((view) => view.scrollIntoView()),
+  },
+  { name: 'example', url: MOTION_URL, prepare: clickAndWait('Worked example', 'are invented') },
   {
     name: 'notes',
     url: MOTION_URL,
-    prepare: pressAndWait('Rules and notes', 'This template follows'),
+    prepare: clickAndWait('Rules and notes', 'This template follows'),
   },
   {
     name: 'captions',
     url: MOTION_URL,
     seed,
-    prepare: pressAndWait('Reuse a caption', 'Harbour Foods: claim'),
+    prepare: clickAndWait('Reuse a caption', 'Harbour Foods: claim'),
   },
-  { name: 'counsel', url: '/drafts/counsel', prepare: (page) => page.getByLabel('Firm').waitFor() },
+  {
+    name: 'no-captions',
+    url: MOTION_URL,
+    prepare: clickAndWait('Reuse a caption', 'No caption to reuse yet'),
+  },
+  {
+    name: 'save-failed',
+    url: MOTION_URL,
+    seed: seedWriteFailure,
+    prepare: fillAndWait('Draft title', 'Motion', 'Changes not saved'),
+  },
+  {
+    name: 'leave-dialog',
+    url: MOTION_URL,
+    seed: seedWriteFailure,
+    async prepare(page) {
+      await fillAndWait('Draft title', 'Motion', 'Changes not saved')(page);
+      await clickAndWait(/^Back$/, 'Leave without saving?')(page);
+    },
+  },
+  createTextScene('missing', '/drafts/edit?draftId=unknown', 'Item no longer available'),
+  {
+    ...createTextScene('damaged', '/drafts/edit?draftId=a', 'This draft is damaged'),
+    seed: (userDatabase) =>
+      userDatabase.run("INSERT INTO drafts VALUES ('a', 'Motion', '{', '{}', 0, 0)"),
+  },
+  ...createQueryStateScenes('editor', MOTION_URL, 'SELECT definition FROM templates'),
+];
+
+export const scenes: Scene[] = [
+  ...listScenes,
+  ...editorScenes,
+  createTextScene('counsel', '/drafts/counsel', 'Enrolment number'),
+  ...createQueryStateScenes('counsel', '/drafts/counsel', 'FROM counsel_details'),
 ];
