@@ -10,7 +10,7 @@ import { exportPreview } from '../../dev/node/expoCli';
 import { PROJECT_DIRECTORY } from '../../pipeline/build/directories';
 import { type PreviewServer, startPreviewServer } from '../support/startPreviewServer';
 import { captureScene } from './captureScene';
-import { listFeatures, loadScenes } from './scene';
+import { listFeatures, loadScenes, type Scene } from './scene';
 import { VARIANTS } from './variants';
 import { writeContactSheets } from './writeContactSheets';
 
@@ -41,19 +41,22 @@ async function captureFeature(browser: Browser, server: PreviewServer, feature: 
     'scene',
     scenes.map(({ name }) => name),
   );
+  const variantNames = selectNames('variant', Object.keys(VARIANTS));
+
+  async function captureVariant(scene: Scene, variantName: string) {
+    const imagePath = path.join(OUTPUT_DIRECTORY, feature, `${scene.name}.${variantName}.png`);
+    const variant = VARIANTS[variantName]!;
+    const faults = await captureScene(browser, server, { scene, variant, imagePath });
+    console.log([imagePath, ...faults].join('\n  '));
+    if (faults.length > 0) process.exitCode = 1;
+    return imagePath;
+  }
+
   const imagePaths: string[] = [];
-  for (const variantName of selectNames('variant', Object.keys(VARIANTS))) {
-    for (const scene of scenes.filter(({ name }) => sceneNames.includes(name))) {
-      const imagePath = path.join(OUTPUT_DIRECTORY, feature, `${scene.name}.${variantName}.png`);
-      const faults = await captureScene(browser, server, {
-        scene,
-        variant: VARIANTS[variantName]!,
-        imagePath,
-      });
-      imagePaths.push(imagePath);
-      console.log([imagePath, ...faults].join('\n  '));
-      if (faults.length > 0) process.exitCode = 1;
-    }
+  for (const scene of scenes.filter(({ name }) => sceneNames.includes(name))) {
+    imagePaths.push(
+      ...(await Promise.all(variantNames.map((name) => captureVariant(scene, name)))),
+    );
   }
   const sheetPaths = await writeContactSheets(
     browser,

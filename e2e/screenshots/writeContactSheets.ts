@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import type { Browser } from 'playwright-core';
 
-const COLUMN_COUNT = 5;
-const IMAGES_PER_SHEET = 10;
+const COLUMN_COUNT = 4;
+const IMAGES_PER_SHEET = 8;
 
 const SHEET_STYLE = `
   body { display: inline-grid; gap: 12px; margin: 0; padding: 12px; background: #555; }
