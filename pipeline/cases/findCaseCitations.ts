@@ -73,7 +73,7 @@ function findMentions(text: string): Mention[] {
 }
 
 /** Without a citation in common, only two distinctive parties and the year identify a case. */
-function matchesByYear(mention: Mention, { entry, name, identifiers }: HeldCase): boolean {
+function isMatchByYear(mention: Mention, { entry, name, identifiers }: HeldCase): boolean {
   const year = mention.identifiers[0]?.year ?? null;
   const otherCourtPattern =
     entry.court === 'supreme' ? COURT_OF_APPEAL_PATTERN : SUPREME_COURT_PATTERN;
@@ -94,20 +94,20 @@ function matchesByYear(mention: Mention, { entry, name, identifiers }: HeldCase)
 
 function resolveMention(mention: Mention, heldCasesByWord: Map<string, HeldCase[]>) {
   const { firstParty, secondParty } = mention.name;
-  const named = [
+  const namedCases = [
     ...new Set([...firstParty, ...secondParty].flatMap((word) => heldCasesByWord.get(word) ?? [])),
   ].filter(({ name }) => name !== null && isSameCaseName(mention.name, name));
-  const identified = named.filter(
+  const identifiedCases = namedCases.filter(
     ({ identifiers }) =>
       sharesIdentifier(identifiers, mention.identifiers) ||
       sharesNwlrPart(identifiers, mention.identifiers),
   );
   const [target, ...others] =
-    identified.length > 0
-      ? identified
-      : named.filter((heldCase) => matchesByYear(mention, heldCase));
+    identifiedCases.length > 0
+      ? identifiedCases
+      : namedCases.filter((heldCase) => isMatchByYear(mention, heldCase));
   return target && others.length === 0
-    ? { target: target.entry, isIdentified: identified.length > 0 }
+    ? { target: target.entry, isIdentified: identifiedCases.length > 0 }
     : null;
 }
 

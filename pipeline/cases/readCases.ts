@@ -27,26 +27,26 @@ function listEntryErrors(
   entries: CaseEntry[],
   topics: Topic[],
 ): string[] {
-  const errors: string[] = [];
+  const errorMessages: string[] = [];
   if (path.basename(filePath, '.json') !== entry.id)
-    errors.push(`file name differs from id=${entry.id}`);
+    errorMessages.push(`file name differs from id=${entry.id}`);
   for (const subjectId of entry.subjects) {
     if (!topics.some((topic) => topic.subjectId === subjectId))
-      errors.push(`unknown subject=${subjectId}`);
+      errorMessages.push(`unknown subject=${subjectId}`);
   }
   for (const { number, topic } of entry.principles) {
     if (!topics.some(({ id }) => id === topic))
-      errors.push(`principle ${number}: unknown topic=${topic}`);
+      errorMessages.push(`principle ${number}: unknown topic=${topic}`);
   }
   const original = entries.find(({ judgment }) => judgment.sha256 === entry.judgment.sha256);
-  if (original !== entry) errors.push(`same judgment as id=${original?.id}`);
+  if (original !== entry) errorMessages.push(`same judgment as id=${original?.id}`);
 
   const laterCaseId = entry.laterHistory?.caseId;
   const isLaterCase = (other: CaseEntry) =>
     other.id === laterCaseId && other !== entry && other.year >= entry.year;
   if (laterCaseId && !entries.some(isLaterCase))
-    errors.push(`laterHistory.caseId=${laterCaseId} is not a later case`);
-  return errors.map((error) => `${filePath}: ${error}`);
+    errorMessages.push(`laterHistory.caseId=${laterCaseId} is not a later case`);
+  return errorMessages.map((message) => `${filePath}: ${message}`);
 }
 
 /** Reads content/taxonomy.json and content/cases, and checks the references between them. */

@@ -2,10 +2,10 @@ import type { CatalogueEntry, Copy } from '@contracts/catalogue';
 import type { InstrumentDetails, LegalStatus } from '@contracts/library';
 
 import type { NewDocument } from '../build/buildContext';
+import { formatNumberList } from '../fidelity/formatNumberList';
 import type { ParsedInstrument } from '../parse/types';
 
 const ABBREVIATION_PATTERN = /^[A-Z]{3,}$/;
-const MAX_LISTED_MISSING_NUMBERS = 10;
 
 export function formatTitleWithYear({ title, year }: CatalogueEntry): string {
   return year === null ? title : `${title} ${year}`;
@@ -43,13 +43,6 @@ export function describeDocument(entry: CatalogueEntry): NewDocument {
   };
 }
 
-function formatMissingNumbers(missingNumbers: string[]): string {
-  const listedNumbers = missingNumbers.slice(0, MAX_LISTED_MISSING_NUMBERS).join(', ');
-  const omittedCount = missingNumbers.length - MAX_LISTED_MISSING_NUMBERS;
-  const suffix = omittedCount > 0 ? ` and ${omittedCount} more` : '';
-  return `The arrangement lists provisions that were not found in this copy: ${listedNumbers}${suffix}.`;
-}
-
 /** Adds what the parser found to the catalogue's own description of the copy. */
 export function describeCopy(copy: Copy, parsed: ParsedInstrument): InstrumentDetails['copy'] {
   const { textAsAt, sourceName, licence, isBill, isNoisy } = copy;
@@ -63,7 +56,11 @@ export function describeCopy(copy: Copy, parsed: ParsedInstrument): InstrumentDe
     isIncomplete: copy.isIncomplete || hasMissingNumbers,
     warnings: [
       ...copy.warnings,
-      ...(hasMissingNumbers ? [formatMissingNumbers(parsed.missingNumbers)] : []),
+      ...(hasMissingNumbers
+        ? [
+            `These provisions were not found in this copy: ${formatNumberList(parsed.missingNumbers)}.`,
+          ]
+        : []),
       ...(parsed.isSplit ? [] : ['This copy is not divided into numbered provisions.']),
     ],
   };

@@ -11,7 +11,7 @@ type StatusDetails = Omit<InstrumentDetails, 'officialSource' | 'copy'>;
 type SectionLabelGetter = (sectionId: string) => string | undefined;
 
 const titleListFormat = new Intl.ListFormat('en-GB');
-const MAX_NAMED_AMENDMENTS = 3;
+const MAXIMUM_NAMED_AMENDMENTS = 3;
 
 function selectRelated(entries: CatalogueEntry[], isRelated: (other: CatalogueEntry) => boolean) {
   return entries
@@ -41,7 +41,7 @@ function explainAmendments(entry: CatalogueEntry, amendedBy: RelatedInstrument[]
     ];
   }
   const amendingTitles =
-    amendedBy.length > MAX_NAMED_AMENDMENTS
+    amendedBy.length > MAXIMUM_NAMED_AMENDMENTS
       ? `${amendedBy.length} Acts known to this library`
       : formatTitles(amendedBy);
   return [

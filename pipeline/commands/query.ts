@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import { JURISDICTIONS } from '@contracts/jurisdictions';
 
 import { runAssistantQuery } from '../assistant/runAssistantQuery';
+import { ContentError } from '../build/contentFiles';
 import { DATABASE_FILE_NAME, OUTPUT_DIRECTORY } from '../build/directories';
 import { runCommand } from '../build/runCommand';
 import type { QueryMode } from '../search/queryOutput';
@@ -30,22 +31,21 @@ void runCommand(async () => {
     },
   });
   const runQuery = MODES.get(positionals.join(' '));
+  if (runQuery === undefined) throw new ContentError(USAGE);
   const stateName = values['home-state']?.toLowerCase();
   const homeState = JURISDICTIONS.find((name) => name.toLowerCase() === stateName) ?? null;
-  if (runQuery === undefined || (stateName !== undefined && homeState === null)) {
-    if (runQuery)
-      console.error(`Unknown --home-state: expected one of ${JURISDICTIONS.join(', ')}`);
-    console.error(USAGE);
-    process.exitCode = 1;
-    return;
+  if (stateName !== undefined && homeState === null) {
+    throw new ContentError(
+      `Unknown --home-state "${values['home-state']}": expected one of ${JURISDICTIONS.join(', ')}`,
+    );
   }
 
   const outputDirectory = path.resolve(values.output ?? OUTPUT_DIRECTORY);
   const databasePath = path.join(outputDirectory, DATABASE_FILE_NAME);
   if (!existsSync(databasePath)) {
-    console.error(`No library at databasePath=${databasePath}. Run "npm run content:build" first.`);
-    process.exitCode = 1;
-    return;
+    throw new ContentError(
+      `No library at databasePath=${databasePath}. Run "npm run content:build" first.`,
+    );
   }
 
   const library = openNodeDatabase(databasePath);

@@ -1,4 +1,5 @@
 export type StatutoryDefinition = {
+  /** Without a leading article: "Minister" for "the Minister". */
   term: string;
   /** The provision's own lines, in the section body format. */
   body: string;
@@ -12,6 +13,7 @@ const LINE_PATTERN = /^(\t*)(?:([^\t]+)\t)?(.*)$/;
 const QUOTED_TERM = `["“]\\s*(\\p{L}[\\p{L}\\d '’,()/&-]{0,58}[\\p{L}\\d)])\\s*["”]`;
 const DEFINING_VERB = '\\b(?:means?|includes?|has|have|is|refers|denotes)\\b';
 const DEFINITION_PATTERN = new RegExp(`^${QUOTED_TERM}.{0,160}?${DEFINING_VERB}`, 'u');
+const LEADING_ARTICLE_PATTERN = /^(?:an?|the) +(?=\p{L})/iu;
 const QUOTATION_START_PATTERN = /^["“'‘]/;
 const SCOPE_PATTERN =
   /^(?:In|For (?:the )?purposes? of) (?:this|these|the|subsection|section)\b.{0,160}$/i;
@@ -25,7 +27,7 @@ function parseLine(source: string): BodyLine {
 }
 
 /** A definition continues through its own paragraphs, closing words and provisos. */
-function continuesDefinition(line: BodyLine, opening: BodyLine): boolean {
+function isDefinitionContinuation(line: BodyLine, opening: BodyLine): boolean {
   if (line.marker === undefined && QUOTATION_START_PATTERN.test(line.text)) return false;
   return line.depth > opening.depth || (line.depth === opening.depth && line.marker === undefined);
 }
@@ -42,13 +44,13 @@ export function extractDefinitions(sectionBody: string): StatutoryDefinition[] {
     if (term === undefined) return;
 
     const followingLines = lines.slice(index + 1);
-    const endIndex = followingLines.findIndex((line) => !continuesDefinition(line, opening));
+    const endIndex = followingLines.findIndex((line) => !isDefinitionContinuation(line, opening));
     const ownLines = endIndex === -1 ? followingLines : followingLines.slice(0, endIndex);
     const body = [opening.text, ...ownLines.map((line) => line.source.slice(opening.depth))].join(
       '\n',
     );
     if (COMPLETE_ENDING_PATTERN.test(body) && !RUN_IN_DEFINITION_PATTERN.test(body)) {
-      definitions.push({ term, body, scope });
+      definitions.push({ term: term.replace(LEADING_ARTICLE_PATTERN, ''), body, scope });
     }
   });
   return definitions;

@@ -1,12 +1,8 @@
+import { formatNumberList } from './formatNumberList';
 import type { FidelityReport, InstrumentFindings } from './types';
 
-const MAX_LISTED_NUMBERS = 12;
-
 function formatNumbers(label: string, numbers: string[]): string[] {
-  if (numbers.length === 0) return [];
-  const omittedCount = numbers.length - MAX_LISTED_NUMBERS;
-  const suffix = omittedCount > 0 ? ` and ${omittedCount} more` : '';
-  return [`${label}: ${numbers.slice(0, MAX_LISTED_NUMBERS).join(', ')}${suffix}`];
+  return numbers.length === 0 ? [] : [`${label}: ${formatNumberList(numbers)}`];
 }
 
 function formatFindings(findings: InstrumentFindings): string[] {

@@ -14,17 +14,17 @@ import type {
   InstrumentFindings,
 } from './types';
 
-/** Two copies of a provision disagree when they share less than this part of their words. */
+/** Two copies of a provision disagree when they share less than this fraction of their words. */
 const MINIMUM_WORD_OVERLAP = 0.6;
 
+/** Maps each number to the first provision that has it. */
 function indexProvisions({ sections }: ParsedInstrument): Map<string, NewSection> {
-  const provisions = sections.filter((section) => section.kind === 'provision');
-  return new Map(
-    provisions
-      .reverse()
-      .map((section) => [section.number ?? '', section] as const)
-      .reverse(),
-  );
+  const provisions = new Map<string, NewSection>();
+  for (const section of sections) {
+    const number = section.number ?? '';
+    if (section.kind === 'provision' && !provisions.has(number)) provisions.set(number, section);
+  }
+  return provisions;
 }
 
 /** Lists the entries whose provision carries the heading of a different entry. */

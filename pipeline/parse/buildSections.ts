@@ -1,5 +1,6 @@
 import type { NewSection } from '../build/buildContext';
 import { formatBody } from './formatBody';
+import { markParagraphTitles } from './markParagraphTitles';
 import { createSlug } from './text';
 import type { SectionDraft } from './types';
 
@@ -47,16 +48,20 @@ export function buildSections(
   return drafts.flatMap(({ slug, lines, ...fields }) => {
     const body = formatBody(lines, isHardWrapped);
     if (fields.kind === 'provision') return [{ ...fields, id: reserveId(slug), body }];
-    return splitLongBody(body).map((chunk, index) => {
-      if (index === 0) return { ...fields, id: reserveId(slug), body: chunk };
+    // Ids derive from `chunks`, so a change to the presentation in `bodies` changes no id.
+    const chunks = splitLongBody(body);
+    const bodies = fields.kind === 'schedule' ? markParagraphTitles(chunks) : chunks;
+    return chunks.map((chunk, index) => {
+      const section = { ...fields, body: bodies[index] ?? '' };
+      if (index === 0) return { ...section, id: reserveId(slug) };
       const part = fields.kind === 'schedule' ? PART_PATTERN.exec(chunk)?.[1] : undefined;
       if (part !== undefined) {
         const id = reserveId(`${slug}-part-${part.toLowerCase()}`);
-        return { ...fields, id, label: `${fields.label}, Part ${part}`, body: chunk };
+        return { ...section, id, label: `${fields.label}, Part ${part}` };
       }
       const openingWords = createSlug(chunk.slice(0, 200)).split('-').slice(0, 3).join('-');
       const id = reserveId(`${slug}-${openingWords || 'continued'}`);
-      return { ...fields, id, label: `${fields.label} (continued)`, body: chunk };
+      return { ...section, id, label: `${fields.label} (continued)` };
     });
   });
 }

@@ -1,16 +1,26 @@
 import { cleanHeading } from './splitHeading';
-import { readDivisionHeading } from './structuralLines';
+import { type DivisionType, readDivisionHeading } from './structuralLines';
 import { convertToTitleCase, isOperativeText, isUppercase } from './text';
 import type { SourceLine } from './types';
 
 const MAXIMUM_HEADING_LINE_COUNT = 7;
+/** OCR reads "PART" in small capitals as "Penr" or "PnHr", and can space out its numeral. */
+const MISREAD_PART_PATTERN = /^(?:(.*) )?P[aenrl][nHr]r ([IVXl][IVXl ]*)([-—].*)$/;
 
 /** The enclosing divisions, outermost first. */
-export type DivisionStack = { type: 'Part' | 'Chapter' | 'Crossheading'; text: string }[];
+export type DivisionStack = { type: DivisionType | 'Crossheading'; text: string }[];
 
 export function formatDivision(label: string, title: string): string {
   const cleanTitle = convertToTitleCase(cleanHeading(title));
   return [label, cleanTitle].filter(Boolean).join(' · ');
+}
+
+/** Gives a misread Part heading that starts or ends `line` its label and a line of its own. */
+export function restorePartHeading(line: SourceLine): SourceLine[] {
+  const [, precedingText, numeral, title] = MISREAD_PART_PATTERN.exec(line.text) ?? [];
+  if (numeral === undefined) return [line];
+  const heading = { ...line, text: `PART ${numeral.replaceAll(' ', '')}${title}` };
+  return precedingText === undefined ? [heading] : [{ ...line, text: precedingText }, heading];
 }
 
 function isTitleLine({ text }: SourceLine): boolean {
@@ -41,7 +51,7 @@ export function findTrailingHeadingsIndex(lines: SourceLine[]): number {
   return headingsIndex;
 }
 
-/** Returns the stack after `headingLines`. A Part or Chapter closes everything inside the last. */
+/** Returns the stack after `headingLines`. A heading closes the open division of its type. */
 export function updateDivisions(stack: DivisionStack, headingLines: SourceLine[]): DivisionStack {
   let divisions = stack;
   const openDivision = (type: DivisionStack[number]['type'], text: string) => {
@@ -50,7 +60,9 @@ export function updateDivisions(stack: DivisionStack, headingLines: SourceLine[]
     divisions = [...outerDivisions.slice(0, index < 0 ? undefined : index), { type, text }];
   };
 
-  const remainingLines = headingLines.filter(({ text }) => !text.startsWith('['));
+  const remainingLines = headingLines
+    .filter(({ text }) => !text.startsWith('['))
+    .flatMap((line) => line.text.split(/ (?=DIVISION \d)/).map((text) => ({ ...line, text })));
   for (let line = remainingLines.shift(); line; line = remainingLines.shift()) {
     const heading = readDivisionHeading(line);
     let title = heading?.title ?? line.text;

@@ -2,7 +2,7 @@ import { cleanHeading } from './splitHeading';
 import { calculateSimilarity, convertToTitleCase, splitWords } from './text';
 import type { ArrangementEntry, Provision } from './types';
 
-const NEIGHBOUR_COUNT = 3;
+const NEIGHBOR_COUNT = 3;
 /** The mean score by which a shifted alignment must win. */
 const SHIFT_MARGIN = 0.1;
 const STEM_LENGTH = 5;
@@ -44,16 +44,16 @@ export function fillHeadings(provisions: Provision[], entries: ArrangementEntry[
     const entry = entries[entryIndexes.get(provision.number) ?? -1];
     if (provision.heading !== '' || !entry || /^\(1\)|^[\d.]+$|may be cited/.test(entry.heading))
       return provision;
-    const neighbours = scoresByProvision.slice(
-      Math.max(0, index - NEIGHBOUR_COUNT),
-      index + NEIGHBOUR_COUNT + 1,
+    const neighbors = scoresByProvision.slice(
+      Math.max(0, index - NEIGHBOR_COUNT),
+      index + NEIGHBOR_COUNT + 1,
     );
     const [alignedTotal = 0, ...shiftedTotals] = offsets.map((_, offsetIndex) =>
-      neighbours.reduce((total, scores) => total + (scores[offsetIndex] ?? 0), 0),
+      neighbors.reduce((total, scores) => total + (scores[offsetIndex] ?? 0), 0),
     );
     const [alignedScore = 0, ...shiftedScores] = scoresByProvision[index] ?? [];
     const isShifted =
-      Math.max(...shiftedTotals) > alignedTotal + neighbours.length * SHIFT_MARGIN &&
+      Math.max(...shiftedTotals) > alignedTotal + neighbors.length * SHIFT_MARGIN &&
       Math.max(...shiftedScores) >= alignedScore;
     // An arrangement that prints one heading twice has lost the second, unless that fits better.
     const isRepeated =

@@ -1,3 +1,4 @@
+import { getNextLetter } from './correctMarker';
 import { calculateSortValue, readLeadingNumber } from './numbering';
 import { HEADING_SIMILARITY_THRESHOLD, splitExpectedHeading } from './splitHeading';
 import { isBackMatterStart, isSubsidiaryBanner } from './structuralLines';
@@ -158,11 +159,23 @@ export function findProvisionStarts(
   return starts.reverse();
 }
 
+/** Returns the number of a section inserted after `start`: "97A" after 97, and "97B" after 97A. */
+function getInsertedNumber(start: ProvisionStart | undefined): string | undefined {
+  return start?.number.replace(/[A-Z]?$/, (letter) => (letter ? getNextLetter(letter) : 'A'));
+}
+
 /** Returns the numbered Markdown headings of a copy whose headings are reliable. */
 export function findMarkedProvisionStarts(lines: SourceLine[]): ProvisionStart[] {
   const starts: ProvisionStart[] = [];
   for (const [lineIndex, line] of lines.entries()) {
-    if (line.headingLevel === 0) continue;
+    if (line.headingLevel === 0) {
+      // An inserted section can lack the markup: "319A." within section 319.
+      const inserted = readLeadingNumber(line.text, false);
+      if (inserted?.isWellFormed && inserted.number === getInsertedNumber(starts.at(-1))) {
+        starts.push({ lineIndex, ...inserted });
+      }
+      continue;
+    }
     if (starts.length > 0 && isBackMatterStart(lines, lineIndex)) break;
     const numbered = readLeadingNumber(line.text, true);
     if (numbered?.isWellFormed) starts.push({ lineIndex, ...numbered });

@@ -1,3 +1,4 @@
+import { correctMarker, getNextLetter } from './correctMarker';
 import { DEFINITION_PATTERN, joinParagraphs, type Paragraph } from './joinParagraphs';
 import { parseNumeral } from './numbering';
 import type { SourceLine } from './types';
@@ -5,41 +6,32 @@ import type { SourceLine } from './types';
 type ListStyle = 'dotted' | 'arabic' | 'letter' | 'roman' | 'capital' | 'definition';
 type OpenList = { style: ListStyle; label: string; depth: number };
 
+/** How many paragraphs `correctMarker` may inspect, enough to pass a nested list. */
+const MARKER_LOOKAHEAD_COUNT = 12;
+
 function getLabel(marker: string | null | undefined): string {
   return marker?.replace(/[().]/g, '') ?? '';
 }
 
 function isNextLetter(previousLabel: string | undefined, label: string): boolean {
-  return (
-    previousLabel?.length === label.length &&
-    previousLabel.charCodeAt(0) + 1 === label.charCodeAt(0)
-  );
+  return previousLabel?.length === label.length && getNextLetter(previousLabel) === label[0];
 }
 
-/** Decides whether "(i)", "(v)", "(x)" and "(l)" are letters or numerals from their neighbours. */
+function findOpenLabel(openLists: OpenList[], style: ListStyle): string | undefined {
+  return openLists.findLast((list) => list.style === style)?.label;
+}
+
+/** Decides whether "(i)", "(v)", "(x)" and "(l)" are letters or numerals from their neighbors. */
 function classifyMarker(marker: string, openLists: OpenList[], nextLabel: string): ListStyle {
   const label = getLabel(marker);
-  // OCR prints the paragraph letter "l" as 1.
-  const isAfterLetterK = openLists.some((list) => list.style === 'letter' && list.label === 'k');
-  if (marker === '(1)' && isAfterLetterK) return 'letter';
   if (/^\d/.test(label)) return marker.startsWith('(') ? 'arabic' : 'dotted';
-  const findLabel = (style: ListStyle) => openLists.findLast((list) => list.style === style)?.label;
-  const followsLetter = isNextLetter(findLabel('letter'), label);
-  // OCR prints the subsection number 1 as "l" or "I".
-  if (/^[lI]$/.test(label) && !followsLetter && openLists.length === 0) return 'arabic';
-  // OCR prints an italic "b" as "D".
-  if (marker === '(D)' && openLists.at(-1)?.label === 'a') return 'letter';
+  const followsLetter = isNextLetter(findOpenLabel(openLists, 'letter'), label);
   if (/^[A-Z•]/.test(label)) return 'capital';
   const value = /^[ivxl]+$/.test(label) ? parseNumeral(label) : null;
   if (value === null || label === 'l') return 'letter';
   if (label === 'i') return followsLetter && nextLabel !== 'ii' ? 'letter' : 'roman';
-  const followsNumeral = parseNumeral(findLabel('roman') ?? '') === value - 1;
+  const followsNumeral = parseNumeral(findOpenLabel(openLists, 'roman') ?? '') === value - 1;
   return followsLetter && !followsNumeral ? 'letter' : 'roman';
-}
-
-function correctMarker(marker: string, style: ListStyle): string {
-  if (style === 'arabic') return marker.replace(/^\([lI]\)$/, '(1)');
-  return style === 'letter' ? marker.replace('(1)', '(l)').replace('(D)', '(b)') : marker;
 }
 
 /** Opens or continues the list of `style`, closes the lists inside it, and returns its depth. */
@@ -90,10 +82,20 @@ function formatParagraphs(paragraphs: Paragraph[]): string[] {
       .find((next) => next.marker !== null);
     const nextLabel = getLabel(nextParagraph?.marker);
     if (marker !== null) {
-      const style = classifyMarker(marker, openLists, nextLabel);
-      const printedMarker = correctMarker(marker, style);
-      const depth = enterList(openLists, style, getLabel(printedMarker), baseDepth);
-      return `${'\t'.repeat(depth)}${printedMarker}\t${text}`;
+      // An item that has lost its marker shows that the sequence of letters is unreliable.
+      const following = paragraphs[index + 1];
+      const isListDisordered =
+        text.endsWith(';') && following?.marker === null && /^[a-z]/.test(following.text);
+      const correctedMarker = correctMarker(marker, {
+        previousLetter: isListDisordered ? undefined : findOpenLabel(openLists, 'letter'),
+        innermostLabel: openLists.at(-1)?.label,
+        followingLabels: paragraphs
+          .slice(index + 1, index + MARKER_LOOKAHEAD_COUNT)
+          .flatMap((next) => (next.marker === null ? [] : getLabel(next.marker))),
+      });
+      const style = classifyMarker(correctedMarker, openLists, nextLabel);
+      const depth = enterList(openLists, style, getLabel(correctedMarker), baseDepth);
+      return `${'\t'.repeat(depth)}${correctedMarker}\t${text}`;
     }
     const depth = DEFINITION_PATTERN.test(text)
       ? enterList(openLists, 'definition', '', baseDepth)

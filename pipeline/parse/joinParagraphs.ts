@@ -1,9 +1,10 @@
+import { getNextLetter } from './correctMarker';
 import { readDivisionHeading } from './structuralLines';
 import { isUppercase } from './text';
 import type { SourceLine } from './types';
 
 const MARKER_PATTERN =
-  /^(?:\( ?(\d{1,3}[A-Za-z]?|[a-z]{1,2}|[ivxl]{1,7}|[A-Z]|[IVX]{1,5}) ?\)|(\d{1,3}[A-Z]?\.(?!\d|\.)|[a-z]\)|(?:[a-z]|[ivx]{2,4})\.(?= )|•))[ —–]*(.*)$/;
+  /^(?:\( ?(\d{1,3}[A-Za-z]?|[a-z]{1,2}|[ivxl]{1,7}|[A-Z/]|[IVX]{1,5}) ?\)|(\d{1,3}[A-Z]?\.(?!\d|\.)|[a-z]\)|(?:[a-z]|[ivx]{2,4})\.(?= )|•))[ —–]*(.*)$/;
 const REFERENCE_END_PATTERN =
   /\b(?:(?:sub-? ?)?(?:sections?|paragraphs?|rules?|regulations?|articles?|clauses?)(?: \d+[A-Z]?)?(?: ?\(\w{1,4}\),?)*(?:(?<=[\d),]) (?:and|or|to))?)$/i;
 const REFERENCE_TAIL_PATTERN =
@@ -11,14 +12,14 @@ const REFERENCE_TAIL_PATTERN =
 /** Spaces before a paragraph, subsection, definition or proviso that shares a line. */
 const INLINE_ITEM_PATTERN = new RegExp(
   [
-    / (?=\((?:[a-z]|[ivx]{1,4})\) ?[a-z"“])(?<=(?:[;:—–]|[a-z] ?-|; (?:and|or)) )/,
+    / (?=\((?:[a-z/]|[ivx]{1,4})\) ?[a-z"“])(?<=(?:[;:—–]|[a-z] ?-|; (?:and|or)) )/,
     / (?=\(\d{1,2}\) [A-Z])(?<=(?:[a-z]{2}\.|\.\]) )/,
     / (?=["“][^"”]{2,50}["”],? (?:means|includes|has the|in relation)\b)(?<=[.;:—–\]-] )/,
     / (?=["“][^"”]{2,50}["”], for the purposes? of this \w+, means\b)(?<=[.;] )/,
     /(?="[a-z][^"]{2,50}" means\b)(?<=[a-z]-|;|;and)/,
     /(?=\((?:[b-z]|[ivx]{2,4})\) [a-z])(?<=[a-z]{2}[,;](?: and| or)?)/,
     / (?=\([a-z]\) ?[A-Z])(?<=(?:;|Illustrations\.) )/,
-    / (?=Provided (?:that|further|always))(?<=[:;] )/,
+    / (?=Provided (?:that|further|always))(?<=[:;\]] )/,
   ]
     .map((pattern) => pattern.source)
     .join('|'),
@@ -53,13 +54,20 @@ function isContinuation(previous: Paragraph, text: string, isHardWrapped: boolea
   if (marker !== null) {
     if (previous.text === '') return false;
     const isOpen = !/[.;:—–-]$/.test(ending);
-    return REFERENCE_END_PATTERN.test(ending) || (isOpen && REFERENCE_TAIL_PATTERN.test(remainder));
+    return (
+      REFERENCE_END_PATTERN.test(ending) ||
+      (isOpen && REFERENCE_TAIL_PATTERN.test(remainder)) ||
+      (/\d$/.test(ending) && remainder.startsWith('of the Act'))
+    );
   }
   if (previous.text === '' || /^(?:and|or)$/.test(text)) return true;
   if (/^(?:\[|Provided\b)/i.test(text) || DEFINITION_PATTERN.test(text)) return false;
   if (/\b(?:No|Cap|etc)\.$/.test(ending) && /^[a-z\d)]/.test(text)) return true;
   if (REFERENCE_END_PATTERN.test(ending) && /^\d/.test(text)) return true;
   if (BROKEN_WORD_PATTERN.test(ending) && /^[a-z]/.test(text)) return true;
+  // After a list item, the same ending can introduce closing words.
+  const isListItem = /[a-z]/.test(previous.marker ?? '');
+  if (!isListItem && /, (?:and|or)$/.test(ending) && /^[a-z]{2}/.test(text)) return true;
   if (CLOSED_LINE_PATTERN.test(ending)) return false;
   if (ending.endsWith(','))
     return isHardWrapped || previous.marker === null || /^[A-Z\d]/.test(text);
@@ -75,7 +83,7 @@ function isSubheading(line: SourceLine): boolean {
 
 function getNextMarker(marker: string): string {
   const label = marker.slice(1, -1);
-  return `(${/^\d+$/.test(label) ? Number(label) + 1 : String.fromCharCode(label.charCodeAt(0) + 1)})`;
+  return `(${/^\d+$/.test(label) ? Number(label) + 1 : getNextLetter(label)})`;
 }
 
 /** Returns the marker that is absent between two paragraphs: "(b)" between "(a)" and "(c)". */

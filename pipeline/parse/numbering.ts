@@ -1,7 +1,7 @@
 import { parseRomanNumeral, ROMAN_NUMERAL_SOURCE } from '@/lib/references/romanNumerals';
 
 const ROMAN_PATTERN = new RegExp(`^${ROMAN_NUMERAL_SOURCE}$`, 'i');
-const LABELLED_NUMBER_PATTERN = /^(?:Section|Rule|Article) (\d{1,3}[A-Z]{0,2})\b[\s.:—–-]*(.*)$/i;
+const LABELED_NUMBER_PATTERN = /^(?:Section|Rule|Article) (\d{1,3}[A-Z]{0,2})\b[\s.:—–-]*(.*)$/i;
 const DOTTED_NUMBER_PATTERN =
   /^(\d{1,3}(?: ?[A-Z]{1,2}|[a-z])?) ?\.(?!\d|\.\.)[\s.]*(?:[—–-]+ ?)?(.*)$/;
 const UNDOTTED_NUMBER_PATTERN = /^(\d{1,3}[A-Z]?)[,:]? ?[—–-]* ?(\( ?[1lI] ?\).*|(?<= )[A-Z].*)$/;
@@ -31,7 +31,7 @@ export function calculateSortValue(number: string): number {
 /** Reads the number that starts a line. "Section 5" counts only in a marked heading. */
 export function readLeadingNumber(text: string, isMarkedHeading: boolean): NumberedText | null {
   const wellFormedMatch =
-    (isMarkedHeading ? LABELLED_NUMBER_PATTERN.exec(text) : null) ??
+    (isMarkedHeading ? LABELED_NUMBER_PATTERN.exec(text) : null) ??
     DOTTED_NUMBER_PATTERN.exec(text);
   if (wellFormedMatch) {
     const number = (wellFormedMatch[1] ?? '').replace(' ', '').toUpperCase();

@@ -1,3 +1,4 @@
+import { markCrossheadings, markTableRows } from './markUnmarkedLines';
 import { removeRunningHeaders, removeTitleFragments } from './removeRunningHeaders';
 import type { CopyLayout, SourceLine } from './types';
 
@@ -22,6 +23,8 @@ const NON_TEXT_PATTERN = /^(?:```.*|[-_=*|: ]*)$/;
 /** OCR reads the brackets of "24.—(1)" and "(a)" as "{" and "<". */
 const MISREAD_OPENING_PATTERN = /^(\d{1,3})(?:[.,][-—~ ]*|[-—~]+ ?)[({<] ?[1lI] ?\)(?= ?[A-Z])/;
 const MISREAD_BRACKET_PATTERN = /^[{<](?= ?(?:\d{1,2}|[a-zI]) ?\))/;
+/** OCR reads "(1)" after a heading as "Cl)". */
+const MISREAD_FIRST_MARKER_PATTERN = /(?<=^|[a-z.] )C[l1I]\)(?= [A-Z])/;
 /** "1)" and "a.", which have no pinpoint until they are bracketed. */
 const UNBRACKETED_MARKER_PATTERN = /^(?:(\d{1,2})\)(?= [A-Z])|([a-z]|[ivx]{2,4})\.(?= ))/;
 const HYPHENATED_PREFIX_PATTERN = /^(?:non|sub|self|semi|anti|vice|co|geo|socio)$/i;
@@ -59,6 +62,9 @@ const RUN_IN_PATTERN = new RegExp(
     .join('|'),
 );
 
+/** The space before "97B. Whoever" in the last line of section 97A. */
+const RUN_IN_INSERTED_SECTION_PATTERN = / (?=\d{1,3}[A-H]\. [A-Z])(?<=[a-z]{4}\. )/;
+
 function removeMarkup(text: string): string {
   if (!/^[>#-]|[<*_\\]|\]\(/.test(text)) return text;
   return text
@@ -71,7 +77,7 @@ function removeMarkup(text: string): string {
     .replace(/(?<=[.,;:])\\$/, '');
 }
 
-function normaliseCharacters(text: string): string {
+function normalizeCharacters(text: string): string {
   return text
     .replace(/[\u2010\u2011]/g, '-')
     .replace(/[\u00ad\u200b\ufeff\ufffd]/g, '')
@@ -110,26 +116,30 @@ export function readSourceLines(layout: CopyLayout, sourceText: string): SourceL
     .replace(FALSE_FORM_HEADING_PATTERN, ' $1')
     .replace(DETACHED_SUFFIX_PATTERN, '')
     .split(TRAILER_PATTERN);
-  const cleanContent = layout === 'normalized' ? removeTitleFragments(content) : content;
+  let cleanContent = isPdfText ? joinHyphenatedWords(content) : content;
+  if (layout === 'normalized') cleanContent = removeTitleFragments(content);
 
   const lines: SourceLine[] = [];
-  for (const rawLine of (isPdfText ? joinHyphenatedWords(content) : cleanContent).split('\n')) {
+  for (const rawLine of cleanContent.split('\n')) {
     const trimmedLine = rawLine.trim();
     if (trimmedLine === '' || EDITORIAL_QUOTE_PATTERN.test(trimmedLine)) continue;
     const headingLevel = /^(#{1,6}) /.exec(trimmedLine)?.[1]?.length ?? 0;
-    let text = normaliseCharacters(removeMarkup(trimmedLine)).replace(
+    let text = normalizeCharacters(removeMarkup(trimmedLine)).replace(
       EDITORIAL_NOTE_PATTERN,
       (note) => (GAP_NOTE_PATTERN.test(note) ? GAP_NOTICE : ''),
     );
     text = removeRunningHeaders(text, isPdfText);
     if (layout === 'normalized') text = text.replace(UNBRACKETED_MARKER_PATTERN, '($1$2)');
     if (isPdfText) {
-      text = text.replace(MISREAD_OPENING_PATTERN, '$1.—(1)').replace(MISREAD_BRACKET_PATTERN, '(');
+      text = text
+        .replace(MISREAD_OPENING_PATTERN, '$1.—(1)')
+        .replace(MISREAD_BRACKET_PATTERN, '(')
+        .replace(MISREAD_FIRST_MARKER_PATTERN, '(1)');
     }
-    const isSplittable = isPdfText && headingLevel === 0;
-    for (const part of isSplittable ? text.split(RUN_IN_PATTERN) : [text]) {
+    const runInPattern = isPdfText ? RUN_IN_PATTERN : RUN_IN_INSERTED_SECTION_PATTERN;
+    for (const part of headingLevel === 0 ? text.split(runInPattern) : [text]) {
       if (!NON_TEXT_PATTERN.test(part)) lines.push({ text: part.trim(), headingLevel });
     }
   }
-  return lines;
+  return layout === 'normalized' ? markCrossheadings(markTableRows(lines)) : lines;
 }

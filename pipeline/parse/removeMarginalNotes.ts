@@ -1,3 +1,4 @@
+import { readLeadingNumber } from './numbering';
 import { compactText } from './text';
 import type { SourceLine } from './types';
 
@@ -74,6 +75,14 @@ export function removeRepeatedHeading(lines: SourceLine[], heading: string): voi
   if (heading !== '' && text.startsWith(heading) && /^\.? [A-Z]/.test(remainder)) {
     lines[0] = { text: marker + remainder.replace(/^\./, ''), headingLevel: 0 };
   }
+}
+
+/** Removes, in place, the provision's `number` where its first line repeats it, alone or with `heading`. */
+export function removeRepeatedNumber(lines: SourceLine[], number: string, heading: string): void {
+  const numbered = readLeadingNumber(lines[0]?.text ?? '', false);
+  if (numbered?.number !== number) return;
+  if (numbered.text.startsWith('(1)')) lines[0] = { text: numbered.text, headingLevel: 0 };
+  else if (compactText(numbered.text) === compactText(heading)) lines.shift();
 }
 
 /**

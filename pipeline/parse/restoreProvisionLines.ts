@@ -1,5 +1,5 @@
 import { listNumbersBetween, readLeadingNumber } from './numbering';
-import { renumberLine } from './renumberLine';
+import { renumberLine, splitDamagedOpening } from './renumberLine';
 import { splitExpectedHeading } from './splitHeading';
 import { isBackMatterStart } from './structuralLines';
 import { calculateSimilarity, isOperativeText } from './text';
@@ -40,7 +40,7 @@ function splitRunInProvision(
     }
     const isProvisionStart =
       isOperativeText(after.slice(0, 400)) ||
-      after.startsWith('Whoever ') ||
+      /^(?:Whoever|The objectives of this Act) /.test(after) ||
       calculateSimilarity(before, entry.heading) > UNNUMBERED_HEADING_THRESHOLD ||
       splitExpectedHeading(after, entry.heading) !== null;
     if (!isProvisionStart) continue;
@@ -77,7 +77,7 @@ function numberHeadingLine(
 }
 
 /**
- * Looks for each expected number that has no start, between its neighbours only. Returns
+ * Looks for each expected number that has no start, between its neighbors only. Returns
  * `lines` with the recovered provisions on numbered lines of their own.
  */
 export function restoreProvisionLines(
@@ -113,7 +113,8 @@ export function restoreProvisionLines(
         (isNumbered
           ? null
           : (numberHeadingLine(line, lines[index + 1], entry) ??
-            renumberLine(lines, index, entry, { isMarked, isOnlyMissingNumber })));
+            renumberLine(lines, index, entry, { isMarked, isOnlyMissingNumber }) ??
+            (isMarked ? null : splitDamagedOpening(line, entry.number, isOnlyMissingNumber))));
       if (replacement) {
         replacements.set(index, [...parts.slice(0, -1), ...replacement]);
         searchIndex = index;

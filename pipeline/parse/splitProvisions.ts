@@ -1,4 +1,9 @@
-import { type DivisionStack, findTrailingHeadingsIndex, updateDivisions } from './divisions';
+import {
+  type DivisionStack,
+  findTrailingHeadingsIndex,
+  restorePartHeading,
+  updateDivisions,
+} from './divisions';
 import { findMarkedProvisionStarts, findProvisionStarts } from './findProvisionStarts';
 import { listNumbersBetween } from './numbering';
 import { GAP_NOTICE } from './readSourceLines';
@@ -6,6 +11,7 @@ import {
   removeInlineHeading,
   removeMarginalNotes,
   removeRepeatedHeading,
+  removeRepeatedNumber,
 } from './removeMarginalNotes';
 import { restoreProvisionLines } from './restoreProvisionLines';
 import { cleanHeading } from './splitHeading';
@@ -33,12 +39,19 @@ function locateStarts(lines: SourceLine[], entries: ArrangementEntry[], layout: 
     isMarked
       ? findMarkedProvisionStarts(candidateLines)
       : findProvisionStarts(candidateLines, entries);
-  const starts = findStarts(lines);
-  const restoredLines = restoreProvisionLines(lines, entries, starts, isMarked);
-  return {
-    lines: restoredLines,
-    starts: restoredLines === lines ? starts : findStarts(restoredLines),
-  };
+  let located = { lines, starts: findStarts(lines) };
+  // The second pass looks for the numbers that are still skipped, listed in the arrangement or not.
+  for (const expectedEntries of [entries, []]) {
+    const restoredLines = restoreProvisionLines(
+      located.lines,
+      expectedEntries,
+      located.starts,
+      isMarked,
+    );
+    if (restoredLines === located.lines) continue;
+    located = { lines: restoredLines, starts: findStarts(restoredLines) };
+  }
+  return located;
 }
 
 /** Warns that the text before a skipped number may hold that provision's words. */
@@ -103,12 +116,15 @@ export function splitProvisions(
   starts.forEach((start, index) => {
     const entryIndex = entries.findIndex(({ number }) => number === start.number);
     const expectedHeading = entries[entryIndex]?.heading ?? '';
-    const bodyLines = lines.slice(start.lineIndex + 1, starts[index + 1]?.lineIndex ?? endIndex);
+    const bodyLines = lines
+      .slice(start.lineIndex + 1, starts[index + 1]?.lineIndex ?? endIndex)
+      .flatMap(restorePartHeading);
     const isMarked = (lines[start.lineIndex]?.headingLevel ?? 0) > 0;
     const inline =
       isMarked && (layout === 'normalized' || layout === 'anchored_markdown')
         ? { heading: start.text, remainder: '' }
         : takeInlineHeading(start, isMarked, bodyLines, expectedHeading);
+    if (isMarked) removeRepeatedNumber(bodyLines, start.number, inline.heading);
     if (layout === 'anchored_markdown') removeRepeatedHeading(bodyLines, inline.heading);
     if (inline.remainder !== '') bodyLines.unshift({ text: inline.remainder, headingLevel: 0 });
     if (layout === 'normalized') resolveOpeningFragment(bodyLines, precedingLines);

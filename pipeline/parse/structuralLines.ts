@@ -1,5 +1,5 @@
 import { parseNumeral } from './numbering';
-import { isOperativeText, isUppercase } from './text';
+import { convertToTitleCase, isOperativeText, isUppercase } from './text';
 import type { SourceLine } from './types';
 
 const ORDINALS = (
@@ -11,7 +11,7 @@ const SCHEDULE_PATTERN = new RegExp(
   'i',
 );
 const DIVISION_PATTERN =
-  /^(PART|Part|CHAPTER|Chapter) ?([IVXLl1]+[A-E]?|(?<= )Y[Il]*|\d+[A-Z]?|[A-H]|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE|TEN)(?![\w’'])[\s.:—–-]*(.*)$/;
+  /^(PART|Part|CHAPTER|Chapter|DIVISION) ?([IVXLl1]+[A-E]?|(?<= )Y[Il]*|\d+[A-Z]?|[A-H]|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE|TEN)(?![\w’'])[\s.:—–-]*(.*)$/;
 const ORDER_PATTERN = /^(?:ORDER|Order) ?([IVXLl]+|\d+)(?!\w)[\s.:—–-]*(.*)$/;
 const CERTIFICATE_PATTERN =
   /^(?:[I1l]?[,.]? ?certify,? (?:in accordance|that this Bill)|EXPLANATORY (?:MEMORANDUM|NOTE)|SCHEDULE TO (?:THE )?.*\bBILL\b|[a-z ]{0,40}See Preface\b)/i;
@@ -22,7 +22,8 @@ const SUBSIDIARY_TITLE_PATTERN =
 const SUBSIDIARY_OPENING_PATTERN =
   /^(?:ARRANGEMENT OF|(?:Rules of Court )?under (?:sections?|the)|\[(?:L\. ?N|S\. ?[Il1])\b)|\[ ?Commencement/i;
 
-type DivisionHeading = { type: 'Part' | 'Chapter'; numeral: string; title: string };
+export type DivisionType = 'Part' | 'Chapter' | 'Division';
+type DivisionHeading = { type: DivisionType; numeral: string; title: string };
 type ScheduleHeading = { slug: string; label: string; remainder: string };
 
 export function readDivisionHeading({ text, headingLevel }: SourceLine): DivisionHeading | null {
@@ -32,7 +33,7 @@ export function readDivisionHeading({ text, headingLevel }: SourceLine): Divisio
   if (headingLevel === 0 && isSentence) return null;
   const isRoman = /^[IVXYLl1]+$/.test(numeral) && !/^\d+$/.test(numeral);
   return {
-    type: /^p/i.test(keyword) ? 'Part' : 'Chapter',
+    type: convertToTitleCase(keyword) as DivisionType,
     numeral: isRoman ? numeral.replace(/[l1]/g, 'I').replace('Y', 'V') : numeral,
     title,
   };
@@ -51,7 +52,11 @@ export function readScheduleHeading({ text, headingLevel }: SourceLine): Schedul
   if (/^(?:to|of) this /.test(remainder)) return null;
   const isProminent = headingLevel > 0 || keyword === keyword.toUpperCase();
   const isStandalone = /^(?:$|[[(] ?Sections?)/i.test(remainder) && !text.endsWith('.');
-  if (/^forms/i.test(keyword) ? headingLevel === 0 : !isProminent && !isStandalone) return null;
+  const isTitled = /Schedule(?::| [—–-]) (?:Section|Supplementary) /.test(text.slice(0, 40));
+  const isHeading = /^forms/i.test(keyword)
+    ? headingLevel > 0
+    : isProminent || isStandalone || isTitled;
+  if (!isHeading) return null;
 
   const ordinalNumber =
     ordinal && (ORDINALS.indexOf(ordinal.toLowerCase()) + 1 || parseInt(ordinal));

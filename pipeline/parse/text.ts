@@ -3,7 +3,7 @@ const MINOR_WORDS = new Set(
 );
 const UPPERCASE_WORD_PATTERN = /^(?:[IVX]+|[B-Z]|FCT|VAT|ADR|ECOWAS|NBA|SCA|ICT|LFN)$/;
 const OPERATIVE_VERB_PATTERN =
-  /\b(?:shall|may be cited|hereby|(?:is|are) (?:established|amended|altered|repealed|guilty|liable)|commits an offence|(?<!\b(?:of|other) )means(?!\.?$))\b/;
+  /\b(?:shall|may be cited|hereby|(?:is|are) (?:established|amended|altered|repealed|guilty|liable)|commits an offence|(?<!\b(?:of|[Oo]ther) )means(?!\.?$))\b/;
 
 export function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];

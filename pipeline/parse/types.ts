@@ -1,9 +1,9 @@
+import type { Copy } from '@contracts/catalogue';
 import type { InstrumentKind } from '@contracts/library';
 
 import type { NewSection } from '../build/buildContext';
 
-export type CopyLayout =
-  'normalized' | 'web_markdown' | 'unit_markers' | 'anchored_markdown' | 'plain_text';
+export type CopyLayout = Copy['layout'];
 
 export type InstrumentSource = {
   instrumentId: string;

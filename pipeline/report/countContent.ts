@@ -2,8 +2,6 @@ import type { Database } from 'better-sqlite3';
 
 export function countContent(database: Database) {
   const countRows = (table: string, condition = 'TRUE'): number => {
-    const hasTable = database.prepare('SELECT 1 FROM sqlite_schema WHERE name = ?').get(table);
-    if (!hasTable) return 0;
     const statement = database.prepare(`SELECT count(*) FROM ${table} WHERE ${condition}`);
     return statement.pluck().get() as number;
   };

@@ -17,7 +17,7 @@ export function createCaseTables(database: Database): void {
   database.exec(readFileSync(path.join(__dirname, '../cases/schema.sql'), 'utf8'));
 }
 
-/** A range outside the file fails the build. A flag is a warning, because it needs an editor's judgement. */
+/** A range outside the file fails the build. A flag is a warning, because it needs an editor's review. */
 function checkPrinciples(
   database: Database,
   { filePath, value: entry }: ContentFile<CaseEntry>,

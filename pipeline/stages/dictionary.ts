@@ -20,7 +20,7 @@ type TermEntry = {
   statutory: Map<string, SourcedDefinition>;
 };
 
-const capitaliseFirstLetter = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+const capitalizeFirstLetter = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function readWrittenTerms(contentDirectory: string): Map<string, TermEntry> {
   const entries = new Map<string, TermEntry>();
@@ -89,7 +89,7 @@ export const dictionaryStage: BuildStage = {
     for (const definition of listStatutoryDefinitions(database)) {
       const id = buildTermId(definition.term);
       const entry = entries.get(id) ?? {
-        title: capitaliseFirstLetter(definition.term),
+        title: capitalizeFirstLetter(definition.term),
         written: null,
         statutory: new Map(),
       };

@@ -24,6 +24,16 @@ test.each([
   expect(extractDefinitions(body)).toEqual([]);
 });
 
+test.each([
+  ['a kite', 'kite'],
+  ['An airship', 'airship'],
+  ['the Kite Board', 'Kite Board'],
+  ['theatre kite', 'theatre kite'],
+  ['the 2090 Festival', 'the 2090 Festival'],
+])('lists the definition of "%s" under "%s"', (printedTerm, expectedTerm) => {
+  expect(extractDefinitions(`"${printedTerm}" means a toy.`)[0].term).toBe(expectedTerm);
+});
+
 test('returns every well-formed definition word for word', () => {
   const entries = fc.array(fc.tuple(fc.stringMatching(/^[a-z]{2,20}$/), fc.lorem()), {
     minLength: 1,

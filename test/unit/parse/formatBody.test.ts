@@ -65,6 +65,11 @@ test.each([
     '"kite" means a toy;\n"sky", for the purposes of this section, means air.',
   ],
   ['a line wrapped before a name', ['Kites fly outside', 'Zedland.'], 'Kites fly outside Zedland.'],
+  [
+    'a line wrapped after ", and"',
+    ['(1) Kites fly, and', 'sleds slide.'],
+    '(1)\tKites fly, and sleds slide.',
+  ],
   ['a table', ['| Kite | Fee |', '| Box | 5 |'], '| Kite | Fee |\n| Box | 5 |'],
 ])('formats %s', (_, texts, expectedBody) => {
   expect(formatLines(texts)).toBe(expectedBody);
@@ -94,6 +99,25 @@ test('reads (i) between (h) and (ii) as a numeral', () => {
 
 test('reads (1) after (k) as the letter l', () => {
   expect(listPinpoints(['(2) A—', '(k) b;', '(1) c.'])[2]).toBe('(2)(l)');
+});
+
+test.each([
+  [['(k) a;', '(I) b—', '(i) c;', '(m) d.'], '(2)(l)'],
+  [['(k) a;', '(i) b;', '(m) c.'], '(2)(l)'],
+  [['(n) a;', '(0) b.'], '(2)(o)'],
+  [['(e) a;', '(/) b.'], '(2)(f)'],
+  [['(a) a;', '(6) b;', '(c) c.'], '(2)(b)'],
+  [['(b) a—', '(1) b;', '(ii) c.'], '(2)(b)(i)'],
+])('corrects the misread second marker of %j to %s', (texts, expectedPinpoint) => {
+  expect(listPinpoints(['(2) A—', ...texts])[2]).toBe(expectedPinpoint);
+});
+
+test.each([
+  [['(a) a.', '(6) B.', '(7) C.'], '(6)'],
+  [['(k) a—', '(I) b;', '(II) c.'], '(5)(k)(I)'],
+  [['(k) a—', '(i) b;', '(l) c.'], '(5)(k)(i)'],
+])('keeps the valid second marker of %j as %s', (texts, expectedPinpoint) => {
+  expect(listPinpoints(['(5) A—', ...texts])[2]).toBe(expectedPinpoint);
 });
 
 test('keeps every word in its order', () => {

@@ -1,28 +1,15 @@
 import fc from 'fast-check';
 
-import { parseInstrument } from '../../../pipeline/parse/parseInstrument';
 import { GAP_NOTICE } from '../../../pipeline/parse/readSourceLines';
-
-const ARRANGEMENT = [
-  'ARRANGEMENT OF SECTIONS',
-  '1. Licensing of kites.',
-  '2. Height limits.',
-  '3. Short title.',
-  'An Act to regulate kites.',
-];
-const SECTION_1 = ['1. Licensing of kites', 'A kite shall be licensed.'];
-const SECTION_2 = ['2. Height limits', 'No kite shall fly above a cloud.'];
-const SECTION_3 = ['3. Short title', 'This Act may be cited as the Kites Act.'];
-const ACT = [...ARRANGEMENT, ...SECTION_1, ...SECTION_2, ...SECTION_3];
-
-function parseLines(lines, { layout = 'unit_markers', kind = 'act' } = {}) {
-  const parsed = parseInstrument({ instrumentId: 'kites', kind, layout, text: lines.join('\n\n') });
-  return {
-    ...parsed,
-    slugs: parsed.sections.map(({ id }) => id.replace('kites/', '')),
-    getSection: (slug) => parsed.sections.find(({ id }) => id === `kites/${slug}`),
-  };
-}
+import {
+  ACT,
+  ARRANGEMENT,
+  parseLines,
+  parseNormalized,
+  SECTION_1,
+  SECTION_2,
+  SECTION_3,
+} from './parseLines';
 
 describe('sections', () => {
   test('takes no arrangement entry for a section', () => {
@@ -100,6 +87,41 @@ describe('sections', () => {
     expect(slugs).toEqual(['s-1', 's-1a']);
   });
 
+  test('separates inserted sections that lack a marked heading', () => {
+    const { slugs } = parseNormalized([
+      '### 1. Kites',
+      'Kites fly.',
+      '1A. Tails shall flap. 1B. Sleds slide.',
+    ]);
+    expect(slugs).toEqual(['s-1', 's-1a', 's-1b']);
+  });
+
+  test('nests a Division between its Part and its Chapter', () => {
+    const { getSection } = parseNormalized([
+      ...[
+        '## PART 1 Toys DIVISION 1 Kites',
+        '## CHAPTER 1 Tails',
+        '### 1. Length',
+        'Tails are long.',
+      ],
+      ...['DIVISION 2 Sleds', '## CHAPTER 2 Runners', '### 2. Wax', 'Runners are waxed.'],
+    ]);
+    expect(getSection('s-2').division).toBe(
+      'Part 1 · Toys\nDivision 2 · Sleds\nChapter 2 · Runners',
+    );
+  });
+
+  test('reads a cross-heading that ends in a full stop', () => {
+    const lines = [
+      '### 1. Kites',
+      'Kites are flown.',
+      'Tails and Strings.',
+      '### 2. Tails',
+      'Text.',
+    ];
+    expect(parseNormalized(lines).getSection('s-2').division).toBe('Tails and Strings');
+  });
+
   test('nests divisions in title case', () => {
     const lines = [
       '# Kites Act',
@@ -151,6 +173,44 @@ describe('material after the sections', () => {
       'Act text.',
       'Code text.',
     ]);
+  });
+
+  test('separates a schedule whose title follows a colon', () => {
+    const { getSection } = parseLines([
+      ...ACT,
+      'Schedule: Supplementary Provisions',
+      ...PARAGRAPHS,
+    ]);
+    expect(getSection('sch-1').heading).toBe('Supplementary Provisions');
+  });
+
+  test('marks the title above a schedule paragraph as a subheading', () => {
+    const { getSection } = parseLines([...ACT, 'SCHEDULE', PARAGRAPHS[0], 'Quorum', PARAGRAPHS[1]]);
+    expect(getSection('sch-1').body).toContain('\n# Quorum\n2.');
+  });
+
+  test('keeps a title with its paragraph where a long schedule is split', () => {
+    const lines = Array.from({ length: 500 }, (_, index) => [
+      `${index + 1}. The Board shall meet often.`,
+      'Meetings',
+    ]);
+    const { sections } = parseLines([...ACT, 'SCHEDULE', ...lines.flat(), '501. It shall vote.']);
+    const schedules = sections.filter(({ kind }) => kind === 'schedule');
+    expect(schedules.map(({ body }) => body.endsWith('Meetings'))).toEqual([false, false, false]);
+  });
+
+  test('reads rows without outer pipes as a table', () => {
+    const rows = ['Kite | Fee', 'Box | 5', 'Sled | 6', 'Delta | 7'];
+    const { getSection } = parseNormalized(['### 1. Fees', 'Text.', '## SCHEDULE', ...rows]);
+    expect(getSection('sch-1').body).toBe(
+      '| Kite | Fee |\n| Box | 5 |\n| Sled | 6 |\n| Delta | 7 |',
+    );
+  });
+
+  test('reads a single line with a pipe as text', () => {
+    expect(parseNormalized(['### 1. Fees', 'Kite | Fee']).getSection('s-1').body).toBe(
+      'Kite | Fee',
+    );
   });
 
   test('splits a long schedule at its Parts', () => {
@@ -247,171 +307,4 @@ test('returns unique ids for any mixture of lines', () => {
     ),
     { seed: 1, numRuns: 300 },
   );
-});
-
-describe('damaged copies', () => {
-  const parseSection2 = (lines, options = {}) =>
-    parseLines([...ARRANGEMENT, ...SECTION_1, ...lines, ...SECTION_3], options).getSection('s-2');
-  const parseNormalized = (lines) => parseLines(lines, { layout: 'normalized' });
-
-  test.each([
-    ['a misread bracket', ['2,-{ l) No kite shall fly high.']],
-    ['a misread full stop', ["2' (1) No kite shall fly high."]],
-    ['the next number, under its heading', ['Height limits.', '3 (1) No kite shall fly high.']],
-  ])('recovers a section printed with %s', (_, lines) => {
-    expect(parseSection2(lines)).toMatchObject({
-      heading: 'Height limits',
-      body: '(1)\tNo kite shall fly high.',
-    });
-  });
-
-  test('recovers a section whose number is garbled in a normalized copy', () => {
-    const lines = ['### 1. Kites', 'Kites fly.', '¥4. Strings hold.', '### 3. Tails', 'Tails wag.'];
-    expect(parseNormalized(lines).getSection('s-2').body).toBe('Strings hold.');
-  });
-
-  test('keeps opening words that resemble the heading in the body', () => {
-    const section = parseSection2(['2. The height limits of', 'Kite Boards shall be low.']);
-    expect(section).toMatchObject({
-      heading: 'Height limits',
-      body: 'The height limits of Kite Boards shall be low.',
-    });
-  });
-
-  test('withholds a heading that the arrangement repeats from the entry above', () => {
-    const { getSection } = parseLines([
-      ...ARRANGEMENT.map((line) => line.replace('Height limits', 'Licensing of kites')),
-      ...SECTION_1,
-      '2. No string shall be long.',
-      ...SECTION_3,
-    ]);
-    expect(getSection('s-2').heading).toBe('');
-  });
-
-  test('returns a misplaced fragment to the provision that it completes', () => {
-    const { getSection } = parseNormalized([
-      ...['### 1. Kites', 'A kite shall avoid the', '### 2. Tails'],
-      ...['clouds.', '(1) A tail shall wag.'],
-    ]);
-    expect(getSection('s-1').body).toBe('A kite shall avoid the clouds.');
-  });
-
-  test('marks a provision whose opening words are lost', () => {
-    const lines = ['### 1. Kites', 'Kites fly.', '### 2. Tails', 'shall wag.'];
-    expect(parseNormalized(lines).getSection('s-2').body).toBe(`${GAP_NOTICE}\nshall wag.`);
-  });
-
-  test.each([
-    'K1 - 4 [Issue I] CAP. K1 Kites Act',
-    '[Issue IJ K1-5 CAP.K1 Kites Act',
-    '1/17/2020 KITES ACT - Laws https://example.com/kites/',
-    'Scanned with CamScanner',
-  ])('removes the running header "%s"', (header) => {
-    const section = parseSection2(['2. Height limits', `No kite shall ${header} fly high.`]);
-    expect(section.body).toBe('No kite shall fly high.');
-  });
-
-  test('splits a run-in paragraph that the lettering would otherwise skip', () => {
-    const lines = ['2. Height limits', '(a) red kites (b) blue kites;', '(c) green kites.'];
-    expect(parseSection2(lines).body).toContain('red kites\n(b)\tblue kites;');
-  });
-
-  test('does not split at a reference to the skipped paragraph', () => {
-    const lines = ['2. Height limits', '(a) kites in paragraph (b) only;', '(c) green kites.'];
-    expect(parseSection2(lines).body).toContain('paragraph (b) only;');
-  });
-});
-
-describe('source artefacts', () => {
-  const NORMALIZED = { layout: 'normalized' };
-
-  function parseSection2(lines, options = {}) {
-    return parseLines([...ARRANGEMENT, ...SECTION_1, ...lines, ...SECTION_3], options).getSection(
-      's-2',
-    );
-  }
-
-  test.each([
-    ['a Markdown line break', 'A kite shall fly.\\', 'A kite shall fly.'],
-    ['a hyphen before a suffix', 'A kite shall pass inspec-tion.', 'A kite shall pass inspection.'],
-    ['a marginal note in a sentence', 'A kite Height limits. shall fly.', 'A kite shall fly.'],
-    ['a marginal note after a dash', 'A kite shall- Height limits.', 'A kite shall-'],
-  ])('removes %s', (_, line, expectedBody) => {
-    expect(parseSection2(['2. Height limits', line]).body).toBe(expectedBody);
-  });
-
-  test('removes marginal notes before a running header', () => {
-    const { body } = parseSection2([
-      '2.—(1) A kite shall Licensing of kites Height limits A 8 2020 No. 4 Flying Kites Act, 2020 fly low.',
-    ]);
-    expect(body).toBe('(1)\tA kite shall fly low.');
-  });
-
-  test('keeps a heading after "the" before a running header', () => {
-    const { body } = parseSection2([
-      '2.—(1) A kite obeys the Licensing of kites Height limits A 8 2020 No. 4 Flying Kites Act, 2020 rules.',
-    ]);
-    expect(body).toContain('the Licensing of kites Height limits');
-  });
-
-  test('leaves no duplicate of a heading in the section above', () => {
-    const { body } = parseSection2(
-      [...SECTION_2, 'Short title.', '### Short title.', '3. It shall end.'],
-      {
-        layout: 'web_markdown',
-      },
-    );
-    expect(body).toBe(SECTION_2[1]);
-  });
-
-  test('reads a heading that contains "other means"', () => {
-    const { heading } = parseSection2([
-      '# 2. Wind and other means of lift',
-      '(1) A kite shall fly.',
-    ]);
-    expect(heading).toBe('Wind and other means of lift');
-  });
-
-  test('removes the end of a Part heading from a section heading', () => {
-    const { getSection } = parseLines(
-      ['## PART 1 — SAFE FLYING', '### 1. FLYING Height limits', 'A kite shall fly.'],
-      NORMALIZED,
-    );
-    expect(getSection('s-1').heading).toBe('Height limits');
-  });
-
-  test('removes a title fragment and keeps the full title', () => {
-    const { getSection } = parseLines(
-      [
-        '# Kites (Licensing) Act, 2020',
-        '### 1. Citation',
-        'This Act may be (Licensing) Act, 2020 cited as the Kites (Licensing) Act, 2020.',
-      ],
-      NORMALIZED,
-    );
-    expect(getSection('s-1').body).toBe(
-      'This Act may be cited as the Kites (Licensing) Act, 2020.',
-    );
-  });
-
-  test('brackets the markers "1)" and "a."', () => {
-    const { getSection } = parseLines(['### 1. Colour', '1) A kite is—', 'a. red.'], NORMALIZED);
-    expect(getSection('s-1').body).toBe('(1)\tA kite is—\n\t(a)\tred.');
-  });
-
-  test('keeps a form number that is marked as a heading in its sentence', () => {
-    const { getSection } = parseLines(
-      [
-        '## ORDER I',
-        '### Rule 1',
-        'A writ shall be in',
-        '### FORM 3.',
-        '### Rule 2',
-        'It shall lapse.',
-      ],
-      { layout: 'anchored_markdown', kind: 'rules' },
-    );
-    expect(getSection('o-1-r-1').body).toBe('A writ shall be in FORM 3.');
-    expect(getSection('o-1-r-2').heading).toBe('');
-  });
 });
