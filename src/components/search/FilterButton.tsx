@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
-import { createThemedStyles, radius } from '@/theme';
+import { createThemedStyles, radius, spacing } from '@/theme';
 
 /** In points at the default text size. Below it, a labelled pill does not fit beside the modes. */
 const MINIMUM_LABELLED_WIDTH = 360;
@@ -19,7 +19,7 @@ export function FilterButton({ filterCount, onPress }: Props) {
     return <Pill label={label} icon="options-outline" isSelected={isActive} onPress={onPress} />;
   }
   return (
-    <View style={isActive && styles.activeButton}>
+    <View style={[styles.button, isActive && styles.activeButton]}>
       <IconButton
         icon="options-outline"
         label={label}
@@ -31,5 +31,7 @@ export function FilterButton({ filterCount, onPress }: Props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // The icon's own padding lines it up with the screen margin.
+  button: { marginRight: -spacing.sm },
   activeButton: { borderRadius: radius.pill, backgroundColor: colors.primaryContainer },
 }));

@@ -36,14 +36,14 @@ export function ResultRow({ result, highlight, isExactPhrase, onOpen, ...edges }
         </Typography>
       )}
       {type !== 'principle' && sourceLine}
-      {section !== null && snippet.text !== '' && (
-        <Typography variant="excerpt" scale={fontScale}>
-          <HighlightedText {...snippet} isSerif />
-        </Typography>
-      )}
       {keyword && (
         <Typography variant="caption" color="textSecondary">
           Model-written keyword: <HighlightedText {...keyword} />
+        </Typography>
+      )}
+      {section !== null && snippet.text !== '' && (
+        <Typography variant="excerpt" scale={fontScale}>
+          <HighlightedText {...snippet} isSerif />
         </Typography>
       )}
       {type === 'principle' && sourceLine}
