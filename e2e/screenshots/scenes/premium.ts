@@ -48,7 +48,7 @@ export const scenes: Scene[] = [
     async prepare(page, phone) {
       await page.evaluate((key) => localStorage.setItem(key, 'true'), STORE_UNAVAILABLE_KEY);
       await phone.restartApp('/premium');
-      await page.getByText(/can’t be bought/).waitFor();
+      await page.getByText(/can’t be bought/).scrollIntoViewIfNeeded();
     },
   },
   createVerdictScene('purchasing', null, /^Restore purchase/),
