@@ -76,5 +76,5 @@ export function CauseList({ initialDate }: Props) {
 
 const styles = StyleSheet.create({
   switcher: { paddingLeft: sizes.screenMargin, paddingRight: spacing.xs },
-  list: { flex: 1 },
+  list: { flex: 1, overflow: 'hidden' },
 });

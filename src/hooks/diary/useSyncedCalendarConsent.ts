@@ -29,7 +29,7 @@ export function useRequestSyncedCalendarConsent() {
     const isAllowed = await requestConfirmation({
       title: 'Use your synced calendar?',
       message:
-        'Every calendar on this phone is copied to an online account, such as iCloud. A reminder would show there as “Court date”, with its date and time. The parties, suit number, court and your notes stay on this phone.',
+        'Your calendars are all copied online. Only “Court date” and the time would go there, with no names.',
       confirmLabel: 'Use it for reminders',
       cancelLabel: 'No reminder',
     });
