@@ -49,6 +49,7 @@ export function QuestionGridSheet({ attempt, onSelect, onSubmit, ...sheetState }
           variant="secondary"
           label={isTimed(attempt) ? 'Submit now' : 'Finish now'}
           onPress={onSubmit}
+          style={styles.submitButton}
         />
       </View>
       <View style={styles.grid}>
@@ -95,6 +96,7 @@ export function QuestionGridSheet({ attempt, onSelect, onSubmit, ...sheetState }
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   counts: { flexGrow: 1, flexBasis: 120 },
+  submitButton: { paddingHorizontal: spacing.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   courseTitle: { width: '100%', padding: spacing.xs, paddingTop: spacing.sm },
   slot: { width: '20%', padding: spacing.xs },
