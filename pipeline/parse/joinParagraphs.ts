@@ -12,8 +12,9 @@ const REFERENCE_TAIL_PATTERN =
 /** Spaces before a paragraph, subsection, definition or proviso that shares a line. */
 const INLINE_ITEM_PATTERN = new RegExp(
   [
-    / (?=\((?:[a-z/]|[ivx]{1,4})\) ?[a-z"“])(?<=(?:[;:—–]|[a-z] ?-|; (?:and|or)) )/,
+    / (?=\((?:[a-zI/]|[ivx]{1,4})\) ?[a-z"“])(?<=(?:[;:—–]|[a-z] ?-|; (?:and|or)) )/,
     / (?=\(\d{1,2}\) [A-Z])(?<=(?:[a-z]{2}\.|\.\]) )/,
+    /(?=\(\d{1,2}\) [A-Z][a-z])(?<=[a-z]{4}\.)/,
     / (?=["“][^"”]{2,50}["”],? (?:means|includes|has the|in relation)\b)(?<=[.;:—–\]-] )/,
     / (?=["“][^"”]{2,50}["”], for the purposes? of this \w+, means\b)(?<=[.;] )/,
     /(?="[a-z][^"]{2,50}" means\b)(?<=[a-z]-|;|;and)/,

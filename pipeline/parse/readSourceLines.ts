@@ -25,6 +25,8 @@ const MISREAD_OPENING_PATTERN = /^(\d{1,3})(?:[.,][-—~ ]*|[-—~]+ ?)[({<] ?[1
 const MISREAD_BRACKET_PATTERN = /^[{<](?= ?(?:\d{1,2}|[a-zI]) ?\))/;
 /** OCR reads "(1)" after a heading as "Cl)". */
 const MISREAD_FIRST_MARKER_PATTERN = /(?<=^|[a-z.] )C[l1I]\)(?= [A-Z])/;
+/** OCR reads the opening bracket of "(d)" as "C". */
+const MISREAD_LETTER_MARKER_PATTERN = /(?<=^|; (?:and |or )?)C(?=[a-h]\) [a-z])/g;
 /** "1)" and "a.", which have no pinpoint until they are bracketed. */
 const UNBRACKETED_MARKER_PATTERN = /^(?:(\d{1,2})\)(?= [A-Z])|([a-z]|[ivx]{2,4})\.(?= ))/;
 const HYPHENATED_PREFIX_PATTERN = /^(?:non|sub|self|semi|anti|vice|co|geo|socio)$/i;
@@ -134,7 +136,8 @@ export function readSourceLines(layout: CopyLayout, sourceText: string): SourceL
       text = text
         .replace(MISREAD_OPENING_PATTERN, '$1.—(1)')
         .replace(MISREAD_BRACKET_PATTERN, '(')
-        .replace(MISREAD_FIRST_MARKER_PATTERN, '(1)');
+        .replace(MISREAD_FIRST_MARKER_PATTERN, '(1)')
+        .replace(MISREAD_LETTER_MARKER_PATTERN, '(');
     }
     const runInPattern = isPdfText ? RUN_IN_PATTERN : RUN_IN_INSERTED_SECTION_PATTERN;
     for (const part of headingLevel === 0 ? text.split(runInPattern) : [text]) {

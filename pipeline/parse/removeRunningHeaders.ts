@@ -22,6 +22,9 @@ const PAGE_HEADER_PATTERN = new RegExp(
     String.raw`(?:${LFN_PAGE} )?${LFN_ISSUE}(?: ${LFN_PAGE})?(?: ${LFN_CHAPTER})?`,
     String.raw`^(?:[A-Z1]\d{1,3} ?- ?\d{1,3} )?CAP\. ?[A-Z1][\dS]{1,3}$`,
     String.raw`^(?:continued on page )?[A-Z]\d{1,3} - ?\d{1,3}$`,
+    // OCR reads the 1 of a chapter as a letter: "KI3 - 4 CAP. Kl3 Kites Act".
+    String.raw`(?:\(Issue I[I\]] )?\b[A-Z][Il]\d ?-(?: ?(?:\d{1,2}|II)\b| \[Issue I J)(?: ${LFN_ISSUE})?(?: CAP\. ?\w{2,4} [A-Z][^.;]{3,160}?\bAct\b)?`,
+    String.raw`${LFN_PAGE} \(Issue II ${LFN_CHAPTER}`,
     // What a browser adds to a printed page, and a scanner to a scanned one.
     String.raw`\d\d?/\d\d?/\d{4} [^.]{5,200} https?://\S+`,
     String.raw`\bCOPYRIGHT © \d{4}.*`,
@@ -30,7 +33,7 @@ const PAGE_HEADER_PATTERN = new RegExp(
   ].join('|'),
   'g',
 );
-const PAGE_HEADER_HINT_PATTERN = /\[Issue |\d - ?\d|CAP\.|https?:|©|Scanned |^Page /;
+const PAGE_HEADER_HINT_PATTERN = /\[Issue |\d - ?\d|[Il]\d ?-|CAP\.|https?:|©|Scanned |^Page /;
 
 /** Returns a line without the running headers and footers of the printed page. */
 export function removeRunningHeaders(line: string, isPdfText: boolean): string {

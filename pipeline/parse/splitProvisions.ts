@@ -21,6 +21,7 @@ import {
   REPEAL_NOTE_PATTERN,
   takeHeadingAbove,
   takeInlineHeading,
+  takeWrappedHeading,
 } from './takeHeading';
 import { convertToTitleCase, isUppercase } from './text';
 import type { ArrangementEntry, CopyLayout, Provision, SourceLine } from './types';
@@ -122,7 +123,7 @@ export function splitProvisions(
     const isMarked = (lines[start.lineIndex]?.headingLevel ?? 0) > 0;
     const inline =
       isMarked && (layout === 'normalized' || layout === 'anchored_markdown')
-        ? { heading: start.text, remainder: '' }
+        ? { heading: takeWrappedHeading(start.text, bodyLines), remainder: '' }
         : takeInlineHeading(start, isMarked, bodyLines, expectedHeading);
     if (isMarked) removeRepeatedNumber(bodyLines, start.number, inline.heading);
     if (layout === 'anchored_markdown') removeRepeatedHeading(bodyLines, inline.heading);

@@ -7,7 +7,7 @@ import {
   splitPrintedHeading,
 } from './splitHeading';
 import { readDivisionHeading } from './structuralLines';
-import { calculateSimilarity, isOperativeText } from './text';
+import { calculateSimilarity, isOperativeText, isUppercase } from './text';
 import type { ProvisionStart, SourceLine } from './types';
 
 export const REPEAL_NOTE_PATTERN =
@@ -59,6 +59,16 @@ export function takeInlineHeading(
   return expectedSplit && !isSentenceStart
     ? expectedSplit
     : splitPrintedHeading(start.text, nextText);
+}
+
+/** Returns an upper-case `heading` with its second line, which it removes from `bodyLines`. */
+export function takeWrappedHeading(heading: string, bodyLines: SourceLine[]): string {
+  const [nextText = '', followingText = ''] = bodyLines.slice(0, 2).map(({ text }) => text);
+  const isWrapped =
+    isUppercase(heading) && /^[A-Z /-]+$/.test(nextText) && followingText.startsWith('(1)');
+  if (!isWrapped) return heading;
+  bodyLines.shift();
+  return `${heading} ${nextText}`;
 }
 
 /** Takes the heading printed above a provision's number from the end of `precedingLines`. */

@@ -78,6 +78,7 @@ describe('damaged copies', () => {
     'K1 - 4 [Issue I] CAP. K1 Kites Act',
     '[Issue IJ K1-5 CAP.K1 Kites Act',
     '1/17/2020 KITES ACT - Laws https://example.com/kites/',
+    'KI3 -4 CAP. Kl3 Kites Act',
     'Scanned with CamScanner',
   ])('removes the running header "%s"', (header) => {
     const section = parseSection2(['2. Height limits', `No kite shall ${header} fly high.`]);
@@ -145,6 +146,20 @@ describe('source artifacts', () => {
       NORMALIZED,
     );
     expect(getSection('s-1').heading).toBe('Height limits');
+  });
+
+  test('joins the second line of an upper-case heading', () => {
+    const { getSection } = parseNormalized([
+      '### 1. HEIGHT OF',
+      'BOX KITES',
+      '(1) A kite shall fly.',
+    ]);
+    expect(getSection('s-1').heading).toBe('Height of Box Kites');
+  });
+
+  test('reads "Cb)" as the marker (b)', () => {
+    const { body } = parseSection2(['2. Height limits', '(a) red kites; or Cb) blue kites.']);
+    expect(body).toBe('(a)\tred kites; or\n(b)\tblue kites.');
   });
 
   test('removes a title fragment and keeps the full title', () => {

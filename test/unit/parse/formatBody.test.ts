@@ -70,6 +70,11 @@ test.each([
     ['(1) Kites fly, and', 'sleds slide.'],
     '(1)\tKites fly, and sleds slide.',
   ],
+  [
+    'a subsection with no space before it',
+    ['(1) Kites shall glide.(2) Sleds slide.'],
+    '(1)\tKites shall glide.\n(2)\tSleds slide.',
+  ],
   ['a table', ['| Kite | Fee |', '| Box | 5 |'], '| Kite | Fee |\n| Box | 5 |'],
 ])('formats %s', (_, texts, expectedBody) => {
   expect(formatLines(texts)).toBe(expectedBody);
