@@ -4,6 +4,7 @@ import type { Database } from 'better-sqlite3';
 import type { PhraseMeaning, RowRange } from '@/lib/assistant/indexFormat';
 import { buildPhraseKey, listTokens } from '@/lib/assistant/terms';
 
+import { listDictionaryEntries } from './listDictionaryEntries';
 import { type PhraseEntry, readThesaurus } from './readThesaurus';
 
 type DocumentRow = {
@@ -28,9 +29,9 @@ const STATE_NAMES: [string, Jurisdiction][] = [
   ),
 ];
 
-const getKey = (phrase: string) => buildPhraseKey(listTokens(phrase));
+const buildKey = (phrase: string) => buildPhraseKey(listTokens(phrase));
 
-const listRanges = (rows: DocumentRow[]) =>
+const listRowRanges = (rows: DocumentRow[]) =>
   rows.flatMap(({ firstRowId, lastRowId }): RowRange[] =>
     firstRowId === null || lastRowId === null ? [] : [[firstRowId, lastRowId]],
   );
@@ -56,36 +57,40 @@ function listNameEntries(database: Database): PhraseEntry[] {
   const groupsByKey = new Map<string, { phrase: string; rows: DocumentRow[] }>();
   for (const document of documents) {
     for (const phrase of listNames(document)) {
-      const rows = groupsByKey.get(getKey(phrase))?.rows ?? [];
-      groupsByKey.set(getKey(phrase), { phrase, rows: [...new Set([...rows, document])] });
+      const rows = groupsByKey.get(buildKey(phrase))?.rows ?? [];
+      groupsByKey.set(buildKey(phrase), { phrase, rows: [...new Set([...rows, document])] });
     }
   }
   return [
     ...[...groupsByKey.values()].map(({ phrase, rows }) => {
-      const instrumentRanges = listRanges(rows);
+      const instrumentRanges = listRowRanges(rows);
       const notice = `We don’t hold the text of the ${rows[0]?.title}.`;
       return { phrase, meaning: instrumentRanges.length > 0 ? { instrumentRanges } : { notice } };
     }),
     ...STATE_NAMES.map(([phrase, state]) => {
       const rows = documents.filter(({ jurisdiction }) => jurisdiction === state);
-      return { phrase, meaning: { state, stateRanges: listRanges(rows) } };
+      return { phrase, meaning: { state, stateRanges: listRowRanges(rows) } };
     }),
   ];
 }
 
-/** Returns the meaning of every thesaurus phrase, document name and State name, by phrase key. */
+/**
+ * Returns the meaning of every headword, thesaurus phrase, document name and State name, by phrase
+ * key. A later entry's `field` replaces an earlier one's.
+ */
 export function buildPhrases(database: Database, contentDirectory: string) {
   const meanings = new Map<string, PhraseMeaning>();
   for (const { phrase, meaning } of [
+    ...listDictionaryEntries(database),
     ...readThesaurus(contentDirectory),
     ...listNameEntries(database),
   ]) {
-    const key = getKey(phrase);
-    const previous = meanings.get(key);
-    const synonyms = new Set([...(previous?.synonyms ?? []), ...(meaning.synonyms ?? [])]);
+    const key = buildKey(phrase);
+    const previousMeaning = meanings.get(key);
+    const synonyms = new Set([...(previousMeaning?.synonyms ?? []), ...(meaning.synonyms ?? [])]);
     synonyms.delete(key);
     meanings.set(key, {
-      ...previous,
+      ...previousMeaning,
       ...meaning,
       synonyms: synonyms.size > 0 ? [...synonyms] : undefined,
     });

@@ -5,30 +5,31 @@ import { extractWords } from '@/lib/search/words';
 
 import type { IndexedPassage } from './listPassages';
 
-/** BM25F parameters. A field of `typicalLength` terms is not normalised. */
-export const FIELDS = {
-  keywords: { weight: 2.2, lengthNormalisation: 0.3, typicalLength: 25 },
-  heading: { weight: 2.2, lengthNormalisation: 0.4, typicalLength: 4 },
-  summary: { weight: 1.2, lengthNormalisation: 0.3, typicalLength: 22 },
-  body: { weight: 0.7, lengthNormalisation: 0.75, typicalLength: 70 },
-  definitions: { weight: 0.8, lengthNormalisation: 0, typicalLength: 1 },
-  citations: { weight: 0.5, lengthNormalisation: 0.7, typicalLength: 50 },
-  division: { weight: 0.4, lengthNormalisation: 0.3, typicalLength: 5 },
-  title: { weight: 0.9, lengthNormalisation: 0, typicalLength: 1 },
+/** BM25F parameters. A field of `typicalLength` terms is not normalized. */
+const FIELDS = {
+  keywords: { weight: 2.2, lengthNormalization: 0.3, typicalLength: 25 },
+  heading: { weight: 2.2, lengthNormalization: 0.4, typicalLength: 4 },
+  summary: { weight: 1.2, lengthNormalization: 0.3, typicalLength: 22 },
+  body: { weight: 0.7, lengthNormalization: 0.75, typicalLength: 70 },
+  definitions: { weight: 0.8, lengthNormalization: 0, typicalLength: 1 },
+  citations: { weight: 0.5, lengthNormalization: 0.7, typicalLength: 50 },
+  division: { weight: 0.4, lengthNormalization: 0.3, typicalLength: 5 },
+  title: { weight: 0.9, lengthNormalization: 0, typicalLength: 1 },
 };
-export const SATURATION = { k1: 1.4 };
+/** BM25's k1: the weighted frequency that gives half the maximum impact. */
+const SATURATION_FREQUENCY = 1.4;
 
 type FieldName = keyof typeof FIELDS;
-export type TermEntry = { postings: number[]; topicCount: number };
+type TermEntry = { postings: number[]; topicCount: number };
 
 /** A provision's own number counts as a strong match. One-digit words are never searched. */
 const NUMBER_FREQUENCY = 10;
 
 const GUIDE_FIELDS: FieldName[] = ['keywords', 'summary'];
-/** Long numbers and run-together words are misprints or table data that nobody asks about. */
+/** Matches long numbers and run-together words, which are table data or misprints. */
 const UNSEARCHABLE_TERM_PATTERN = /\d{5}|\d[a-z]+\d|\S{22}/;
 
-const listUniqueWords = (texts: string[]) => [...new Set(extractWords(texts.join(' ')))].join(' ');
+const joinUniqueWords = (texts: string[]) => [...new Set(extractWords(texts.join(' ')))].join(' ');
 
 function listFieldTexts(passage: IndexedPassage, citingTexts: string[]): Record<FieldName, string> {
   const isPrinciple = passage.kind === 'principle';
@@ -41,10 +42,10 @@ function listFieldTexts(passage: IndexedPassage, citingTexts: string[]): Record<
     // A principle is already a plain summary, and its heading is only its topic.
     summary: isPrinciple ? `${passage.heading}\n${passage.body}` : (passage.summary ?? ''),
     body: passage.body,
-    definitions: listUniqueWords(listDefinedTerms(passage.body)),
+    definitions: joinUniqueWords(listDefinedTerms(passage.body)),
     citations: citingTexts.join('\n'),
     division: isPrinciple ? passage.heading : passage.division,
-    title: listUniqueWords([passage.title, ...aliases]),
+    title: joinUniqueWords([passage.title, ...aliases]),
   };
 }
 
@@ -74,9 +75,9 @@ export function buildPostings(
     const topicTerms = new Set<string>();
     const texts = listFieldTexts(passage, citingTexts.get(passage.id) ?? []);
     for (const name of Object.keys(FIELDS) as FieldName[]) {
-      const { weight, lengthNormalisation, typicalLength } = FIELDS[name];
+      const { weight, lengthNormalization, typicalLength } = FIELDS[name];
       const terms = extractTerms(texts[name]);
-      const increment = weight / (1 + lengthNormalisation * (terms.length / typicalLength - 1));
+      const increment = weight / (1 + lengthNormalization * (terms.length / typicalLength - 1));
       const isTopicField =
         name === 'heading' || (passage.summary !== null && GUIDE_FIELDS.includes(name));
       for (const term of [...terms, ...listBigrams(terms)]) {
@@ -85,7 +86,7 @@ export function buildPostings(
       }
     }
     for (const [term, frequency] of frequencies) {
-      const impact = Math.round((MAXIMUM_IMPACT * frequency) / (SATURATION.k1 + frequency));
+      const impact = Math.round((MAXIMUM_IMPACT * frequency) / (SATURATION_FREQUENCY + frequency));
       if (impact === 0 || UNSEARCHABLE_TERM_PATTERN.test(term)) continue;
       const entry = entries.get(term) ?? { postings: [], topicCount: 0 };
       entry.postings.push(passage.rowId, impact);

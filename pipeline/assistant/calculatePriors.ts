@@ -3,7 +3,7 @@ import { MAXIMUM_PRIOR } from '@/lib/assistant/indexFormat';
 import type { IndexedPassage } from './listPassages';
 
 /** Each factor is between 0 and 1, and a passage's prior is the product of those that apply. */
-export const PRIOR_FACTORS = {
+const PRIOR_FACTORS = {
   uncitedPassage: 0.88,
   unconsultedInstrument: 0.8,
   unguidedProvision: 0.96,
@@ -26,22 +26,21 @@ function scaleByCount(minimum: number, count: number, saturatingCount: number): 
 }
 
 function calculateTypeFactor(passage: IndexedPassage, instrumentUseCount: number): number {
-  const factors = PRIOR_FACTORS;
   if (passage.documentType === 'case') {
-    if (passage.kind !== 'principle') return factors.holding;
-    return factors.principle * (passage.isQualified ? factors.qualifiedPrinciple : 1);
+    if (passage.kind !== 'principle') return PRIOR_FACTORS.holding;
+    return PRIOR_FACTORS.principle * (passage.isQualified ? PRIOR_FACTORS.qualifiedPrinciple : 1);
   }
   return (
     scaleByCount(
-      factors.unconsultedInstrument,
+      PRIOR_FACTORS.unconsultedInstrument,
       instrumentUseCount,
       SATURATING_INSTRUMENT_USE_COUNT,
     ) *
-    (passage.summary === null ? factors.unguidedProvision : 1) *
-    (passage.documentType === 'rule' ? factors.courtRule : 1) *
-    (passage.kind === 'provision' ? 1 : factors.backMatter) *
-    (passage.status === 'repealed' ? factors.repealed : 1) *
-    (passage.isReplaced ? factors.replaced : 1)
+    (passage.summary === null ? PRIOR_FACTORS.unguidedProvision : 1) *
+    (passage.documentType === 'rule' ? PRIOR_FACTORS.courtRule : 1) *
+    (passage.kind === 'provision' ? 1 : PRIOR_FACTORS.backMatter) *
+    (passage.status === 'repealed' ? PRIOR_FACTORS.repealed : 1) *
+    (passage.isReplaced ? PRIOR_FACTORS.replaced : 1)
   );
 }
 

@@ -4,7 +4,15 @@ import type { Database } from 'better-sqlite3';
 import { parseContentLink } from '@/lib/library/readerLocation';
 import { parseSectionBody } from '@/lib/reader/sectionBody';
 
-type LinkRow = { link: string; type: string; title: string; heading: string; body: string };
+type LinkRow = {
+  link: string;
+  type: string;
+  title: string;
+  heading: string;
+  body: string;
+  rowIndex: number;
+  startOffset: number;
+};
 
 /** A note's link carries the words around it, up to this many characters on each side. */
 const CONTEXT_LENGTH = 160;
@@ -13,7 +21,7 @@ const FIRST_BLOCK_ROW_INDEX = 1;
 
 function listLinkTexts(database: Database) {
   const rows = database
-    .prepare<[], LinkRow & { startOffset: number; rowIndex: number }>(
+    .prepare<[], LinkRow>(
       `SELECT link, documents.type, documents.title, sections.heading, sections.body,
          row_index AS rowIndex, start_offset AS startOffset
        FROM section_links

@@ -33,7 +33,7 @@ const thesaurusSchema = z.strictObject({
 const listEntries = (phrases: string[], meaning: PhraseMeaning): PhraseEntry[] =>
   phrases.map((phrase) => ({ phrase, meaning }));
 
-const toSynonyms = (terms: string[]) => ({
+const buildSynonymMeaning = (terms: string[]) => ({
   synonyms: terms.map((term) => extractTerms(term).join(' ')),
 });
 
@@ -43,13 +43,13 @@ export function readThesaurus(contentDirectory: string): PhraseEntry[] {
   if (!existsSync(filePath)) return [];
   const thesaurus = readContentFile(filePath, thesaurusSchema);
   return [
-    ...thesaurus.equivalents.flatMap((terms) => listEntries(terms, toSynonyms(terms))),
+    ...thesaurus.equivalents.flatMap((terms) => listEntries(terms, buildSynonymMeaning(terms))),
     ...Object.entries(thesaurus.everydayPhrases).flatMap(([list, terms]) =>
-      listEntries(list.split(','), toSynonyms(terms)),
+      listEntries(list.split(','), buildSynonymMeaning(terms)),
     ),
     ...listEntries(thesaurus.foreignJurisdictions.flat(), {
       isForeign: true,
-      ...toSynonyms(['foreign', 'abroad']),
+      ...buildSynonymMeaning(['foreign', 'abroad']),
     }),
     ...listEntries(thesaurus.otherFields.flat(), { field: 'other' }),
     ...listEntries(thesaurus.legalCues.flat(), { field: 'law' }),

@@ -16,7 +16,6 @@ export const assistantIndexStage: BuildStage = {
         term TEXT PRIMARY KEY,
         passage_count INTEGER NOT NULL,
         topic_count INTEGER NOT NULL,
-        
         -- In the format that decodePostings reads.
         postings BLOB NOT NULL
       );
@@ -34,13 +33,7 @@ export const assistantIndexStage: BuildStage = {
     const synonyms = new Set([...meanings.values()].flatMap((meaning) => meaning.synonyms ?? []));
     const insertTerm = database.prepare('INSERT INTO assistant_terms VALUES (?, ?, ?, ?)');
     for (const [term, { postings, topicCount }] of buildPostings(passages, citingTexts, synonyms)) {
-      insertTerm.run(
-        term,
-        postings.length / 2,
-        topicCount,
-
-        encodePostings(postings),
-      );
+      insertTerm.run(term, postings.length / 2, topicCount, encodePostings(postings));
     }
     database
       .prepare('INSERT INTO assistant_priors VALUES (?)')

@@ -26,7 +26,8 @@ export function Conversation() {
   function scrollToLatestExchange({ nativeEvent }: LayoutChangeEvent) {
     if (scrolledExchangeId.current === latestId) return;
     scrolledExchangeId.current = latestId;
-    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - spacing.xs });
+    // The previous answer can be many screens long, and a touch would stop an animation inside it.
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - spacing.xs, animated: false });
   }
 
   return (

@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BodyBlockView } from '@/components/reader/BodyBlockView';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { useSettings } from '@/context/SettingsContext';
 import type { Passage } from '@/lib/assistant/answerQuestion';
 import { describePassage, getPassageLocation } from '@/lib/assistant/describePassage';
 import { buildReaderHref } from '@/lib/library/readerLocation';
@@ -13,16 +10,13 @@ import { spacing } from '@/theme';
 
 import { CitationNumber } from './CitationNumber';
 import { PassageBadges } from './PassageBadges';
-
-/** The card is narrower than the Reader's page. */
-const TEXT_SCALE = 0.92;
+import { QuotedRuns } from './QuotedRuns';
 
 /** All of `passages` have the same words. */
 type Props = { passages: [Passage, ...Passage[]] };
 
 /** The citations come first, so that a long extract is read knowing whose words it holds. */
 export function Quotation({ passages }: Props) {
-  const scale = useSettings().settings.fontScale * TEXT_SCALE;
   const [{ document, extract }] = passages;
   return (
     <View>
@@ -51,14 +45,15 @@ export function Quotation({ passages }: Props) {
             This law has been repealed. It read:
           </Typography>
         )}
-        {extract.runs.map((blocks, runIndex) => (
-          <Fragment key={runIndex}>
-            {runIndex > 0 && <Typography color="textSecondary">…</Typography>}
-            {blocks.map((block, blockIndex) => (
-              <BodyBlockView key={blockIndex} block={block} scale={scale} />
-            ))}
-          </Fragment>
-        ))}
+        <QuotedRuns runs={extract.runs} />
+        {extract.earlierRuns.length > 0 && (
+          <>
+            <Typography variant="captionStrong" color="textSecondary" style={styles.earlierLabel}>
+              Earlier in the same provision
+            </Typography>
+            <QuotedRuns runs={extract.earlierRuns} />
+          </>
+        )}
       </View>
     </View>
   );
@@ -74,4 +69,5 @@ const styles = StyleSheet.create({
   },
   citation: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flexShrink: 1 },
+  earlierLabel: { marginTop: spacing.sm },
 });

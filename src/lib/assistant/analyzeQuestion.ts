@@ -2,14 +2,14 @@ import type { Jurisdiction } from '@contracts/jurisdictions';
 
 import type { SqlDatabase } from '@/services/types';
 
-import { findAnswerPattern, isDefinitionQuestion } from './answerKinds';
+import { findAnswerPattern, isDefinitionQuestion, isFailureQuestion } from './answerKinds';
 import { findCorrections } from './correctSpelling';
 import { findPhrases, type PhraseMatch } from './findPhrases';
 import { isFramingTerm } from './framingTerms';
 import { buildNumberTerm, type RowRange } from './indexFormat';
 import { getPriors, type IndexedTerm, readTerms } from './readIndex';
 import { listTokens, type Token } from './terms';
-import { calculateTopicFactor } from './topicFactor';
+import { calculateTopicFactor, hasLegalPhrase } from './topicFactor';
 import { WEIGHTS } from './weights';
 
 /** One content word of the question, with the indexed terms that can stand for it. */
@@ -19,14 +19,18 @@ export type Concept = {
   weight: number;
   /** True when a name, a heading, a guide or the thesaurus uses the word. */
   isTopical: boolean;
+  /** True when the word only frames the question, as "allowed" does. */
+  isFraming: boolean;
   alternatives: (IndexedTerm & { strength: number })[];
 };
 
 export type Question = {
   concepts: Concept[];
   topicFactor: number;
+  hasLegalWord: boolean;
   answerPattern: RegExp | null;
   isDefinitionRequest: boolean;
+  isAboutFailure: boolean;
   instrumentRanges: RowRange[];
   notices: string[];
   state: Jurisdiction | null;
@@ -37,7 +41,8 @@ export type Question = {
 type QuestionWord = Token & { synonyms: string[]; isFraming: boolean; isName: boolean };
 
 /** "US" is a country only in capitals among lower-case words, and "us" is dropped before phrases are matched. */
-const UNITED_STATES_PATTERN = /\bU\.?S\b.*[a-z]|[a-z].*\bU\.?S\b|\bthe us\b|\bTHE US\b/;
+const UNITED_STATES_PATTERN =
+  /\bU\.?S\b.*[a-z]|[a-z].*\bU\.?S\b|\bthe us\b|\bTHE US\b|\bus (federal|laws?|constitution|supreme court)\b/;
 const NIGERIA_PATTERN = /\b(nigeria|naija|nigerian (court|law)|nigerian\b.*\bcitizenship|here)\b/i;
 
 function listQuestionWords(tokens: Token[], phrases: PhraseMatch[]): QuestionWord[] {
@@ -79,6 +84,7 @@ function buildConcept(word: QuestionWord, terms: Map<string, IndexedTerm>, rowCo
   return {
     word: word.word,
     isTopical,
+    isFraming: word.isFraming && !word.isName,
     weight: idf * (word.isFraming ? WEIGHTS.framingWord : 1),
     alternatives: [
       ...(literal ? [{ ...literal, strength: 1 }] : []),
@@ -135,9 +141,11 @@ export async function analyzeQuestion(library: SqlDatabase, text: string): Promi
   return {
     concepts,
     topicFactor:
-      calculateTopicFactor(text, concepts, phrases) * (isCorrected ? WEIGHTS.unknownWord : 1),
+      calculateTopicFactor(text, concepts, phrases) * (isCorrected ? WEIGHTS.correctedWord : 1),
+    hasLegalWord: hasLegalPhrase(phrases),
     answerPattern: findAnswerPattern(text),
     isDefinitionRequest: isDefinitionQuestion(text),
+    isAboutFailure: isFailureQuestion(text),
     instrumentRanges: phrases.flatMap((phrase) => phrase.instrumentRanges ?? []),
     notices: [...new Set(phrases.flatMap((phrase) => phrase.notice ?? []))],
     state: statePhrase?.state ?? null,

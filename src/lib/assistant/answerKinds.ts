@@ -1,7 +1,7 @@
 /** What a question asks for, and the wording of a provision that supplies it. */
 const ANSWER_KINDS = [
   {
-    questionPattern: /\b(punish|penalt|sentence for|jail|prison|how many years)/i,
+    questionPattern: /\b(punish|penalt|(sentence|fine|jail|prison|jailed) for|how many years)/i,
     answerPattern: /\b(imprisonment|a fine|sentenced to|punish\w+ with)\b/i,
   },
   {
@@ -10,7 +10,7 @@ const ANSWER_KINDS = [
   },
   {
     questionPattern:
-      /\b(how (long|soon|quickly|often|much notice|many (days|weeks|months|hours))|time limit|deadline|within what|too late)\b/i,
+      /\b(how (long|soon|fast|quickly|often|much notice|many (days|weeks|months|hours))|time limit|deadline|within what|too late)\b/i,
     answerPattern:
       /\b(hours?|days?|weeks?|months?|years?)\b(?! of age| old)(?<!age of [\w-]+ years)/i,
   },
@@ -19,8 +19,8 @@ const ANSWER_KINDS = [
     answerPattern: /\b(age of|years of age|years old)\b/i,
   },
   {
-    questionPattern: /\b(how much|what (percentage|rate|amount)|minimum)\b/i,
-    answerPattern: /\b(naira|per ?cent|N ?\d|less than)|[%₦]/i,
+    questionPattern: /\b(how much|what (percentage|rate|amount)|minimum|max(imum)?)\b/i,
+    answerPattern: /\b(naira|per ?cent|N ?\d|less than|exceed\w*|in excess)|[%₦]/i,
   },
   {
     questionPattern: /\b(defin\w+|meaning|mean|counts as|amounts to|constitutes)\b/i,
@@ -33,6 +33,14 @@ const DEFINITION_QUESTION_PATTERN =
 
 export function isDefinitionQuestion(question: string): boolean {
   return DEFINITION_QUESTION_PATTERN.test(question);
+}
+
+const FAILURE_QUESTION_PATTERN =
+  /\b(refus\w+|fail\w*|ignor\w+|(do|does|did|wo)n['’]?t|never|no gree)\b/i;
+
+/** True when `question` reports that somebody did not do something. */
+export function isFailureQuestion(question: string): boolean {
+  return FAILURE_QUESTION_PATTERN.test(question);
 }
 
 export function findAnswerPattern(question: string): RegExp | null {

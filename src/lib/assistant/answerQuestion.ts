@@ -116,11 +116,13 @@ export async function answerQuestion(
   const passages = rankCandidates(question, await retrieveCandidates(library, question), homeState)
     .filter(({ score, document }) => score >= MINIMUM_SCORE && !isOtherCase(document, namedCase))
     .slice(0, MAXIMUM_PASSAGE_COUNT)
-    .map(({ document, section, summary, score }) => ({
-      document,
-      section,
-      score,
-      extract: selectExtract(section.body, (clauses) => scoreClauses(question, summary, clauses)),
+    .map((candidate) => ({
+      document: candidate.document,
+      section: candidate.section,
+      score: candidate.score,
+      extract: selectExtract(candidate.section.body, (clauses) =>
+        scoreClauses(question, candidate, clauses),
+      ),
     }));
 
   const notices = [

@@ -4,11 +4,9 @@ import type { SqlDatabase } from '@/services/types';
 import { stemWord, type Token } from './terms';
 
 /** A shorter word is one edit away from too many others. */
-const MINIMUM_WORD_LENGTH = 7;
+const MINIMUM_WORD_LENGTH = 5;
 const MAXIMUM_WORD_LENGTH = 18;
 const MAXIMUM_CORRECTION_COUNT = 3;
-/** A term this rare in the library is usually a misprint itself. */
-const MINIMUM_PASSAGE_COUNT = 3;
 
 /** Returns, by misspelt term, the nearest term that headings and guides use. */
 export async function findCorrections(library: SqlDatabase, unknownTokens: Token[]) {
@@ -19,9 +17,9 @@ export async function findCorrections(library: SqlDatabase, unknownTokens: Token
   for (const { word, term } of tokens.slice(0, MAXIMUM_CORRECTION_COUNT)) {
     const row = await library.getFirst<{ term: string }>(
       `SELECT term FROM assistant_terms
-       WHERE term IN (SELECT value FROM json_each(?)) AND topic_count > 2 AND passage_count >= ?
+       WHERE term IN (SELECT value FROM json_each(?)) AND topic_count > 0
        ORDER BY topic_count DESC LIMIT 1`,
-      [JSON.stringify(listEdits(word).map(stemWord)), MINIMUM_PASSAGE_COUNT],
+      [JSON.stringify(listEdits(word).map(stemWord))],
     );
     if (row) corrections.set(term, row.term);
   }

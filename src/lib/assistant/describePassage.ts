@@ -5,11 +5,11 @@ import type { ReaderLocation } from '@/lib/library/readerLocation';
 import { formatSectionTitle } from '@/lib/search/describeResult';
 
 import type { Passage } from './answerQuestion';
-import type { Extract } from './selectExtract';
+import { type Extract, listShownRuns } from './selectExtract';
 import { getBlockText } from './splitClauses';
 
-export function formatExtract({ runs }: Extract): string {
-  return runs
+export function formatExtract(extract: Extract): string {
+  return listShownRuns(extract)
     .map((blocks) =>
       blocks
         .map((block) =>

@@ -22,8 +22,8 @@ export type PhraseMeaning = {
   state?: Jurisdiction;
   stateRanges?: RowRange[];
   isForeign?: true;
-  /** Marks a question as legal, or as belonging to another field such as cookery or sport. */
-  field?: 'law' | 'other';
+  /** The phrase belongs to law, to law and everyday speech, or to another field such as sport. */
+  field?: 'law' | 'ambiguous' | 'other';
 };
 
 /**

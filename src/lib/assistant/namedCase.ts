@@ -28,6 +28,8 @@ const CLOSING_WORDS_PATTERN =
   /(?:\s+(?:say|decide|hold|establish|about|on|regarding|still|good law|case|overruled|reversed)\b|[?:]|,\s+(?:what|can|is|who|how)\b).*$/i;
 /** "Federal court vs state court" compares two terms, where a party's name has a capital. */
 const COMPARISON_PATTERN = /\s(?:vs|versus)\.?\s+[a-z]/;
+/** Shows that a name is a case's, when no held case has either of its parties. */
+const DECISION_PATTERN = /\b(held|hold|decided?|(case|facts|ratio) (of|in))\b/i;
 const CASE_FRAMING_TERMS = new Set(
   extractTerms('appeal case court establish hold principle ratio summarise summary supreme'),
 );
@@ -53,7 +55,7 @@ export async function findNamedCase(
     question.slice(versusIndex).replace(CLOSING_WORDS_PATTERN, '');
   const typedCase = await resolveTypedCase(library, name);
   // "Void v voidable" has the form of a name, but no word of any party.
-  if (!typedCase?.hidesCases) return null;
+  if (!typedCase || !(typedCase.hidesCases || DECISION_PATTERN.test(question))) return null;
 
   const { targets, gaps } = typedCase.answer;
   const documents = targets.map(({ document }) => document);

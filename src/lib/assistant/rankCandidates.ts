@@ -100,14 +100,19 @@ export function rankCandidates(
   const countsByKey = new Map<string, number>();
   return candidates
     .map((candidate) => {
-      const { jurisdiction } = candidate.document;
+      const { jurisdiction, type } = candidate.document;
       const isOtherState = state !== null && jurisdiction !== 'Federal' && jurisdiction !== state;
       const relevance = calculateRelevance({
         ...calculateFeatures(question, matchText, candidate),
         instrument: instrumentMatches.get(candidate.document.id) ?? 0,
       });
+      // Everyday words that match only the text of a provision usually match by chance.
+      const lacksGuide = !question.hasLegalWord && type !== 'case' && candidate.summary === '';
       const factor =
-        candidate.prior * question.topicFactor * (isOtherState ? WEIGHTS.otherState : 1);
+        candidate.prior *
+        question.topicFactor *
+        (lacksGuide ? WEIGHTS.unguidedProvision : 1) *
+        (isOtherState ? WEIGHTS.otherState : 1);
       return { ...candidate, score: relevance * factor };
     })
     .sort(compareScores)

@@ -1,54 +1,65 @@
+import { alignSummary } from './alignSummary';
 import type { Question } from './analyzeQuestion';
 import { listDefinedTerms } from './definedTerms';
 import { calculateCoverage, createTextMatcher } from './matchText';
+import type { Candidate } from './retrieveCandidates';
 import type { Clause } from './splitClauses';
-import { extractTerms } from './terms';
+import { CLAUSE_WEIGHTS } from './weights';
 
-const ANSWER_KIND_BONUS = 0.25;
-const PRECISION_BONUS = 0.2;
-const SUMMARY_BONUS = 0.3;
-const DEFINED_TERM_BONUS = 0.5;
-/** A provision usually states its rule first. */
-const FIRST_CLAUSE_BONUS = 0.1;
-/** A long clause matches more words by chance. The penalty applies for each 1,000 characters. */
-const LENGTH_PENALTY = 0.12;
-const MAXIMUM_PENALIZED_LENGTH = 4_000;
-const SUMMARY_PART_BOUNDARY = /[.;]\s|, (?:and|but) /;
+const FAILURE_PATTERN = /\b(fail|refus|neglect|default)/i;
+const TYPICAL_CLAUSE_LENGTH = 200;
 
-/** Rates how well each clause of one provision answers `question`. */
-export function scoreClauses(question: Question, summary: string, clauses: Clause[]): number[] {
-  const { concepts, answerPattern, isDefinitionRequest } = question;
+/** Rates how well each clause of the candidate's provision answers `question`. */
+export function scoreClauses(
+  { concepts, answerPattern, isDefinitionRequest, isAboutFailure }: Question,
+  { section, summary, keywords }: Pick<Candidate, 'section' | 'summary' | 'keywords'>,
+  clauses: Clause[],
+): number[] {
   const matchText = createTextMatcher(concepts);
-  const matches = clauses.map((clause) => matchText(clause.text));
-  // A word that every clause has cannot tell them apart.
-  const distinctiveness = concepts.map((_, index) => {
-    const matchCount = matches.filter(({ strengths }) => strengths[index]).length;
-    return 1 - matchCount / (2 * clauses.length);
+  const summaryParts = alignSummary(summary, clauses);
+  const ratedClauses = clauses.map(({ text }, index) => {
+    const restatements = summaryParts.filter(({ clauseIndex }) => clauseIndex === index);
+    return {
+      text,
+      textMatch: matchText(text),
+      isSummarized: restatements.length > 0,
+      strengths: matchText([text, ...restatements.map((part) => part.text)].join('\n')).strengths,
+    };
   });
-  // The part of the guide that answers the question points to the clause that it summarises.
-  const [summaryPart] = summary
-    .split(SUMMARY_PART_BOUNDARY)
-    .map((text) => ({ text, coverage: calculateCoverage(concepts, matchText(text).strengths) }))
-    .sort((first, second) => second.coverage - first.coverage);
-  const summaryTerms = summaryPart?.coverage ? extractTerms(summaryPart.text) : [];
 
-  return clauses.map(({ text }, clauseIndex) => {
-    const { strengths = [], precision = 0 } = matches[clauseIndex] ?? {};
-    const terms = new Set(extractTerms(text));
-    const summaryOverlap =
-      summaryTerms.filter((term) => terms.has(term)).length / Math.max(1, summaryTerms.length);
+  // A word that many clauses or the heading have names the subject, and cannot tell clauses apart.
+  const clauseCounts = concepts.map(
+    (_, index) => ratedClauses.filter(({ strengths }) => strengths[index]).length,
+  );
+  const distinctiveness = matchText(section.heading).strengths.map(
+    (strength, index) => (strength ? CLAUSE_WEIGHTS.headingWord : 1) / (clauseCounts[index] || 1),
+  );
+
+  // A word that only the guide's keywords have points to the rule that the summary states first.
+  const mainClauseIndex = summaryParts[0]?.clauseIndex ?? 0;
+  const keywordCoverage = calculateCoverage(
+    concepts,
+    matchText(keywords.join('\n')).strengths.map((strength, index) =>
+      clauseCounts[index] ? 0 : strength,
+    ),
+  );
+  const mainClauseBonus = CLAUSE_WEIGHTS.mainClause + CLAUSE_WEIGHTS.keywords * keywordCoverage;
+
+  return ratedClauses.map(({ text, textMatch, isSummarized, strengths }, clauseIndex) => {
     const [definedTerm = ''] = isDefinitionRequest ? listDefinedTerms(text) : [];
     return (
       calculateCoverage(
         concepts,
         strengths.map((strength, index) => strength * (distinctiveness[index] ?? 0)),
       ) +
-      PRECISION_BONUS * precision +
-      SUMMARY_BONUS * summaryOverlap +
-      DEFINED_TERM_BONUS * matchText(definedTerm).precision +
-      (answerPattern?.test(text) ? ANSWER_KIND_BONUS : 0) +
-      (clauseIndex === 0 ? FIRST_CLAUSE_BONUS : 0) -
-      (LENGTH_PENALTY * Math.min(text.length, MAXIMUM_PENALIZED_LENGTH)) / 1_000
+      CLAUSE_WEIGHTS.precision * textMatch.precision +
+      CLAUSE_WEIGHTS.definedTerm * matchText(definedTerm).precision +
+      (clauseIndex === mainClauseIndex ? mainClauseBonus : 0) +
+      (isSummarized ? CLAUSE_WEIGHTS.summarized : 0) +
+      (textMatch.adjacentIndexes.length > 0 ? CLAUSE_WEIGHTS.adjacency : 0) +
+      (answerPattern?.test(text) ? CLAUSE_WEIGHTS.answerKind : 0) +
+      (isAboutFailure && FAILURE_PATTERN.test(text) ? CLAUSE_WEIGHTS.failure : 0) -
+      CLAUSE_WEIGHTS.length * Math.log(Math.max(1, text.length / TYPICAL_CLAUSE_LENGTH))
     );
   });
 }

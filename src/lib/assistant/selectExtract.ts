@@ -3,8 +3,10 @@ import type { BodyBlock } from '@/lib/reader/sectionBody';
 import { type Clause, splitClauses } from './splitClauses';
 
 export type Extract = {
-  /** Runs of consecutive blocks. Text is omitted between one run and the next. */
+  /** Runs of consecutive blocks, from the best clause on. Text is omitted between two runs. */
   runs: BodyBlock[][];
+  /** The quoted clauses that precede `runs` in the provision. They are shown after them. */
+  earlierRuns: BodyBlock[][];
   /** The subsection that answers best, where the Reader opens. */
   pinpoint: string | null;
   /** The subsections quoted. Empty when the provision is quoted whole. */
@@ -15,7 +17,7 @@ export type Extract = {
 const MAXIMUM_WHOLE_LENGTH = 420;
 
 /** One more clause is quoted when it scores this near the best and adds no more than this length. */
-const RUNNER_UP_MARGIN = 0.15;
+const RUNNER_UP_MARGIN = 0.12;
 const MAXIMUM_RUNNER_UP_LENGTH = 800;
 
 const SUBSECTION_REFERENCE_PATTERN =
@@ -44,6 +46,10 @@ function listReferencedPinpoints(text: string): string[] {
 
 const getOpeningWords = ({ text }: Clause) => text.split('\n', 1)[0] ?? '';
 
+/** True when `clause` cannot be read without the clause before it. */
+const needsPreviousClause = ({ text }: Clause) =>
+  CONTINUATION_PATTERN.test(text) || BACK_REFERENCE_PATTERN.test(text);
+
 /** True when `other` makes an exception to `clause`, or sets its scope. */
 function isQualificationOf(other: Clause, clause: Clause, isNext: boolean): boolean {
   if (isNext && CONTINUATION_PATTERN.test(other.text)) return true;
@@ -61,8 +67,6 @@ function listRequiredIndexes(clauses: Clause[], index: number): number[] {
   const clause = clauses[index];
   if (!clause) return [];
   const referencedPinpoints = listReferencedPinpoints(clause.text);
-  const needsPrevious =
-    CONTINUATION_PATTERN.test(clause.text) || BACK_REFERENCE_PATTERN.test(clause.text);
   const openingWords = getOpeningWords(clause);
   const qualifiesSection =
     referencedPinpoints.length === 0 &&
@@ -72,7 +76,7 @@ function listRequiredIndexes(clauses: Clause[], index: number): number[] {
     const isRequired =
       otherIndex === index ||
       otherIndex === clause.leadInIndex ||
-      (needsPrevious && otherIndex === index - 1) ||
+      (otherIndex === index - 1 && needsPreviousClause(clause)) ||
       (qualifiesSection && otherIndex === 0) ||
       referencedPinpoints.includes(other.pinpoint ?? '') ||
       (other.leadInIndex === null && isQualificationOf(other, clause, otherIndex === index + 1));
@@ -107,30 +111,51 @@ function addRunnerUp(clauses: Clause[], scores: number[], indexes: number[]): nu
   return [...indexes, ...addedIndexes].sort((first, second) => first - second);
 }
 
-/** Quotes the clause of `body` that `scoreClauses` rates highest. A clause is never cut. */
-export function selectExtract(
-  body: string,
-  scoreClauses: (clauses: Clause[]) => number[],
-): Extract {
-  const clauses = splitClauses(body);
-  const scores = scoreClauses(clauses);
-  const bestIndex = scores.indexOf(Math.max(...scores));
-  const indexes =
-    body.length <= MAXIMUM_WHOLE_LENGTH
-      ? clauses.map((_, index) => index)
-      : addRunnerUp(clauses, scores, listExtractIndexes(clauses, bestIndex));
+/** Returns the index at which reading must start for the clause at `bestIndex` to make sense. */
+function findStartIndex(clauses: Clause[], bestIndex: number): number {
+  const clause = clauses[bestIndex];
+  if (!clause?.pinpoint) return clause?.leadInIndex ?? 0;
+  return needsPreviousClause(clause) ? bestIndex - 1 : bestIndex;
+}
 
+function listRuns(clauses: Clause[], indexes: number[]): BodyBlock[][] {
   const runs: BodyBlock[][] = [];
   for (const index of indexes) {
     if (!indexes.includes(index - 1)) runs.push([]);
     runs.at(-1)?.push(...(clauses[index]?.blocks ?? []));
   }
-  if (indexes.length === clauses.length) return { runs, pinpoint: null, quotedPinpoints: [] };
-  const quotedPinpoints = [...new Set(indexes.flatMap((index) => clauses[index]?.pinpoint ?? []))];
-  return { runs, pinpoint: clauses[bestIndex]?.pinpoint ?? null, quotedPinpoints };
+  return runs;
+}
+
+/** Quotes the clause of `body` that `scoreClauses` rates highest, first. A clause is never cut. */
+export function selectExtract(
+  body: string,
+  scoreClauses: (clauses: Clause[]) => number[],
+): Extract {
+  if (body.length <= MAXIMUM_WHOLE_LENGTH) return selectWholeExtract(body);
+  const clauses = splitClauses(body);
+  const scores = scoreClauses(clauses);
+  const bestIndex = scores.indexOf(Math.max(...scores));
+  const indexes = addRunnerUp(clauses, scores, listExtractIndexes(clauses, bestIndex));
+  const startIndex = findStartIndex(clauses, bestIndex);
+  const earlierIndexes = indexes.filter((index) => index < startIndex);
+  if (indexes.length === clauses.length && earlierIndexes.length === 0) {
+    return selectWholeExtract(body);
+  }
+  return {
+    runs: listRuns(clauses, indexes.slice(earlierIndexes.length)),
+    earlierRuns: listRuns(clauses, earlierIndexes),
+    pinpoint: clauses[bestIndex]?.pinpoint ?? null,
+    quotedPinpoints: [...new Set(indexes.flatMap((index) => clauses[index]?.pinpoint ?? []))],
+  };
 }
 
 export function selectWholeExtract(body: string): Extract {
   const blocks = splitClauses(body).flatMap((clause) => clause.blocks);
-  return { runs: [blocks], pinpoint: null, quotedPinpoints: [] };
+  return { runs: [blocks], earlierRuns: [], pinpoint: null, quotedPinpoints: [] };
+}
+
+/** Lists the runs of `extract` in the order in which they are shown. */
+export function listShownRuns({ runs, earlierRuns }: Extract): BodyBlock[][] {
+  return [...runs, ...earlierRuns];
 }

@@ -17,7 +17,8 @@ const STOP_WORDS =
   oga okay on onto or other others out ourselves please really said say says shall she should so
   something still such tell than thanks that themselves then there thereof these they this those to
   too under up upon very was wasnt we went were wetin wey what whats when where whether which while
-  who whom whose why will with wont would yet you yourself himself herself`);
+  who whom whose why will with wont would yet you yourself himself herself
+  abi dat dem dis don oo ooo pls plz sef sha shebi shey una ur wan`);
 
 const IRREGULAR_FORMS = new Map(
   `stole:steal stolen:steal sold:sell bought:buy paid:pay taken:take took:take given:give gave:give
@@ -41,7 +42,7 @@ const IRREGULAR_FORMS = new Map(
 /** The stemmer would merge each of these with a word of another meaning, so its term is in capitals. */
 const UNSTEMMED_WORDS =
   createWordSet(`adultery arms authority committee customs damages executive general
-  goods government importance important information interpreter liquid organ personal premises principal
+  goods government importance important information interpreter lawful liquid organ personal premises principal
   probation proceeds public secure university witness will`);
 
 const MAXIMUM_CACHE_SIZE = 100_000;

@@ -18,15 +18,27 @@ export const WEIGHTS = {
   /** For each better passage with the same heading, and each better principle. */
   repetition: 0.88,
   /** How far the score falls when no word of the question is a legal topic. */
-  offTopic: 0.5,
-  /** For a question with no legal wording. */
-  withoutLegalCue: 0.62,
+  offTopic: 0.25,
+  /** How steeply the score falls for a question with few topical words. */
+  evidenceExponent: 0.41,
+  /** For a question whose legal words all have an everyday sense too. */
+  ambiguousWord: 0.77,
+  /** For a question with no legal word. */
+  withoutLegalWord: 0.71,
+  /** Instead of `withoutLegalWord`, for a how-to or why question, or one about the assistant. */
+  everydayForm: 0.52,
+  /** For a provision without a guide, when the question has no unambiguous legal word. */
+  unguidedProvision: 0.8,
+  /** For a question that does not ask what is permitted or required. */
+  withoutPermissionForm: 0.84,
   /** For a question with a word from a field other than law, and no legal wording. */
-  otherField: 0.5,
+  otherField: 0.45,
   /** For a question with a word that the library never uses. */
   unknownWord: 0.72,
+  /** For a question whose spelling was corrected, since the correction may be wrong. */
+  correctedWord: 0.9,
   /** The relevance that gives a score of 0.5. */
-  midpoint: 0.405,
+  midpoint: 0.342,
   /** These add up to 1. */
   features: {
     frequency: 0.54,
@@ -38,4 +50,28 @@ export const WEIGHTS = {
     instrument: 0.04,
     answerKind: 0.03,
   },
+};
+
+/** A clause scores its coverage of the question, from 0 to 1, plus these. */
+export const CLAUSE_WEIGHTS = {
+  /** Multiplies the coverage of a word that the provision's heading also has. */
+  headingWord: 0.5,
+  /** Times the share of the clause's words that the question has. */
+  precision: 0.5,
+  /** For the definition of the term that the question asks about. */
+  definedTerm: 0.5,
+  /** For the clause that the guide restates first or, without a guide, the first clause. */
+  mainClause: 0.03,
+  /** For the main clause, times the coverage of the words that only the guide's keywords have. */
+  keywords: 0.5,
+  /** For a clause that the guide restates. */
+  summarized: 0.05,
+  /** For two words that are adjacent in both the question and the clause. */
+  adjacency: 0.04,
+  /** For the kind of answer sought, such as a period or a penalty. */
+  answerKind: 0.12,
+  /** For a clause about a failure or refusal, when the question reports one. */
+  failure: 0.16,
+  /** Subtracted, times the logarithm of a long clause's relative length. */
+  length: 0.025,
 };

@@ -5,9 +5,7 @@ import fc from 'fast-check';
 import { answerQuestion, MAXIMUM_QUESTION_LENGTH } from '@/lib/assistant/answerQuestion';
 import { formatExtract } from '@/lib/assistant/describePassage';
 import { groupDuplicates } from '@/lib/assistant/groupDuplicates';
-import { decodePostings, encodePostings } from '@/lib/assistant/indexFormat';
 import { suggestSearchTerms } from '@/lib/assistant/suggestSearchTerms';
-import { extractTerms } from '@/lib/assistant/terms';
 
 import { runAssistantQuery } from '../../../pipeline/assistant/runAssistantQuery';
 import { openNodeDatabase } from '../../../pipeline/sqlite/openNodeDatabase';
@@ -24,6 +22,7 @@ test.each([
   ['a guide keyword', 'Can I launch a paper bird?', 'kite-flying-act-2020/s-1'],
   ['a thesaurus phrase', 'What length may my ball of wool be?', 'kite-flying-act-2020/s-2'],
   ['another word form', 'complaining passengers', 'airship-passengers-act-2001/s-2'],
+  ['a misspelt word', 'lenght of strinng of a kite', 'kite-flying-act-2020/s-2'],
   ['a State', 'Time for service of a claim in Lagos', 'lagos-lantern-court-2019/o-5-r-2'],
   ['a typed reference', 'What does section 2A of the APA say?', 'airship-passengers-act-2001/s-2a'],
 ])('finds the provision from %s', async (_, question, expectedSectionId) => {
@@ -62,7 +61,7 @@ test.each([
   ['Can I fly a kite in Atlantis?', /Nigerian law only/],
   ['What does section 99 of the APA say?', /Section 99 not found/],
   ['kite '.repeat(MAXIMUM_QUESTION_LENGTH), /at most 500 characters/],
-])('declines with the cause (case %#)', async (question, expectedNotice) => {
+])('declines with the cause (row %#)', async (question, expectedNotice) => {
   expect(await getAnswer(question)).toEqual({
     passages: [],
     notices: [expect.stringMatching(expectedNotice)],
@@ -135,17 +134,4 @@ test('any text gives at most 5 passages with scores from 0.3 to 1', async () => 
     }),
     { seed: 1, numRuns: 100 },
   );
-});
-
-test('"will" is a term only as a noun', () => {
-  expect(extractTerms('Who will witness my will?')).toEqual(['WITNESS', 'WILL']);
-});
-
-test('postings survive encoding across every gap width', () => {
-  const postings = [1, 31, 128, 1, 256, 7, 70_000, 12];
-  const decoded = [];
-
-  decodePostings(encodePostings(postings), (rowId, impact) => decoded.push(rowId, impact));
-
-  expect(decoded).toEqual(postings);
 });

@@ -30,6 +30,12 @@ test('reports a case that the library lacks, and quotes nothing', async () => {
   });
 });
 
+test('reports a case that shares no party with a held case', async () => {
+  expect((await getAnswer('What was held in Otter v Badger?')).notices).toEqual([
+    'That case is not in this library.',
+  ]);
+});
+
 test('does not answer a point about a missing case from a different case', async () => {
   const { body } = await library.getFirst('SELECT body FROM sections WHERE id = ?', [
     'tortoise-v-united-zeppelin-carriers-ltd-2012/p-1',

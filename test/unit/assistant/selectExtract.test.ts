@@ -28,10 +28,6 @@ test.each([
     ['(1)\tA person may fly a kite.', '(2)\tProvided that it is day.'],
   ],
   [
-    'the rule that an exception refers to',
-    ['(1)\tNothing shall be flown.', '(2)\tSubsection (1) does not apply to a kite.'],
-  ],
-  [
     'the subsection that a rule is subject to',
     ['(1)\tSubject to subsection (2), a kite may be flown.', '(2)\tNothing flies at night.'],
   ],
@@ -42,18 +38,6 @@ test.each([
   [
     'the definition of a word in the rule',
     ['(1)\tA kite may be flown by day.', '(2)\tIn subsection (1), "day" means noon.'],
-  ],
-  [
-    'the rule whose scope a subsection sets',
-    ['(1)\tNo tax is due.', '(2)\tThis section applies to a kite.'],
-  ],
-  [
-    'every exception to a rule that an exception refers to',
-    [
-      '(1)\tNothing shall be flown.',
-      '(2)\tSubsection (1) does not apply to a kite.',
-      '(3)\tSubsection (1) does not apply at night.',
-    ],
   ],
   [
     'a numbered list with its opening words',
@@ -72,6 +56,31 @@ test.each([
   expect(
     extractText(['(1)\tA kite may be flown.', '(2)\tA drum is loud.', `(3)\t${exception}`]),
   ).toBe(`(1) A kite may be flown.\n…\n(3) ${exception}`);
+});
+
+test.each([
+  ['an exception refers to', 'Subsection (1) does not apply to a kite.'],
+  ['a subsection sets the scope of', 'This section applies to a kite.'],
+])('keeps the earlier rule that %s, after the best subsection', (_, text) => {
+  expect(extractText(['(1)\tNothing shall be flown.', `(2)\t${text}`])).toBe(
+    `(2) ${text}\n…\n(1) Nothing shall be flown.`,
+  );
+});
+
+test('keeps every exception to a rule that an exception refers to', () => {
+  expect(
+    extractText([
+      '(1)\tNothing shall be flown.',
+      '(2)\tSubsection (1) does not apply to a kite.',
+      '(3)\tSubsection (1) does not apply at night.',
+    ]),
+  ).toContain('(3) Subsection (1) does not apply at night.');
+});
+
+test('never leads with a proviso', () => {
+  expect(extractText(['(1)\tAll may fly.', '(2)\tProvided that no kite flies.'])).toBe(
+    '(1) All may fly.\n(2) Provided that no kite flies.',
+  );
 });
 
 test('omits an exception to another subsection', () => {
