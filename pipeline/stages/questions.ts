@@ -31,13 +31,16 @@ export const questionsStage: BuildStage = {
         id TEXT PRIMARY KEY,
         subject TEXT NOT NULL,
         note_id TEXT NOT NULL REFERENCES documents (id),
+        -- Null for a question outside any set.
+        set_id TEXT,
+        set_kind TEXT,
         -- Question as JSON.
         question TEXT NOT NULL
       );
-      CREATE INDEX questions_by_topic ON questions (subject, note_id, id);
+      CREATE INDEX questions_by_topic ON questions (subject, note_id, id, set_id, set_kind);
     `);
     const insertQuestion = database.prepare(
-      'INSERT INTO questions VALUES (?, ?, ?, ?) ON CONFLICT (id) DO NOTHING',
+      'INSERT INTO questions VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING',
     );
     for (const authoredQuestion of questions) {
       const { id, subject, noteId, filePath, authorities } = authoredQuestion;
@@ -48,7 +51,10 @@ export const questionsStage: BuildStage = {
           label: buildAuthorityLabel(database, link),
         })),
       });
-      if (!insertQuestion.run(id, subject, noteId, JSON.stringify(question)).changes) {
+      const setColumns = [question.questionSet?.id ?? null, question.questionSet?.kind ?? null];
+      if (
+        !insertQuestion.run(id, subject, noteId, ...setColumns, JSON.stringify(question)).changes
+      ) {
         throw new ContentError(`${filePath}: duplicate question id: id=${id}`);
       }
     }

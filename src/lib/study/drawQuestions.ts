@@ -1,4 +1,9 @@
-import type { Question, QuestionSetKind, SubjectId } from '@contracts/questions';
+import {
+  type Question,
+  QUESTION_SET_KINDS,
+  type QuestionSetKind,
+  type SubjectId,
+} from '@contracts/questions';
 
 import type { SqlDatabase } from '@/services/types';
 
@@ -13,6 +18,7 @@ type Draw = {
 };
 
 type CandidateRow = { id: string; setId: string | null; setKind: QuestionSetKind | null };
+type Candidate = CandidateRow & { answerCount: number };
 
 /** Keeps the order of `questionIds`, and leaves out those that the library does not hold. */
 export async function listQuestions(
@@ -32,11 +38,10 @@ async function listCandidates(
   { library, userDatabase }: StudyDatabases,
   subject: SubjectId,
   noteId?: string,
-) {
+): Promise<Candidate[]> {
   const [rows, answerCounts] = await Promise.all([
     library.getAll<CandidateRow>(
-      `SELECT id, question ->> '$.questionSet.id' AS setId,
-         question ->> '$.questionSet.kind' AS setKind
+      `SELECT id, set_id AS setId, set_kind AS setKind
        FROM questions WHERE subject = ? AND note_id = coalesce(?, note_id) ORDER BY random()`,
       [subject, noteId ?? null],
     ),
@@ -54,34 +59,50 @@ function compareAnswerCounts(first: { answerCount: number }, second: { answerCou
   return first.answerCount - second.answerCount;
 }
 
+function selectLeastAnsweredIds(candidates: Candidate[], questionCount: number): string[] {
+  return [...candidates]
+    .sort(compareAnswerCounts)
+    .slice(0, questionCount)
+    .map(({ id }) => id);
+}
+
+/** Returns the ids of the whole set of `kind` with the fewest answers per question, if one exists. */
+function selectLeastAnsweredSet(candidates: Candidate[], kind: QuestionSetKind): string[] {
+  const setCandidates = candidates.filter(({ setKind }) => setKind === kind);
+  const [leastAnsweredSet] = [...new Set(setCandidates.map(({ setId }) => setId))]
+    .map((setId) => {
+      const members = setCandidates.filter((candidate) => candidate.setId === setId);
+      const totalAnswerCount = members.reduce((sum, { answerCount }) => sum + answerCount, 0);
+      return { ids: members.map(({ id }) => id), answerCount: totalAnswerCount / members.length };
+    })
+    .sort(compareAnswerCounts);
+  return leastAnsweredSet?.ids ?? [];
+}
+
 /** Draws at most `questionCount` at random: unanswered questions first, then the least answered. */
 export async function drawQuestions(
   databases: StudyDatabases,
   { subject, noteId, questionCount, isStandaloneOnly }: Draw,
 ): Promise<Question[]> {
-  const questionIds = (await listCandidates(databases, subject, noteId))
-    .filter(({ setId }) => !isStandaloneOnly || setId === null)
-    .sort(compareAnswerCounts)
-    .slice(0, questionCount)
-    .map(({ id }) => id);
-  return listQuestions(databases.library, questionIds);
+  const candidates = (await listCandidates(databases, subject, noteId)).filter(
+    ({ setId }) => !isStandaloneOnly || setId === null,
+  );
+  return listQuestions(databases.library, selectLeastAnsweredIds(candidates, questionCount));
 }
 
-/** Draws the whole set of `kind` with the fewest answers per question, or nothing if none exists. */
-export async function drawQuestionSet(
+/** Draws one whole set of each kind, then standalone questions up to `questionCount`. */
+export async function drawQuestionsWithSets(
   databases: StudyDatabases,
   subject: SubjectId,
-  kind: QuestionSetKind,
+  questionCount: number,
 ): Promise<Question[]> {
-  const candidates = (await listCandidates(databases, subject)).filter(
-    ({ setKind }) => setKind === kind,
+  const candidates = await listCandidates(databases, subject);
+  const setMemberIds = QUESTION_SET_KINDS.flatMap((kind) =>
+    selectLeastAnsweredSet(candidates, kind),
   );
-  const [leastAnsweredSet] = [...new Set(candidates.map(({ setId }) => setId))]
-    .map((setId) => {
-      const members = candidates.filter((candidate) => candidate.setId === setId);
-      const totalAnswerCount = members.reduce((sum, { answerCount }) => sum + answerCount, 0);
-      return { ids: members.map(({ id }) => id), answerCount: totalAnswerCount / members.length };
-    })
-    .sort(compareAnswerCounts);
-  return listQuestions(databases.library, leastAnsweredSet?.ids ?? []);
+  const standaloneIds = selectLeastAnsweredIds(
+    candidates.filter(({ setId }) => setId === null),
+    questionCount - setMemberIds.length,
+  );
+  return listQuestions(databases.library, [...setMemberIds, ...standaloneIds]);
 }

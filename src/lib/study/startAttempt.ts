@@ -1,15 +1,10 @@
-import {
-  BAR_FINALS_COURSES,
-  QUESTION_SET_KINDS,
-  type SubjectId,
-  SUBJECTS,
-} from '@contracts/questions';
+import { BAR_FINALS_COURSES, type SubjectId, SUBJECTS } from '@contracts/questions';
 
 import { UserFacingError } from '@/lib/errors/UserFacingError';
 
 import { type Attempt, isCorrect, type StudyDatabases } from './attempt';
 import { insertAttempt, type NewAttempt } from './attemptStore';
-import { drawQuestions, drawQuestionSet, listQuestions } from './drawQuestions';
+import { drawQuestions, drawQuestionsWithSets, listQuestions } from './drawQuestions';
 import { groupQuestionSets } from './questionSets';
 import { getReviewQueue } from './reviewSchedule';
 import type { Topic } from './topics';
@@ -25,18 +20,8 @@ export const MAXIMUM_REVIEW_QUESTION_COUNT = 20;
 const MAXIMUM_TOPIC_QUESTION_COUNT = 20;
 const MOCK_COURSE_QUESTION_COUNT = 20;
 
-/** Draws one whole set of each kind, and standalone questions for the remainder. */
 async function drawMockCourse(databases: StudyDatabases, subject: SubjectId) {
-  const sets = await Promise.all(
-    QUESTION_SET_KINDS.map((kind) => drawQuestionSet(databases, subject, kind)),
-  );
-  const setQuestions = sets.flat();
-  const standaloneQuestions = await drawQuestions(databases, {
-    subject,
-    questionCount: MOCK_COURSE_QUESTION_COUNT - setQuestions.length,
-    isStandaloneOnly: true,
-  });
-  const questions = [...setQuestions, ...standaloneQuestions];
+  const questions = await drawQuestionsWithSets(databases, subject, MOCK_COURSE_QUESTION_COUNT);
   if (questions.length === MOCK_COURSE_QUESTION_COUNT) return questions;
   throw new UserFacingError(
     `Too few questions for a mock: subject=${subject}, questionCount=${questions.length}, expectedCount=${MOCK_COURSE_QUESTION_COUNT}`,

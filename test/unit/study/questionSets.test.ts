@@ -1,5 +1,5 @@
 import { getAttempt } from '@/lib/study/attemptStore';
-import { drawQuestionSet, listQuestions } from '@/lib/study/drawQuestions';
+import { drawQuestionsWithSets, listQuestions } from '@/lib/study/drawQuestions';
 import { startAttempt } from '@/lib/study/startAttempt';
 
 import { seedAttempt } from '../../support/seedAttempt';
@@ -39,8 +39,11 @@ test.each([
   ['property-tear-2', 'property-storm'],
 ])('after an answer to %s, the scenario drawn is %s', async (answeredId, expectedSetId) => {
   await recordWrongAnswers([answeredId]);
-  const questions = await drawQuestionSet(databases, 'property', 'scenario');
-  expect(questions.map(({ questionSet }) => questionSet.id)).toEqual(Array(3).fill(expectedSetId));
+  const questions = await drawQuestionsWithSets(databases, 'property', 20);
+  const scenarioQuestions = questions.filter(({ questionSet }) => questionSet?.kind === 'scenario');
+  expect(scenarioQuestions.map(({ questionSet }) => questionSet.id)).toEqual(
+    Array(3).fill(expectedSetId),
+  );
 });
 
 test('a retry groups the questions of a set in their authored order', async () => {
