@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Jurisdiction } from './jurisdictions';
 
 /** Stored as `PRAGMA user_version` of library.db. The app opens no other schema version. */
-export const LIBRARY_SCHEMA_VERSION = 1;
+export const LIBRARY_SCHEMA_VERSION = 2;
 
 export type DocumentType = 'act' | 'rule' | 'case' | 'note' | 'term';
 

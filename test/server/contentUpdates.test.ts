@@ -6,6 +6,7 @@ import { gzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 
 import { contentVersionSchema } from '@contracts/contentUpdates';
+import { LIBRARY_SCHEMA_VERSION } from '@contracts/library';
 
 import { listSubdirectories } from '../../server/content/editionCatalog';
 import { createTemporaryDirectory } from '../support/temporaryDirectories';
@@ -33,7 +34,7 @@ function writeEdition(version, { questions = getFixtureQuestions(), manifestOver
   const archive = gzipSync(databaseContents);
   const manifest = {
     version,
-    schemaVersion: 1,
+    schemaVersion: LIBRARY_SCHEMA_VERSION,
     builtAt: '2027-01-01T00:00:00Z',
     databaseBytes: databaseContents.length,
     databaseMd5: createHash('md5').update(databaseContents).digest('hex'),
