@@ -2,6 +2,8 @@ import { readLeadingNumber } from './numbering';
 import type { SourceLine } from './types';
 
 const MINIMUM_TABLE_ROW_COUNT = 4;
+/** The remainder of a wrapped cell: a line that starts in lower case or holds only a number. */
+const CELL_CONTINUATION_PATTERN = /^(?:[a-z]|\d+$)/;
 const TITLE_CASE_SENTENCE_PATTERN = /^[A-Z][a-z]+(?: (?:[A-Z][a-z]+|and|of|to|the)){1,6}\.$/;
 
 /** Returns the cell count of "Abia | Umuahia", or 0 when `line` is not such a row. */
@@ -10,7 +12,10 @@ function countCells({ text, headingLevel }: SourceLine): number {
   return isRow ? text.split(' | ').length : 0;
 }
 
-/** Adds the outer pipes to each run of rows that have the same cell count. */
+/**
+ * Adds the outer pipes to each run of rows that have the same cell count. A run followed by the
+ * remainder of a cell consists of wrapped lines, not rows, and is returned unchanged.
+ */
 export function markTableRows(lines: SourceLine[]): SourceLine[] {
   const runs: { cellCount: number; lines: SourceLine[] }[] = [];
   for (const line of lines) {
@@ -19,11 +24,13 @@ export function markTableRows(lines: SourceLine[]): SourceLine[] {
     if (run?.cellCount === cellCount) run.lines.push(line);
     else runs.push({ cellCount, lines: [line] });
   }
-  return runs.flatMap((run) =>
-    run.cellCount > 0 && run.lines.length >= MINIMUM_TABLE_ROW_COUNT
-      ? run.lines.map((line) => ({ ...line, text: `| ${line.text} |` }))
-      : run.lines,
-  );
+  return runs.flatMap((run, index) => {
+    const isTable =
+      run.cellCount > 0 &&
+      run.lines.length >= MINIMUM_TABLE_ROW_COUNT &&
+      !CELL_CONTINUATION_PATTERN.test(runs[index + 1]?.lines[0]?.text ?? '');
+    return isTable ? run.lines.map((line) => ({ ...line, text: `| ${line.text} |` })) : run.lines;
+  });
 }
 
 /** Marks "Robbery and Brigandage." between a sentence and a provision's heading as a heading. */
