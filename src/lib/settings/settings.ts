@@ -28,6 +28,9 @@ export const DEFAULT_SETTINGS: Settings = {
   isSyncedCalendarAllowed: false,
 };
 
+/** An export omits these settings, because they apply only to the device on which they were saved. */
+export const DEVICE_SETTING_KEYS: (keyof Settings)[] = ['isSyncedCalendarAllowed'];
+
 export type StoredSettings = { settings: Settings; unreadableKeys: string[] };
 
 /** Reads each setting on its own, so that one damaged value leaves the others intact. */

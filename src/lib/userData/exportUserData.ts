@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { strToU8 } from 'fflate';
 
+import { DEVICE_SETTING_KEYS } from '@/lib/settings/settings';
 import type { SharedFile, SqlDatabase } from '@/services/types';
 
 import { createExportHasher, ROWS_PER_BATCH } from './exportChecksum';
@@ -53,15 +54,21 @@ async function serializeFile(
   return chunks;
 }
 
-function readBatch(userDatabase: SqlDatabase, { name }: UserTable, previousRowId: number) {
+/** Returns the FROM and WHERE clauses that select the exported rows of a table. */
+function buildRowSource({ name }: UserTable): string {
+  const deviceKeys = DEVICE_SETTING_KEYS.map((key) => `'${key}'`).join(', ');
+  return `FROM "${name}" WHERE ${name === 'settings' ? `key NOT IN (${deviceKeys})` : 'true'}`;
+}
+
+function readBatch(userDatabase: SqlDatabase, table: UserTable, previousRowId: number) {
   return userDatabase.getAll<{ rowId: number }>(
-    `SELECT rowid AS rowId, * FROM "${name}" WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_BATCH}`,
+    `SELECT rowid AS rowId, * ${buildRowSource(table)} AND rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_BATCH}`,
     [previousRowId],
   );
 }
 
 async function countRows(userDatabase: SqlDatabase, tables: UserTable[]): Promise<number> {
-  const subqueries = tables.map(({ name }) => `(SELECT count(*) FROM "${name}")`);
+  const subqueries = tables.map((table) => `(SELECT count(*) ${buildRowSource(table)})`);
   const row = await userDatabase.getFirst<{ rowCount: number }>(
     `SELECT ${subqueries.join(' + ')} AS rowCount`,
   );

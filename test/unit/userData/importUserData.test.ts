@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { DEFAULT_SETTINGS, loadSettings, saveSettings } from '@/lib/settings/settings';
 import { deleteUserData } from '@/lib/userData/deleteUserData';
 import { ROWS_PER_BATCH } from '@/lib/userData/exportChecksum';
 import { openUserDatabase } from '@/lib/userData/openUserDatabase';
@@ -51,6 +52,16 @@ test.each([
   await importText(target, await exportText(await openDatabaseWithNote('imported', importedAt)));
 
   expect(await listNotes(target)).toMatchObject([{ body: expectedBody }]);
+});
+
+test('does not transfer the consent to a synced calendar with the other settings', async () => {
+  const source = await openUserDatabase(createTestServices());
+  const target = await openUserDatabase(createTestServices());
+  await saveSettings(source, { isSyncedCalendarAllowed: true, theme: 'dark' });
+
+  await importText(target, await exportText(source));
+
+  expect((await loadSettings(target)).settings).toEqual({ ...DEFAULT_SETTINGS, theme: 'dark' });
 });
 
 test('restores tables of several batches', async () => {
