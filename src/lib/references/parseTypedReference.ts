@@ -27,6 +27,9 @@ const SPACED_PARAGRAPH_PATTERN = /(?<=\d\)) ([a-n])(?=[ ,]|$)/g;
 const SHORT_YEAR_PATTERN = /(?<=[a-z] ?)'(\d\d)(?![\w'(])(?!.*')/;
 /** The "(2)" of "Order 5(2)", which is its Rule 2. */
 const BRACKETED_RULE_PATTERN = /(?<=\b(?:order|ord|o)\.? ?\d{1,2}) ?\((\d{1,2})\)/g;
+/** The "read with" of "s 1 read with s 2", which would otherwise be parsed as an instrument's name. */
+const CONNECTIVE_PATTERN =
+  / (?:or|read (?:together )?with|subject to|as amended by)(?= (?:ss?|secs?|sections?|o|orders?|rules?|articles?)\.? ?\d)/g;
 const ROMAN_ORDER_PATTERN = new RegExp(`\\b(?:order|ord|or|o)[. ]+${ROMAN_NUMERAL_SOURCE}`);
 const FINAL_YEAR_PATTERN = /[a-z)],? (?:18|19|20)\d\d ?$/;
 const BARE_NUMBER_PATTERN = /(?<![a-z\d(]|\d,|\bno\.? )\d{1,3}(?!\d| act\b)/;
@@ -41,6 +44,7 @@ function cleanQuery(query: string): string {
     .replace(/\((\w{1,3})$/, '($1)')
     .replace(/(?<=(?<!\d)\d{1,3})\.(\d{1,2})\b/g, '($1)')
     .replace(/(?<=[a-z]{3})(?=\d)/g, ' ')
+    .replace(CONNECTIVE_PATTERN, ' and')
     .replace(BRACKETED_RULE_PATTERN, ' rule $1')
     .replace(SPACED_PARAGRAPH_PATTERN, '($1)')
     .replace(SPACED_LETTER_PATTERN, '$1');

@@ -14,27 +14,45 @@ import {
 
 type LocatedProvision = { section: Section; pinpoint: string | null };
 
+/** It matches a section only if the section also has each of `siblingPinpoints`. */
+type Interpretation = Provision & { siblingPinpoints?: string[] };
+
 const LETTER_PINPOINT_PATTERN = /^\(([a-z])\)(.*)$/;
 const JOINED_MARKERS_PATTERN = /\((\d+)([a-z])\)/;
 /** The markers after the first of a run at one level. "(i)", "(v)" and "(x)" may be a lower level. */
 const SIBLING_MARKERS_PATTERN = /(?<=\(\d+\))(?:\(\d+\))+$|(?<=\([a-z]\))(?:\([a-hj-uwyz]\))+$/;
 
+/** Returns "(1)(p)" and "(1)(q)" for "(1)(p)(q)", and only `pinpoint` when it has no such run. */
+function expandSiblingMarkers(pinpoint: string): string[] {
+  const firstPinpoint = pinpoint.replace(SIBLING_MARKERS_PATTERN, '');
+  const parentPinpoint = firstPinpoint.slice(0, firstPinpoint.lastIndexOf('('));
+  const siblingMarkers = pinpoint.slice(firstPinpoint.length).match(/\(\w+\)/g) ?? [];
+  return [firstPinpoint, ...siblingMarkers.map((marker) => parentPinpoint + marker)];
+}
+
 /** Returns `provision`, and then what else its spelling can mean. */
-function listInterpretations(provision: Provision): Provision[] {
+function listInterpretations(provision: Provision): Interpretation[] {
   const { number, pinpoint } = provision;
   // "36(6c)" is 36(6)(c), and "251(1)(p)(q)" starts at 251(1)(p).
-  const otherPinpoint = pinpoint
-    .replace(JOINED_MARKERS_PATTERN, '($1)($2)')
-    .replace(SIBLING_MARKERS_PATTERN, '');
+  const [otherPinpoint = pinpoint, ...siblingPinpoints] = expandSiblingMarkers(
+    pinpoint.replace(JOINED_MARKERS_PATTERN, '($1)($2)'),
+  );
   // "254(C)(1)" is 254C(1).
   const [, letter, innerPinpoint = ''] = LETTER_PINPOINT_PATTERN.exec(pinpoint) ?? [];
   return [
     provision,
-    ...(otherPinpoint === pinpoint ? [] : [{ ...provision, pinpoint: otherPinpoint }]),
+    ...(otherPinpoint === pinpoint
+      ? []
+      : [{ ...provision, pinpoint: otherPinpoint, siblingPinpoints }]),
     ...(letter
       ? [{ ...provision, number: number + letter.toUpperCase(), pinpoint: innerPinpoint }]
       : []),
   ];
+}
+
+function locateInterpretation(body: string, { pinpoint, siblingPinpoints = [] }: Interpretation) {
+  const hasSiblings = siblingPinpoints.every((sibling) => locatePinpoint(body, sibling) !== null);
+  return hasSiblings ? locatePinpoint(body, pinpoint) : null;
 }
 
 /** A located `pinpoint` of null means that the section lacks the subsection. */
@@ -48,7 +66,7 @@ async function locateProvision(
     const sections = await findProvisionSections(library, documentIds, interpretation);
     const located = sections.map((section) => ({
       section,
-      pinpoint: locatePinpoint(section.body, interpretation.pinpoint),
+      pinpoint: locateInterpretation(section.body, interpretation),
     }));
     const exactMatches = located.filter(({ pinpoint }) => pinpoint !== null);
     if (exactMatches.length > 0) return exactMatches;

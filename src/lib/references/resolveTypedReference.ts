@@ -91,7 +91,8 @@ export async function resolveTypedReference(
     splitTypedReferences(query).map((part) => resolveOneReference(library, part, homeState)),
   );
   const answers = resolvedParts.filter((answer) => answer !== null);
-  if (answers.length === 0) return null;
+  // An answer to only some of the parts would omit the others without a gap.
+  if (answers.length < resolvedParts.length) return null;
   return {
     targets: answers.flatMap(({ targets }) => targets),
     isAmbiguous: answers.some(({ isAmbiguous }) => isAmbiguous),

@@ -236,6 +236,12 @@ test.each([
   ['sections 84 to 85 evidence act', ['evidence/84', 'evidence/84A', 'evidence/85']],
   ['Order 5 Rules 1 and 2 Lagos', ['lagos/Order 5 Rule 1', 'lagos/Order 5 Rule 2']],
   ['s 36 cfrn and s 5 evidence act', ['cfrn/36', 'evidence/5']],
+  ['section 97 or section 98 SCPA', ['scpa/97', 'scpa/98']],
+  ['s 97 read with s 98 SCPA', ['scpa/97', 'scpa/98']],
+  [
+    's 84 Evidence Act as amended by s 1 Evidence (Amendment) Act',
+    ['evidence/84', 'evidence-amendment/1'],
+  ],
   ['CFRN s.36; Evidence Act s.5', ['cfrn/36', 'evidence/5']],
   ['s 97 and s 98 Sheriffs and Civil Process Act, s 5 LUA', ['scpa/97', 'scpa/98', 'lua/5']],
 ])('%j lists %j', async (query, expectedTargets) => {
@@ -314,6 +320,15 @@ test.each([
     targets: [],
     gaps: [{ kind }],
   });
+});
+
+test('a missing subsection is reported when it follows one that exists', async () => {
+  const { gaps } = await resolveTypedReference(library, 's 36(1)(19) CFRN', null);
+  expect(gaps).toMatchObject([{ kind: 'subsection', pinpoint: '(1)(19)' }]);
+});
+
+test('several references get no answer when one of them is not understood', async () => {
+  expect(await resolveTypedReference(library, 's 36 CFRN and s 5 Zzqx', null)).toBeNull();
 });
 
 test('a missing subsection is reported beside its whole section', async () => {
