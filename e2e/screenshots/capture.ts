@@ -11,7 +11,7 @@ import { PROJECT_DIRECTORY } from '../../pipeline/build/directories';
 import { type PreviewServer, startPreviewServer } from '../support/startPreviewServer';
 import { captureScene } from './captureScene';
 import { listFeatures, loadScenes, type Scene } from './scene';
-import { VARIANTS } from './variants';
+import { type Layout, VARIANTS } from './variants';
 import { writeContactSheets } from './writeContactSheets';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
@@ -41,22 +41,31 @@ async function captureFeature(browser: Browser, server: PreviewServer, feature: 
     'scene',
     scenes.map(({ name }) => name),
   );
-  const variantNames = selectNames('variant', Object.keys(VARIANTS));
+  const variantNames = selectNames(
+    'variant',
+    VARIANTS.map(({ name }) => name),
+  );
+  const variants = VARIANTS.filter(({ name }) => variantNames.includes(name));
+  const layouts = [...new Set(variants.map(({ layout }) => layout))];
 
-  async function captureVariant(scene: Scene, variantName: string) {
-    const imagePath = path.join(OUTPUT_DIRECTORY, feature, `${scene.name}.${variantName}.png`);
-    const variant = VARIANTS[variantName]!;
-    const faults = await captureScene(browser, server, { scene, variant, imagePath });
-    console.log([imagePath, ...faults].join('\n  '));
+  async function captureLayout(scene: Scene, layout: Layout) {
+    const captures = variants
+      .filter((variant) => variant.layout === layout)
+      .map(({ name, colorScheme }) => ({
+        colorScheme,
+        imagePath: path.join(OUTPUT_DIRECTORY, feature, `${scene.name}.${name}.png`),
+      }));
+    const faults = await captureScene(browser, server, { scene, layout, captures });
+    const imagePaths = captures.map(({ imagePath }) => imagePath);
+    console.log([imagePaths.join(' '), ...faults].join('\n  '));
     if (faults.length > 0) process.exitCode = 1;
-    return imagePath;
+    return imagePaths;
   }
 
   const imagePaths: string[] = [];
   for (const scene of scenes.filter(({ name }) => sceneNames.includes(name))) {
-    imagePaths.push(
-      ...(await Promise.all(variantNames.map((name) => captureVariant(scene, name)))),
-    );
+    const pathsByLayout = await Promise.all(layouts.map((layout) => captureLayout(scene, layout)));
+    imagePaths.push(...pathsByLayout.flat());
   }
   const sheetPaths = await writeContactSheets(
     browser,

@@ -1,24 +1,30 @@
 import { setTimeout } from 'node:timers/promises';
 
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import { openPhone, type Phone, type PhoneOptions } from '../support/openPhone';
 import type { PreviewServer } from '../support/startPreviewServer';
 import { findAccessibilityViolations } from './findAccessibilityViolations';
 import type { Scene } from './scene';
 import { simulateSystemFontScale } from './simulateSystemFontScale';
-import type { Variant } from './variants';
+import type { Layout, Variant } from './variants';
 
-/** Lets sheets finish opening and lists finish measuring. */
+/** Lets sheets finish opening, lists finish measuring and the theme change. */
 const SETTLE_DURATION_MS = 500;
 
-type CaptureOptions = { scene: Scene; variant: Variant; imagePath: string };
+type Capture = Pick<Variant, 'colorScheme'> & { imagePath: string };
+type CaptureOptions = { scene: Scene; layout: Layout; captures: Capture[] };
 
-/** Writes the screenshot, also when `prepare` fails, and returns the faults that it found. */
+async function applyColorScheme(page: Page, colorScheme: Capture['colorScheme']) {
+  await page.emulateMedia({ colorScheme });
+  await setTimeout(SETTLE_DURATION_MS);
+}
+
+/** Writes the screenshots, also when `prepare` fails, and returns the faults that it found. */
 export async function captureScene(
   browser: Browser,
   server: PreviewServer,
-  { scene, variant, imagePath }: CaptureOptions,
+  { scene, layout, captures }: CaptureOptions,
 ): Promise<string[]> {
   const phones: Phone[] = [];
   async function openAnotherPhone(options: PhoneOptions = {}) {
@@ -30,24 +36,28 @@ export async function captureScene(
   try {
     const phone = await openAnotherPhone({
       ...scene,
-      ...variant,
-      settings: { ...scene.settings, ...variant.settings },
+      viewport: layout.viewport,
+      colorScheme: captures[0]?.colorScheme,
+      settings: { ...scene.settings, ...layout.settings },
       initialUrl: scene.url,
       deviceScaleFactor: 2,
       isMobile: true,
     });
-    if (variant.systemFontScale) await simulateSystemFontScale(phone.page, variant.systemFontScale);
+    if (layout.systemFontScale) await simulateSystemFontScale(phone.page, layout.systemFontScale);
     const faults: string[] = [];
     await scene
       .prepare(phone.page, { ...phone, openAnotherPhone })
       .catch((error) => faults.push(`prepare failed: ${error.message}`));
-    await setTimeout(SETTLE_DURATION_MS);
-    await phone.page.screenshot({ path: imagePath });
-    return [
-      ...faults,
-      ...phone.pageErrors.map((error) => `uncaught exception: ${error.message}`),
-      ...(await findAccessibilityViolations(phone.page)),
-    ];
+    // The slower accessibility checks come last, so that a toast is still there for every image.
+    for (const { colorScheme, imagePath } of captures) {
+      await applyColorScheme(phone.page, colorScheme);
+      await phone.page.screenshot({ path: imagePath });
+    }
+    for (const { colorScheme } of captures) {
+      await applyColorScheme(phone.page, colorScheme);
+      faults.push(...(await findAccessibilityViolations(phone.page)));
+    }
+    return [...faults, ...phone.pageErrors.map((error) => `uncaught exception: ${error.message}`)];
   } finally {
     await Promise.all(phones.map((phone) => phone.close()));
   }

@@ -1,21 +1,24 @@
 import type { PhoneOptions } from '../support/openPhone';
 
-export type Variant = PhoneOptions & {
+export type Layout = Pick<PhoneOptions, 'viewport' | 'settings'> & {
   /** The phone's own font size setting, which multiplies the app's text size setting. */
   systemFontScale?: number;
 };
 
-const REGULAR_VIEWPORT = { width: 390, height: 844 };
-const NARROW_VIEWPORT = { width: 320, height: 640 };
+/** Variants with the same `layout` are captured from one run of the scene. */
+export type Variant = { name: string; layout: Layout; colorScheme: 'light' | 'dark' };
 
-export const VARIANTS: Record<string, Variant> = {
-  light: { viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
-  dark: { viewport: REGULAR_VIEWPORT, colorScheme: 'dark' },
-  narrow: { viewport: NARROW_VIEWPORT, colorScheme: 'light' },
-  'large-text': {
-    viewport: NARROW_VIEWPORT,
-    colorScheme: 'dark',
-    settings: { fontScale: 1.6 },
-    systemFontScale: 1.6,
-  },
+const REGULAR_LAYOUT: Layout = { viewport: { width: 390, height: 844 } };
+const NARROW_LAYOUT: Layout = { viewport: { width: 320, height: 640 } };
+const LARGE_TEXT_LAYOUT: Layout = {
+  ...NARROW_LAYOUT,
+  settings: { fontScale: 1.6 },
+  systemFontScale: 1.6,
 };
+
+export const VARIANTS: Variant[] = [
+  { name: 'light', layout: REGULAR_LAYOUT, colorScheme: 'light' },
+  { name: 'dark', layout: REGULAR_LAYOUT, colorScheme: 'dark' },
+  { name: 'narrow', layout: NARROW_LAYOUT, colorScheme: 'light' },
+  { name: 'large-text', layout: LARGE_TEXT_LAYOUT, colorScheme: 'dark' },
+];
