@@ -28,6 +28,7 @@ export type Question = {
   concepts: Concept[];
   topicFactor: number;
   hasLegalWord: boolean;
+  hasThesaurusPhrase: boolean;
   answerPattern: RegExp | null;
   isDefinitionRequest: boolean;
   isAboutFailure: boolean;
@@ -143,6 +144,7 @@ export async function analyzeQuestion(library: SqlDatabase, text: string): Promi
     topicFactor:
       calculateTopicFactor(text, concepts, phrases) * (isCorrected ? WEIGHTS.correctedWord : 1),
     hasLegalWord: hasLegalPhrase(phrases),
+    hasThesaurusPhrase: phrases.some((phrase) => phrase.synonyms),
     answerPattern: findAnswerPattern(text),
     isDefinitionRequest: isDefinitionQuestion(text),
     isAboutFailure: isFailureQuestion(text),

@@ -4,6 +4,7 @@ import type { Question } from './analyzeQuestion';
 import { listDefinedTerms } from './definedTerms';
 import { calculateCoverage, createTextMatcher, type TextMatcher } from './matchText';
 import type { Candidate } from './retrieveCandidates';
+import { calculateSupportFactor } from './supportFactor';
 import { WEIGHTS } from './weights';
 
 export type RankedCandidate = Candidate & { score: number };
@@ -98,7 +99,7 @@ export function rankCandidates(
   const state = question.state ?? homeState;
   const instrumentMatches = calculateInstrumentMatches(candidates);
   const countsByKey = new Map<string, number>();
-  return candidates
+  const rankedCandidates = candidates
     .map((candidate) => {
       const { jurisdiction, type } = candidate.document;
       const isOtherState = state !== null && jurisdiction !== 'Federal' && jurisdiction !== state;
@@ -120,8 +121,12 @@ export function rankCandidates(
       const key = getRepetitionKey(candidate);
       const repetitionCount = countsByKey.get(key) ?? 0;
       countsByKey.set(key, repetitionCount + 1);
-      const score = calibrateScore(candidate.score * WEIGHTS.repetition ** repetitionCount);
-      return { ...candidate, score };
+      return { ...candidate, score: candidate.score * WEIGHTS.repetition ** repetitionCount };
     })
     .sort(compareScores);
+  const supportFactor = calculateSupportFactor(question, matchText, rankedCandidates);
+  return rankedCandidates.map((candidate) => ({
+    ...candidate,
+    score: calibrateScore(candidate.score * supportFactor),
+  }));
 }

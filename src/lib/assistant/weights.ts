@@ -37,8 +37,14 @@ export const WEIGHTS = {
   unknownWord: 0.72,
   /** For a question whose spelling was corrected, since the correction may be wrong. */
   correctedWord: 0.9,
+  /** For each document after the first among the best candidates. */
+  furtherDocument: 0.98,
+  /** When the question matches no whole heading or guide keyword of the best candidates. */
+  partialPhrase: 0.92,
+  /** Instead of `partialPhrase`, for a question with no legal word and no thesaurus phrase. */
+  withoutKnownPhrase: 0.78,
   /** The relevance that gives a score of 0.5. */
-  midpoint: 0.342,
+  midpoint: 0.312,
   /** These add up to 1. */
   features: {
     frequency: 0.54,
