@@ -11,10 +11,9 @@ import {
   CORRECT_OPTION,
   createRoomInApp,
   openMultiplayer,
-  pressButton,
-  pressControl,
   submitCode,
 } from '../multiplayer/roomActions';
+import { pressButton, pressControl } from '../study/pressControl';
 
 const UUID_V4_PATTERN = /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[\da-f]{4}-[\da-f]{12}$/;
 
