@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
+import { PillRow } from '@/components/ui/PillRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/context/ToastContext';
 import type { DraftForm } from '@/hooks/drafts/useDraftForm';
 import { hasReusableCaption } from '@/lib/drafts/captions';
 import type { Draft } from '@/lib/drafts/drafts';
-import { spacing } from '@/theme';
+import { sizes } from '@/theme';
 
 import { CaptionList } from './CaptionList';
 import { TemplateNotes } from './TemplateNotes';
@@ -41,20 +42,26 @@ export function DraftTools({ draft, form }: Props) {
   }
 
   return (
-    <View style={styles.row}>
-      <Pill icon="book-outline" label="Rules and notes" onPress={() => setOpenSheetName('notes')} />
-      <Pill
-        icon="school-outline"
-        label="Worked example"
-        onPress={() => setOpenSheetName('example')}
-      />
-      {hasReusableCaption(draft.template) && (
+    <View style={styles.fullWidth}>
+      <PillRow>
         <Pill
-          icon="copy-outline"
-          label="Reuse a caption"
-          onPress={() => setOpenSheetName('captions')}
+          icon="book-outline"
+          label="Rules and notes"
+          onPress={() => setOpenSheetName('notes')}
         />
-      )}
+        <Pill
+          icon="school-outline"
+          label="Worked example"
+          onPress={() => setOpenSheetName('example')}
+        />
+        {hasReusableCaption(draft.template) && (
+          <Pill
+            icon="copy-outline"
+            label="Reuse a caption"
+            onPress={() => setOpenSheetName('captions')}
+          />
+        )}
+      </PillRow>
       <Sheet title="Rules and notes" isOpen={openSheetName === 'notes'} onClose={closeSheet}>
         <TemplateNotes template={draft.template} onNavigate={closeSheet} />
       </Sheet>
@@ -74,5 +81,5 @@ export function DraftTools({ draft, form }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  fullWidth: { marginHorizontal: -sizes.screenMargin },
 });

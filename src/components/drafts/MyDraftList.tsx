@@ -56,6 +56,7 @@ export function MyDraftList({ searchText, onClearSearch, onShowTemplates }: Prop
                 {...getRowEdges(index, matchingDrafts.length)}
                 icon="document-text-outline"
                 title={draft.title}
+                titleLineCount={3}
                 subtitle={describeDraft(draft, nowEpochMs)}
                 onPress={() => openEditor(draft.id)}
                 trailing={

@@ -72,7 +72,13 @@ function PresentedSheet({
 
   const header = (
     <View style={styles.header}>
-      <Typography variant="title" role="heading" style={styles.title}>
+      <Typography
+        variant="title"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Typography>
       <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
