@@ -87,7 +87,7 @@ const overviewScenes: Scene[] = [
   createTextScene('first-use', '/study', 'Nothing due today'),
   createStudyScene('overview', '/study', 'Start review'),
   ...createQueryStateScenes('overview', '/study', 'FROM review_cards'),
-  createStudyScene('subject', '/study/subject/corporate', /answered/),
+  createStudyScene('subject', '/study/subject/corporate', /\d+ questions|answered/),
   ...createQueryStateScenes('subject', '/study/subject/corporate', 'FROM study_notes'),
   createTextScene('note-list', '/library?category=notes', /\d+ questions/),
   createStudyScene('note', '/study/subject/corporate', 'Test me on this topic', [/\d+ questions/]),

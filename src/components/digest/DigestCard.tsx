@@ -11,6 +11,7 @@ import { buildReaderHref } from '@/lib/library/readerLocation';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 const SKELETON_HEIGHT = 184;
+const SKELETON_LINE_WIDTHS = ['36%', '94%', '88%', '64%', '48%'] as const;
 const TEXT_SCALE = 1.07;
 
 function TodayCard({ item }: { item: DigestItem }) {
@@ -63,7 +64,11 @@ export function DigestCard() {
           role="progressbar"
           aria-label="Loading today’s digest"
           style={[styles.card, styles.skeleton]}
-        />
+        >
+          {SKELETON_LINE_WIDTHS.map((width) => (
+            <View key={width} style={[styles.skeletonLine, { width }]} />
+          ))}
+        </View>
       }
     >
       {([today]) => today && <TodayCard item={today.item} />}
@@ -73,7 +78,13 @@ export function DigestCard() {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: radius.xl, backgroundColor: colors.digestBackground },
-  skeleton: { height: SKELETON_HEIGHT },
+  skeleton: { height: SKELETON_HEIGHT, justifyContent: 'space-between', padding: spacing.xl },
+  skeletonLine: {
+    height: 12,
+    borderRadius: radius.pill,
+    opacity: 0.16,
+    backgroundColor: colors.onDigest,
+  },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
   headerAction: { justifyContent: 'center', paddingHorizontal: spacing.lg },
   item: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

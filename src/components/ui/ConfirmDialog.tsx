@@ -36,20 +36,20 @@ export function ConfirmDialog({
       onRequestClose={() => onAnswer(false)}
     >
       <View style={styles.scrim}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Typography variant="title" role="heading">
-            {title}
-          </Typography>
-          <Typography color="textSecondary" style={styles.message}>
-            {message}
-          </Typography>
+        <View style={styles.dialog}>
+          <ScrollView style={styles.texts} contentContainerStyle={styles.textsContent}>
+            <Typography variant="title" role="heading">
+              {title}
+            </Typography>
+            <Typography color="textSecondary">{message}</Typography>
+          </ScrollView>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
             onPress={() => onAnswer(true)}
           />
           <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -64,13 +64,14 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    gap: spacing.sm,
+    padding: spacing.xl,
     width: '100%',
     maxWidth: 400,
     maxHeight: '85%',
     borderRadius: radius.xl,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  message: { marginBottom: spacing.sm },
+  texts: { flexGrow: 0, marginBottom: spacing.sm },
+  textsContent: { gap: spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { PagesDrawing } from '@/svgs/PagesDrawing';
 import { radius, spacing, type Tone, TONE_COLORS, useColors } from '@/theme';
 
@@ -17,6 +18,7 @@ type Props = {
 
 export function EmptyState({ icon, title, message, tone = 'primary', action }: Props) {
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     // It scrolls only where its parent is too short for it, as at large text on a small phone.
@@ -24,9 +26,9 @@ export function EmptyState({ icon, title, message, tone = 'primary', action }: P
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, isShortWindow && styles.compactContainer]}
     >
-      <View aria-hidden>
+      <View aria-hidden style={isShortWindow && styles.compactDrawing}>
         <PagesDrawing backdropColor={colors[background]} />
         <View style={[styles.emblem, { backgroundColor: colors[foreground] }]}>
           <Icon name={icon} size={22} color="background" />
@@ -51,6 +53,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxxl,
   },
+  compactContainer: { paddingVertical: spacing.md },
+  // The negative margin gives back the height that the scale frees.
+  compactDrawing: { marginVertical: -26, transform: [{ scale: 0.6 }] },
   emblem: {
     position: 'absolute',
     right: 18,
