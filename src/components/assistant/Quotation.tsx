@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { ProvisionWarnings } from '@/components/reader/ProvisionWarnings';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import type { Passage } from '@/lib/assistant/answerQuestion';
@@ -17,7 +18,7 @@ type Props = { passages: [Passage, ...Passage[]] };
 
 /** The citations come first, so that a long extract is read knowing whose words it holds. */
 export function Quotation({ passages }: Props) {
-  const [{ document, extract }] = passages;
+  const [{ document, section, extract }] = passages;
   return (
     <View>
       {passages.map((passage) => {
@@ -45,6 +46,7 @@ export function Quotation({ passages }: Props) {
             This law has been repealed. It read:
           </Typography>
         )}
+        <ProvisionWarnings section={section} />
         <QuotedRuns runs={extract.runs} />
         {extract.earlierRuns.length > 0 && (
           <>

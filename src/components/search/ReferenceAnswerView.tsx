@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { StandingBadges } from '@/components/cases/StandingBadges';
+import { ProvisionWarnings } from '@/components/reader/ProvisionWarnings';
 import { GroupTitle } from '@/components/ui/GroupTitle';
 import { getRowEdges, ListRow, type RowEdges } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
@@ -44,6 +45,7 @@ function TargetRow({ target, isCandidate, onOpen, ...edges }: TargetProps) {
     >
       <SourceLine source={source} status={document.status} />
       {document.type === 'case' && <StandingBadges caseId={document.id} />}
+      {section && !isCandidate && <ProvisionWarnings section={section} />}
       {section && (
         <Typography
           variant="excerpt"

@@ -37,6 +37,7 @@ test('a declined question suggests terms that open Search', async () => {
 
 test.each([
   ['repealed law', 'section 2 Kite Flying Act 1990', /^This law has been repealed/],
+  ['a known fault of the copy', 'section 1 Talking Drums Act', 'Section 1 may have lost a word.'],
   ['the State of a rule', 'Time for service of a claim in Lagos', 'Lagos State only'],
 ])('labels %s', async (_, question, expectedLabel) => {
   await openAssistant();

@@ -135,3 +135,11 @@ test('a recent search runs again when it is pressed', async () => {
 
   expect(await screen.findByText(RIGHTS_RESULT)).toBeOnTheScreen();
 });
+
+test('a quoted provision carries the known fault of its copy', async () => {
+  await renderApp({ initialUrl: '/search' });
+
+  await typeQuery('section 1 Talking Drums Act');
+
+  expect(await screen.findByText('Section 1 may have lost a word.')).toBeOnTheScreen();
+});
