@@ -11,7 +11,7 @@ import { Typography } from '@/components/ui/Typography';
 import { usePriceQuery } from '@/hooks/premium/usePremium';
 import { usePremiumActions } from '@/hooks/premium/usePremiumActions';
 import type { PremiumStatus } from '@/lib/premium/premium';
-import { createThemedStyles, radius, spacing } from '@/theme';
+import { createThemedStyles, radius, sizes, spacing } from '@/theme';
 
 import { PremiumBenefits } from './PremiumBenefits';
 
@@ -23,41 +23,46 @@ export function PremiumOffer({ status }: Props) {
   const { startPurchase, restorePurchase, runningAction } = usePremiumActions();
 
   return (
-    <ScrollContent>
-      <View style={styles.banner}>
-        <Icon
-          name={status === 'premium' ? 'checkmark-circle-outline' : 'sparkles-outline'}
-          size={32}
-          color="digestAccent"
-        />
-        <Typography
-          variant="screenTitle"
-          color="onDigest"
-          role="heading"
-          maxFontSizeMultiplier={1.3}
-        >
-          {status === 'premium' ? 'You have Premium' : 'Coram Premium'}
-        </Typography>
-        <Typography color="onDigestSecondary">
-          Go from a question to the provision that answers it.
-        </Typography>
-      </View>
-      <PremiumBenefits />
-      <View style={styles.actions}>
-        {status === 'premium' && (
-          <Button label="Open the assistant" onPress={() => router.dismissTo('/assistant')} />
-        )}
+    <>
+      <ScrollContent>
         {status === 'pending' && (
           <Notice
             icon="time-outline"
             message="Your purchase is waiting to be confirmed. Premium turns on once Coram can connect."
           />
         )}
+        <View style={styles.banner}>
+          <Icon
+            name={status === 'premium' ? 'checkmark-circle-outline' : 'sparkles-outline'}
+            size={32}
+            color="digestAccent"
+          />
+          <Typography
+            variant="screenTitle"
+            color="onDigest"
+            role="heading"
+            maxFontSizeMultiplier={1.3}
+          >
+            {status === 'premium' ? 'You have Premium' : 'Coram Premium'}
+          </Typography>
+          <Typography color="onDigestSecondary">
+            Go from a question to the provision that answers it.
+          </Typography>
+        </View>
+        <PremiumBenefits />
+      </ScrollContent>
+      <View style={styles.actions}>
+        {status === 'premium' && (
+          <Button label="Open the assistant" onPress={() => router.dismissTo('/assistant')} />
+        )}
         {status === 'free' && (
           <QueryView query={priceQuery} skeleton={<ListSkeleton rowCount={1} hasMargins={false} />}>
             {(price) =>
               price === null ? (
-                <Notice message="Premium can’t be bought in this version of Coram. Everything else works without it." />
+                <Notice
+                  isPinned
+                  message="Premium can’t be bought in this version of Coram. Everything else works without it."
+                />
               ) : (
                 <Button
                   label={`Upgrade for ${price}`}
@@ -71,7 +76,7 @@ export function PremiumOffer({ status }: Props) {
         )}
         {status !== 'premium' && (
           <Button
-            variant="secondary"
+            variant="text"
             label={status === 'pending' ? 'Check again' : 'Restore purchase'}
             onPress={restorePurchase}
             isBusy={runningAction === 'restore'}
@@ -79,7 +84,7 @@ export function PremiumOffer({ status }: Props) {
           />
         )}
       </View>
-    </ScrollContent>
+    </>
   );
 }
 
@@ -90,5 +95,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.xl,
     backgroundColor: colors.digestBackground,
   },
-  actions: { marginTop: 'auto', gap: spacing.sm },
+  actions: { gap: spacing.xs, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
 }));

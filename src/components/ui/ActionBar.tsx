@@ -16,6 +16,7 @@ export function ActionBar({ children }: Props) {
 
 const styles = StyleSheet.create({
   bar: {
+    marginTop: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
