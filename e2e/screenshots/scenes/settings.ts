@@ -54,7 +54,7 @@ export const scenes: Scene[] = [
   }),
   {
     ...createScene('exporting', async (page) => {
-      await suspendBridgeCalls(page, 'FROM \\"drafts\\" WHERE');
+      await suspendBridgeCalls(page, 'FROM \\"drafts\\" WHERE true AND rowid');
       await page.getByText('Export my data').click();
       await centerText(page, /Preparing the file · [1-9]/);
     }),
