@@ -44,6 +44,13 @@ export function DraftTools({ draft, form }: Props) {
   return (
     <View style={styles.fullWidth}>
       <PillRow>
+        {hasReusableCaption(draft.template) && (
+          <Pill
+            icon="copy-outline"
+            label="Reuse a caption"
+            onPress={() => setOpenSheetName('captions')}
+          />
+        )}
         <Pill
           icon="book-outline"
           label="Rules and notes"
@@ -54,13 +61,6 @@ export function DraftTools({ draft, form }: Props) {
           label="Worked example"
           onPress={() => setOpenSheetName('example')}
         />
-        {hasReusableCaption(draft.template) && (
-          <Pill
-            icon="copy-outline"
-            label="Reuse a caption"
-            onPress={() => setOpenSheetName('captions')}
-          />
-        )}
       </PillRow>
       <Sheet title="Rules and notes" isOpen={openSheetName === 'notes'} onClose={closeSheet}>
         <TemplateNotes template={draft.template} onNavigate={closeSheet} />
