@@ -8,9 +8,11 @@ test('keeps the supporting passage at the top while earlier paragraphs load', as
   await page.getByRole('button', { name: 'Read in judgment' }).first().click();
 
   await page.getByText('cloud number 50 ').waitFor();
-  const { y } = await page.getByTestId('judgment-passage').boundingBox();
-  expect(y).toBeGreaterThan(0);
-  expect(y).toBeLessThan(160);
+  const passageBox = await page.getByTestId('judgment-passage').boundingBox();
+  const noticeBox = await page.getByText(/dissented\. Check whose opinion/).boundingBox();
+  const distanceBelowNotice = passageBox.y - (noticeBox.y + noticeBox.height);
+  expect(distanceBelowNotice).toBeGreaterThanOrEqual(0);
+  expect(distanceBelowNotice).toBeLessThan(20);
 });
 
 test('finds a phrase far from the opening passage', async () => {
