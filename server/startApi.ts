@@ -33,7 +33,7 @@ export async function startApi(options: ApiOptions, logger: Logger) {
   const editions = createEditionCatalog({ store, listEditionDirectories, logger });
 
   await editions.scanEditions();
-  const unsubscribe = await store.subscribe(
+  const unsubscribe = await store.subscribeToRooms(
     { onRoomChange: broadcaster.broadcastRoom, onResubscribe: broadcaster.resendAllRooms },
     logger,
   );

@@ -41,5 +41,5 @@ export type Store = {
   markHostsPresent(codes: string[]): Promise<void>;
 
   /** Resolves, once notifications are being received, to a function that ends them. */
-  subscribe(listener: RoomListener, logger: Logger): Promise<() => Promise<void>>;
+  subscribeToRooms(listener: RoomListener, logger: Logger): Promise<() => Promise<void>>;
 };

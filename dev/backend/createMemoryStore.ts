@@ -79,7 +79,7 @@ export function createMemoryStore(): Store {
       }
     },
 
-    async subscribe(listener) {
+    async subscribeToRooms(listener) {
       listeners.add(listener);
       return async () => void listeners.delete(listener);
     },

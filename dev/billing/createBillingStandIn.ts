@@ -19,13 +19,13 @@ export function createBillingStandIn(
   return {
     getPrice: async () =>
       (await storage.getItem(STORE_UNAVAILABLE_KEY)) === null ? '₦5,000' : null,
-    async startPurchase() {
+    async purchase() {
       const outcome = await chooseOutcome();
       if (outcome === 'Cancel') return { status: 'cancelled' };
       if (outcome === 'Fail') throw new Error('Test store declined the purchase');
       await storage.setItem(RECEIPT_KEY, DEV_PURCHASE_TOKEN);
       return { status: 'purchased', token: DEV_PURCHASE_TOKEN };
     },
-    restorePurchase: () => storage.getItem(RECEIPT_KEY),
+    restore: () => storage.getItem(RECEIPT_KEY),
   };
 }

@@ -113,7 +113,7 @@ export function createPostgresStore(databaseUrl: string): Store & { close(): Pro
       await runStatement('markHostsPresent', [codes]);
     },
 
-    subscribe: (listener, logger) => listenForRoomChanges(databaseUrl, listener, logger),
+    subscribeToRooms: (listener, logger) => listenForRoomChanges(databaseUrl, listener, logger),
     close: () => pool.end(),
   };
 }

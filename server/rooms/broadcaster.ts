@@ -50,7 +50,7 @@ export function createBroadcaster(store: Store, logger: Logger) {
   }
 
   /** Sends `state` at once. Returns a function that ends the subscription. */
-  function subscribe(code: string, subscriber: Subscriber): () => void {
+  function addSubscriber(code: string, subscriber: Subscriber): () => void {
     const subscription: Subscription = { ...subscriber, sentRoom: null };
     const subscriptions = subscriptionsByCode.get(code) ?? new Set();
     subscriptionsByCode.set(code, subscriptions.add(subscription));
@@ -83,5 +83,5 @@ export function createBroadcaster(store: Store, logger: Logger) {
       .map(([code]) => code);
   }
 
-  return { subscribe, broadcastRoom, resendAllRooms, listCodesWithConnectedHost };
+  return { addSubscriber, broadcastRoom, resendAllRooms, listCodesWithConnectedHost };
 }

@@ -54,7 +54,7 @@ export function openLiveSession(dependencies: SessionDependencies, connection: L
       const { code, viewer } = await rooms.runCommand(caller, (room) => room);
       if (isClosed) return;
       if (!viewer) return closeWithError('not_a_player');
-      unsubscribe = broadcaster.subscribe(code, { deviceId, sendMessage, closeWithError });
+      unsubscribe = broadcaster.addSubscriber(code, { deviceId, sendMessage, closeWithError });
     } catch (error) {
       if (error instanceof ApiError) return closeWithError(error.code);
       logger.error({ err: error }, 'Socket identification failed');

@@ -1,10 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-const MINUTE_MS = 60_000;
-
 /** Returns epoch milliseconds, refreshed every `intervalMs` and whenever the app returns to the foreground. */
-export function useCurrentTime(intervalMs = MINUTE_MS): number {
+export function useCurrentTime(intervalMs = millisecondsInMinute): number {
   const [nowEpochMs, setNowEpochMs] = useState(() => Date.now());
 
   useEffect(() => {

@@ -4,7 +4,7 @@ export type PurchaseResult = { status: 'purchased'; token: string } | { status: 
 export type BillingService = {
   /** Returns the store's formatted price, or null when purchases are unavailable. */
   getPrice(): Promise<string | null>;
-  startPurchase(): Promise<PurchaseResult>;
+  purchase(): Promise<PurchaseResult>;
   /** Returns the token of this store account's earlier purchase, or null if it has none. */
-  restorePurchase(): Promise<string | null>;
+  restore(): Promise<string | null>;
 };

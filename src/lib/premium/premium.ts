@@ -53,7 +53,7 @@ export async function verifyStoredToken({
 }
 
 export async function purchasePremium(dependencies: PremiumDependencies): Promise<PremiumOutcome> {
-  const result = await dependencies.billing.startPurchase().catch(throwStoreError);
+  const result = await dependencies.billing.purchase().catch(throwStoreError);
   if (result.status === 'cancelled') return 'cancelled';
   await saveToken(dependencies.secureStorage, result.token);
   return verifyStoredToken(dependencies);
@@ -63,7 +63,7 @@ export async function purchasePremium(dependencies: PremiumDependencies): Promis
 export async function restorePremium(dependencies: PremiumDependencies): Promise<PremiumOutcome> {
   const outcome = await verifyStoredToken(dependencies);
   if (outcome === 'confirmed' || outcome === 'unchecked') return outcome;
-  const token = await dependencies.billing.restorePurchase().catch(throwStoreError);
+  const token = await dependencies.billing.restore().catch(throwStoreError);
   if (token === null) return outcome;
   await saveToken(dependencies.secureStorage, token);
   return verifyStoredToken(dependencies);

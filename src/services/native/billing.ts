@@ -5,11 +5,11 @@ import type { BillingService } from '../billing';
 /** The app has no StoreKit or Play Billing module. docs/release.md says what a release must add. */
 export const billing: BillingService = {
   getPrice: async () => null,
-  async startPurchase() {
+  async purchase() {
     throw new UserFacingError(
       'No store billing module is installed',
       'Purchases aren’t available in this version of Coram.',
     );
   },
-  restorePurchase: async () => null,
+  restore: async () => null,
 };

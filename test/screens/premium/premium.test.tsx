@@ -57,7 +57,7 @@ test('says so when purchases are unavailable', async () => {
 
 test('reports a purchase that the store fails', async () => {
   const { services } = await renderApp({ initialUrl: '/premium' });
-  services.billing.startPurchase.mockRejectedValueOnce(new Error('declined'));
+  services.billing.purchase.mockRejectedValueOnce(new Error('declined'));
 
   fireEvent.press(await screen.findByRole('button', { name: 'Upgrade for ₦5,000' }));
 

@@ -7,7 +7,7 @@ import { spyOnMethods } from './spyOnMethods';
 export function createFakeBilling() {
   return spyOnMethods<BillingService>({
     getPrice: async () => '₦5,000',
-    startPurchase: async () => ({ status: 'purchased', token: DEV_PURCHASE_TOKEN }),
-    restorePurchase: async () => null,
+    purchase: async () => ({ status: 'purchased', token: DEV_PURCHASE_TOKEN }),
+    restore: async () => null,
   });
 }

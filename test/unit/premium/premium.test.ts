@@ -68,7 +68,7 @@ test('turns Premium off after a definite refusal', async () => {
 
 test('sends nothing after a cancelled purchase', async () => {
   const phone = await createPhone(CONFIRMED);
-  phone.billing.startPurchase.mockResolvedValueOnce({ status: 'cancelled' });
+  phone.billing.purchase.mockResolvedValueOnce({ status: 'cancelled' });
 
   await purchasePremium(phone);
 
@@ -77,7 +77,7 @@ test('sends nothing after a cancelled purchase', async () => {
 
 test('restores from the store when no token is stored', async () => {
   const phone = await createPhone(CONFIRMED);
-  phone.billing.restorePurchase.mockResolvedValueOnce('earlier-purchase');
+  phone.billing.restore.mockResolvedValueOnce('earlier-purchase');
 
   expect(await restorePremium(phone)).toBe('confirmed');
 });
@@ -87,7 +87,7 @@ test.each(['x', '-1', '1e12'])(
   async (count) => {
     const phone = await createPhone(CONFIRMED);
     await phone.secureStorage.setItem('premiumToken.chunkCount', count);
-    phone.billing.restorePurchase.mockResolvedValueOnce('earlier-purchase');
+    phone.billing.restore.mockResolvedValueOnce('earlier-purchase');
 
     expect(await restorePremium(phone)).toBe('confirmed');
   },

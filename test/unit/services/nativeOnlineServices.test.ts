@@ -37,9 +37,9 @@ test('treats unknown connectivity as online', () => {
 });
 
 test('the phone billing adapter refuses a purchase', async () => {
-  await expect(billing.startPurchase()).rejects.toThrow('No store billing module');
+  await expect(billing.purchase()).rejects.toThrow('No store billing module');
 });
 
 test('the phone billing adapter restores no token', async () => {
-  expect(await billing.restorePurchase()).toBeNull();
+  expect(await billing.restore()).toBeNull();
 });
